@@ -1,0 +1,1 @@
+"""Development tooling. Nothing under src/ imports it."""

@@ -1,0 +1,16 @@
+"""Applies the Alembic migrations."""
+
+from alembic import command
+from alembic.config import Config
+
+from sorrel.settings import SERVER_DIRECTORY
+
+
+def build_alembic_config(database_url: str) -> Config:
+    return Config(
+        toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url}
+    )
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(build_alembic_config(database_url), "head")
