@@ -1,0 +1,35 @@
+import type { Adapters } from '@/platform/adapters';
+
+import { createFakeAppLifecycle, type FakeAppLifecycle } from './fakeAppLifecycle';
+import type { FakeClock } from './fakeClock';
+import {
+  createFakeKeyValueStoreFactory,
+  type FakeKeyValueStoreFactory,
+} from './fakeKeyValueStoreFactory';
+import { createFakeSecureStore, type FakeSecureStore } from './fakeSecureStore';
+import type { StringStorage } from './stringStorage';
+
+export interface FakeAdapters extends Adapters {
+  appLifecycle: FakeAppLifecycle;
+  clock: FakeClock;
+  keyValueStoreFactory: FakeKeyValueStoreFactory;
+  secureStore: FakeSecureStore;
+  /** Holds everything that survives a restart of this fake device. */
+  storage: StringStorage;
+}
+
+/** The adapters that differ between the preview and tests. */
+type HostAdapters = Pick<
+  FakeAdapters,
+  'clock' | 'cryptography' | 'DateTimePicker' | 'locale' | 'storage'
+>;
+
+export function createFakeAdapters(host: HostAdapters): FakeAdapters {
+  return {
+    ...host,
+    appLifecycle: createFakeAppLifecycle(),
+    haptics: { playSuccess: () => undefined },
+    keyValueStoreFactory: createFakeKeyValueStoreFactory(host.storage),
+    secureStore: createFakeSecureStore(host.storage),
+  };
+}

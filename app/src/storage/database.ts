@@ -1,0 +1,54 @@
+import { actionLogSchema, type ActionLog } from '@/domain/habits/actionLog';
+import {
+  compareByTakenAt,
+  measurementSchema,
+  type Measurement,
+  type MeasurementKind,
+} from '@/domain/measurements/measurement';
+import {
+  DEFAULT_PREFERENCES,
+  preferencesSchema,
+  type Preferences,
+} from '@/domain/profile/preferences';
+import { profileSchema, type Profile } from '@/domain/profile/profile';
+
+import { createCollection, type Collection } from './collection';
+import { createDatedCollection, type DatedCollection } from './datedCollection';
+import { createLocalValue, type LocalValue } from './localValue';
+import type { StorageContext } from './storageContext';
+
+/** Everything that the app stores. A collection's `name` is part of the stored format. */
+export interface Database {
+  actionLogs: DatedCollection<ActionLog>;
+  /** One collection per kind, so that a chart reads only its own records. */
+  measurements: Record<MeasurementKind, DatedCollection<Measurement>>;
+  preferences: LocalValue<Preferences>;
+  profiles: Collection<Profile>;
+}
+
+export function createDatabase(context: StorageContext): Database {
+  function createMeasurementCollection(kind: MeasurementKind): DatedCollection<Measurement> {
+    return createDatedCollection(context, {
+      name: `measurements.${kind}`,
+      schema: measurementSchema,
+      compareWithinDay: compareByTakenAt,
+    });
+  }
+
+  return {
+    actionLogs: createDatedCollection(context, { name: 'actionLogs', schema: actionLogSchema }),
+    measurements: {
+      weight: createMeasurementCollection('weight'),
+      bp: createMeasurementCollection('bp'),
+      glucose: createMeasurementCollection('glucose'),
+      alcohol: createMeasurementCollection('alcohol'),
+      hr: createMeasurementCollection('hr'),
+    },
+    preferences: createLocalValue(context, {
+      name: 'preferences',
+      schema: preferencesSchema,
+      defaultValue: DEFAULT_PREFERENCES,
+    }),
+    profiles: createCollection(context, { name: 'profiles', schema: profileSchema }),
+  };
+}

@@ -1,0 +1,110 @@
+import type { z } from 'zod';
+
+import {
+  addMonths,
+  getMonth,
+  isInRange,
+  type DateRange,
+  type LocalDate,
+  type LocalMonth,
+} from '@/domain/dates/localDate';
+import { compareIsoStrings, type DatedRecord, type Draft } from '@/domain/records/record';
+
+import { createObservableReader, type Observable } from './observable';
+import { createPartitionTable } from './partitionTable';
+import type { StorageContext } from './storageContext';
+
+/** Locates a record without a scan of every month. */
+export type RecordKey = Pick<DatedRecord, 'id' | 'localDate'>;
+
+/** Lists are ordered oldest first. Only the months that a call needs are read. */
+export interface DatedCollectionReader<T extends DatedRecord> {
+  listRange(range: DateRange): T[];
+  listMonth(month: LocalMonth): T[];
+  /** Returns every month that was written to, including those whose records are all deleted. */
+  listMonths(): LocalMonth[];
+  listAll(): T[];
+  findByKey(key: RecordKey): T | undefined;
+  findEarliest(): T | undefined;
+  findLatest(predicate?: (record: T) => boolean): T | undefined;
+}
+
+/** Synced records partitioned by the month of their `localDate`. */
+export interface DatedCollection<T extends DatedRecord>
+  extends DatedCollectionReader<T>, Observable<DatedCollectionReader<T>> {
+  /** Inserts the record, or replaces the one with the same id and month. */
+  save(draft: Draft<T> & { localDate: LocalDate }): T;
+  /** Replaces the record at `key`. `draft` may have another `localDate`. */
+  replace(key: RecordKey, draft: Draft<T> & { localDate: LocalDate }): T;
+  remove(key: RecordKey): void;
+}
+
+interface DatedCollectionOptions<T> {
+  name: string;
+  schema: z.ZodType<T>;
+  /** Orders records of the same `localDate`. The default is insertion order. */
+  compareWithinDay?(first: T, second: T): number;
+}
+
+export function createDatedCollection<T extends DatedRecord>(
+  context: StorageContext,
+  { name, schema, compareWithinDay = () => 0 }: DatedCollectionOptions<T>,
+): DatedCollection<T> {
+  const reader: DatedCollectionReader<T> = {
+    listMonths: () => table.listPartitions(),
+    listAll: () => reader.listMonths().flatMap(reader.listMonth),
+
+    listMonth(month) {
+      return table
+        .listRecords(month)
+        .sort(
+          (first, second) =>
+            compareIsoStrings(first.localDate, second.localDate) || compareWithinDay(first, second),
+        );
+    },
+
+    listRange(range) {
+      const records: T[] = [];
+      const endMonth = getMonth(range.endDate);
+      for (let month = getMonth(range.startDate); month <= endMonth; month = addMonths(month, 1)) {
+        records.push(...reader.listMonth(month));
+      }
+      return records.filter(({ localDate }) => isInRange(localDate, range));
+    },
+
+    findByKey({ id, localDate }) {
+      return table.listRecords(getMonth(localDate)).find((record) => record.id === id);
+    },
+
+    findEarliest() {
+      for (const month of reader.listMonths()) {
+        const [record] = reader.listMonth(month);
+        if (record) return record;
+      }
+      return undefined;
+    },
+
+    findLatest(predicate = () => true) {
+      for (const month of [...reader.listMonths()].reverse()) {
+        const record = reader.listMonth(month).findLast(predicate);
+        if (record) return record;
+      }
+      return undefined;
+    },
+  };
+  const { notifyChange, ...observable } = createObservableReader(reader);
+  const table = createPartitionTable(context, { name, schema, onChange: notifyChange });
+
+  return {
+    ...reader,
+    ...observable,
+    save: (draft) => table.saveRecord(draft, getMonth(draft.localDate)),
+    replace: (key, draft) =>
+      table.saveRecord(
+        { ...draft, id: key.id },
+        getMonth(draft.localDate),
+        getMonth(key.localDate),
+      ),
+    remove: (key) => table.removeRecord(key.id, getMonth(key.localDate)),
+  };
+}
