@@ -1,6 +1,7 @@
 """Starts the development API: `python -m dev`."""
 
 import argparse
+import asyncio
 import contextlib
 import socket
 import sys
@@ -9,6 +10,8 @@ import psycopg
 from sqlalchemy.exc import ArgumentError, DBAPIError
 
 from dev.databases import create_database_if_missing, drop_database, get_database_url
+from dev.sample_data import TEST_CLINICIAN, TEST_PATIENT_EMAIL
+from dev.seeding import seed_database
 from dev.settings import (
     CONSOLE_PORT,
     INBOX_PORT,
@@ -34,7 +37,7 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("--reset-database", action="store_true", help="drop the database first")
     parser.add_argument("--smtp-port", type=int, default=SMTP_PORT)
     parser.add_argument("--allowed-origins", help="comma-separated browser origins")
-    parser.add_argument("--no-sample-threads", action="store_true")
+    parser.add_argument("--no-sample-threads", action="store_true", help="seed only the clinician")
     parser.add_argument(
         "--sign-in-limit", type=int, help="hourly limit of sign-in requests per email and client"
     )
@@ -58,9 +61,12 @@ def create_settings(arguments: argparse.Namespace) -> Settings:
 
 def bind_socket(host: str, port: int) -> socket.socket:
     try:
-        return socket.create_server((host, port))
+        listening_socket = socket.create_server((host, port))
     except (OSError, OverflowError) as error:
         raise StartupError(f"cannot listen on {host}:{port} ({error})") from error
+    # asyncio disables Nagle's algorithm only on connections to a socket that it created itself.
+    listening_socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+    return listening_socket
 
 
 def prepare_database(database_url: str, *, should_reset: bool) -> None:
@@ -82,6 +88,8 @@ def print_addresses(host: str, port: int) -> None:
         f"Preview  http://localhost:{PREVIEW_PORT}",
         f"Console  http://localhost:{CONSOLE_PORT}",
         f"Inbox    http://127.0.0.1:{INBOX_PORT} (sign-in codes arrive here)",
+        f"Test clinician  {TEST_CLINICIAN.email}",
+        f"Test patient    {TEST_PATIENT_EMAIL}, or any other address",
         sep="\n",
         flush=True,
     )
@@ -97,6 +105,7 @@ def main() -> None:
         prepare_database(settings.database_url, should_reset=arguments.reset_database)
     except StartupError as error:
         sys.exit(f"The API cannot start: {' '.join(str(error).split())}")
+    asyncio.run(seed_database(settings, has_sample_threads=not arguments.no_sample_threads))
     print_addresses(arguments.host, listening_socket.getsockname()[1])
     server = create_uvicorn_server(create_app(settings), arguments.host, arguments.port)
     with contextlib.suppress(KeyboardInterrupt):

@@ -7,9 +7,12 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 from starlette.types import Lifespan
 
+from sorrel.accounts.router import router as accounts_router
+from sorrel.chat.router import router as chat_router
 from sorrel.error_handling import register_error_handlers
 from sorrel.errors import ErrorResponse
 from sorrel.health.router import router as health_router
+from sorrel.privacy.router import router as privacy_router
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -26,5 +29,6 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
     register_error_handlers(api)
-    api.include_router(health_router)
+    for router in (health_router, accounts_router, chat_router, privacy_router):
+        api.include_router(router)
     return api

@@ -5,7 +5,8 @@ import logging
 import uvicorn
 from fastapi import FastAPI
 
-MAX_SOCKET_FRAME_BYTES = 256 * 1024
+from sorrel.socket_server import MAX_FRAME_BYTES
+
 SHUTDOWN_TIMEOUT_SECONDS = 5
 
 
@@ -25,7 +26,7 @@ def create_uvicorn_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
         access_log=False,
         server_header=False,
         ws="websockets-sansio",
-        ws_max_size=MAX_SOCKET_FRAME_BYTES,
+        ws_max_size=MAX_FRAME_BYTES,
         # A compression context nearly doubles the memory of an idle socket.
         ws_per_message_deflate=False,
         # Engine.IO has its own heartbeat.

@@ -13,7 +13,7 @@ Secret = Annotated[SecretStr, Field(min_length=MIN_SECRET_LENGTH)]
 
 
 class DatabaseSettings(BaseSettings):
-    """The subset that migrations need."""
+    """The subset that Alembic's own command line needs."""
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
@@ -41,6 +41,7 @@ class Settings(DatabaseSettings):
     patient_session_hours: PositiveInt = 90 * 24
     clinician_session_hours: PositiveInt = 12
     session_check_interval_seconds: PositiveFloat = 30
+    job_interval_seconds: PositiveFloat = 60
 
     code_requests_per_email_per_hour: PositiveInt = 5
     code_requests_per_client_per_hour: PositiveInt = 30

@@ -1,0 +1,1 @@
+"""Messages between patients and clinicians, and the queue of threads."""

@@ -1,0 +1,1 @@
+"""Management of clinician accounts by an operator."""

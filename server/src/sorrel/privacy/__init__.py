@@ -1,0 +1,1 @@
+"""Export and deletion of everything that the server holds about a patient."""

@@ -1,0 +1,26 @@
+from pydantic import AwareDatetime
+
+from sorrel.accounts.schemas import AccountProfile
+from sorrel.api_model import ApiModel
+from sorrel.audit.schemas import AuditEntry
+from sorrel.chat.schemas import Message, QueueThread
+
+
+class ExportedAccount(AccountProfile):
+    created_at: AwareDatetime
+
+
+class ExportedSession(ApiModel):
+    created_at: AwareDatetime
+    expires_at: AwareDatetime
+
+
+class AccountExport(ApiModel):
+    """The email address is absent because the server holds only a keyed hash of it."""
+
+    exported_at: AwareDatetime
+    account: ExportedAccount
+    sessions: list[ExportedSession]
+    threads: list[QueueThread]
+    messages: list[Message]
+    access_log: list[AuditEntry]

@@ -1,0 +1,1 @@
+"""Fixed-window limits, counted in PostgreSQL so that all processes share them."""

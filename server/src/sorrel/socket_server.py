@@ -1,0 +1,54 @@
+"""Configuration of the Socket.IO server."""
+
+from collections.abc import Mapping
+from functools import partial
+
+from socketio import AsyncRedisManager, AsyncServer
+from sqlalchemy import make_url
+
+from sorrel.settings import Settings
+
+# 4,000 characters take 48,000 bytes when each is escaped as a surrogate pair. The margin lets an
+# overlong message get an error acknowledgement; a larger frame closes the socket.
+MAX_FRAME_BYTES = 256 * 1024
+REDIS_TIMEOUT_SECONDS = 1
+
+
+def is_origin_allowed(
+    allowed_origins: list[str], origin: str | None, environ: Mapping[str, str]
+) -> bool:
+    """Allow the configured origins and the server's own, which React Native sends."""
+    if origin is None or origin in allowed_origins:
+        return True
+    origin_host = origin.partition("://")[2]
+    return remove_default_port(origin_host) == remove_default_port(environ.get("HTTP_HOST", ""))
+
+
+def remove_default_port(host: str) -> str:
+    return host.removesuffix(":443").removesuffix(":80")
+
+
+def create_redis_manager(redis_url: str, database_url: str) -> AsyncRedisManager:
+    return AsyncRedisManager(
+        redis_url,
+        # Channels span all databases of a Redis server, which other deployments may share.
+        channel=f"sorrel:{make_url(database_url).database}",
+        redis_options={
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+    )
+
+
+def create_socket_server(settings: Settings) -> AsyncServer:
+    redis_url = settings.redis_url
+    return AsyncServer(
+        async_mode="asgi",
+        client_manager=create_redis_manager(redis_url, settings.database_url)
+        if redis_url
+        else None,
+        # Polling would need sticky sessions with several processes.
+        transports=["websocket"],
+        cors_allowed_origins=partial(is_origin_allowed, settings.allowed_origins),
+        max_http_buffer_size=MAX_FRAME_BYTES,
+    )
