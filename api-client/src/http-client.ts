@@ -1,0 +1,117 @@
+import { AxiosError, create, isAxiosError, type AxiosRequestConfig } from 'axios';
+
+import { ApiError, isErrorResponse } from './api-error';
+import { REQUEST_TIMEOUT_MS, type ClientOptions } from './client-options';
+import type { operations } from './schema.generated';
+import type {
+  AssignmentRequest,
+  CodeRequest,
+  CodeVerification,
+  HistoryQuery,
+  QueueQuery,
+  UrgencyRequest,
+} from './types';
+
+const NO_CONTENT_STATUS = 204;
+
+type ResponseBody<Operation extends keyof operations> = operations[Operation]['responses'] extends {
+  200: { content: { 'application/json': infer Body } };
+}
+  ? Body
+  : undefined;
+
+export type ApiClient = ReturnType<typeof createApiClient>;
+
+/**
+ * One method per route. A failed request rejects with an `ApiError`.
+ *
+ * @example
+ * const api = createApiClient({ baseUrl, getToken: () => session.token });
+ * const { messages, hasMore } = await api.getHistory({ after: 12 });
+ */
+export function createApiClient({ baseUrl, getToken }: ClientOptions) {
+  const http = create({
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    // Without it, a timeout has the same code as an aborted request.
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  async function sendPublicRequest<Operation extends keyof operations>(
+    config: AxiosRequestConfig,
+  ): Promise<ResponseBody<Operation>> {
+    const { status, data } = await http.request<unknown>(config).catch((error: unknown) => {
+      throw convertRequestError(error);
+    });
+    // A captive portal answers any request with status 200 and a web page.
+    if (status !== NO_CONTENT_STATUS && (typeof data !== 'object' || data === null)) {
+      throw new ApiError('unexpected_response', `The response with status ${status} is not JSON.`);
+    }
+    return (status === NO_CONTENT_STATUS ? undefined : data) as ResponseBody<Operation>;
+  }
+
+  async function sendRequest<Operation extends keyof operations>(config: AxiosRequestConfig) {
+    const token = await getToken();
+    const headers = token === null ? {} : { Authorization: `Bearer ${token}` };
+    return sendPublicRequest<Operation>({ ...config, headers });
+  }
+
+  return {
+    getHealth: () => sendPublicRequest<'getHealth'>({ url: '/health' }),
+
+    requestCode: (data: CodeRequest) =>
+      sendPublicRequest<'requestCode'>({ method: 'POST', url: '/auth/request', data }),
+    verifyCode: (data: CodeVerification) =>
+      sendPublicRequest<'verifyCode'>({ method: 'POST', url: '/auth/verify', data }),
+    signOut: () => sendRequest<'signOut'>({ method: 'POST', url: '/auth/sign-out' }),
+
+    getAccount: () => sendRequest<'getAccount'>({ url: '/account' }),
+    exportAccount: () => sendRequest<'exportAccount'>({ url: '/account/export' }),
+    deleteAccount: () => sendRequest<'deleteAccount'>({ method: 'DELETE', url: '/account' }),
+
+    getHistory: (params?: HistoryQuery) =>
+      sendRequest<'getHistory'>({ url: '/chat/messages', params }),
+
+    getQueue: (params?: QueueQuery) => sendRequest<'getQueue'>({ url: '/chat/queue', params }),
+    getQueueCounts: () => sendRequest<'getQueueCounts'>({ url: '/chat/queue/counts' }),
+    getThreadHistory: (threadId: string, params?: HistoryQuery) =>
+      sendRequest<'getThreadHistory'>({ url: buildThreadUrl(threadId, 'messages'), params }),
+    assignThread: (threadId: string, data: AssignmentRequest) =>
+      sendRequest<'assignThread'>({
+        method: 'PUT',
+        url: buildThreadUrl(threadId, 'assignee'),
+        data,
+      }),
+    unassignThread: (threadId: string) =>
+      sendRequest<'unassignThread'>({
+        method: 'DELETE',
+        url: buildThreadUrl(threadId, 'assignee'),
+      }),
+    setThreadUrgency: (threadId: string, data: UrgencyRequest) =>
+      sendRequest<'setThreadUrgency'>({
+        method: 'PUT',
+        url: buildThreadUrl(threadId, 'urgency'),
+        data,
+      }),
+  } satisfies Record<keyof operations, unknown>;
+}
+
+function buildThreadUrl(threadId: string, resource: string): string {
+  return `/chat/threads/${encodeURIComponent(threadId)}/${resource}`;
+}
+
+function convertRequestError(error: unknown): unknown {
+  if (!isAxiosError<unknown>(error)) {
+    return error;
+  }
+  if (error.code === AxiosError.ETIMEDOUT) {
+    return new ApiError('timeout', `No response arrived within ${REQUEST_TIMEOUT_MS} ms.`);
+  }
+  if (error.response === undefined) {
+    return new ApiError('network', 'The server is unreachable.');
+  }
+  if (isErrorResponse(error.response.data)) {
+    return ApiError.fromDetail(error.response.data.error);
+  }
+  return new ApiError('unexpected_response', `The response has status ${error.response.status}.`);
+}

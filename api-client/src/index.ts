@@ -1,0 +1,14 @@
+export { ApiError, type ApiErrorCode } from './api-error';
+export {
+  createClinicianSocket,
+  createPatientSocket,
+  type ChatSocket,
+  type ClinicianEvents,
+  type ClinicianSocket,
+  type ConnectionEvents,
+  type PatientEvents,
+  type PatientSocket,
+} from './chat-socket';
+export { REQUEST_TIMEOUT_MS, type ClientOptions } from './client-options';
+export { createApiClient, type ApiClient } from './http-client';
+export type * from './types';
