@@ -4,6 +4,7 @@ import hmac
 import os
 from uuid import UUID
 
+import jwt
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 from cryptography.hazmat.primitives.hashes import SHA256
 from cryptography.hazmat.primitives.kdf.hkdf import HKDF
@@ -11,6 +12,7 @@ from pydantic import SecretStr
 
 from sorrel.settings import Settings
 
+TOKEN_ALGORITHM = "HS256"  # noqa: S105 (not a password)
 CIPHERTEXT_VERSION = b"\x01"
 NONCE_SIZE = 12
 
@@ -22,7 +24,7 @@ def derive_key(secret: SecretStr, purpose: str) -> bytes:
 
 class Keyring:
     def __init__(self, settings: Settings) -> None:
-        self.token_key = derive_key(settings.token_secret, "token")
+        self.token_key = jwt.Key.load(derive_key(settings.token_secret, "token"), TOKEN_ALGORITHM)
         self._code_key = derive_key(settings.token_secret, "sign-in code")
         self._client_key = derive_key(settings.token_secret, "client address")
         self._email_key = derive_key(settings.email_hash_secret, "email")

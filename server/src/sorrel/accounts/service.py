@@ -54,7 +54,17 @@ async def request_code(context: Context, email: str, client_address: str) -> Cod
     )
     await consume_quota(context, client_quota)
     await consume_quota(context, email_quota)
+    try:
+        code = await create_code(context, email_hash)
+        await send_code(context, email, code)
+    except ApiError:
+        # Otherwise retries during a lockout or an SMTP outage would block the address for an hour.
+        await refund_quota(context, email_quota)
+        raise
+    return CodeReceipt(expires_in_seconds=CODE_LIFETIME_MINUTES * 60)
 
+
+async def create_code(context: Context, email_hash: bytes) -> str:
     code = f"{secrets.randbelow(1_000_000):06d}"
     now = context.clock()
     async with context.database.begin_transaction() as session:
@@ -63,15 +73,16 @@ async def request_code(context: Context, email: str, client_address: str) -> Cod
             raise build_lockout_error(challenge, now)
         challenge.code_hash = context.keyring.hash_code(email_hash, code)
         challenge.code_expires_at = now + timedelta(minutes=CODE_LIFETIME_MINUTES)
+    return code
 
+
+async def send_code(context: Context, email: str, code: str) -> None:
     text = CODE_MAIL_TEXT.format(code=code, minutes=CODE_LIFETIME_MINUTES)
     try:
         await context.mail_sender.send_mail(recipient=email, subject=CODE_MAIL_SUBJECT, text=text)
     except MailDeliveryError as error:
         logger.error("Sending a sign-in code failed: %s", error)
-        await refund_quota(context, email_quota)
         raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "The code could not be sent.") from None
-    return CodeReceipt(expires_in_seconds=CODE_LIFETIME_MINUTES * 60)
 
 
 async def verify_code(

@@ -13,8 +13,8 @@ from sorrel.accounts.models import Account, AuthSession, Role
 from sorrel.accounts.schemas import AccountProfile, SignInResult
 from sorrel.context import Context
 from sorrel.errors import ApiError, ErrorCode
+from sorrel.keyring import TOKEN_ALGORITHM
 
-TOKEN_ALGORITHM = "HS256"  # noqa: S105 (not a password)
 REVOCATION_CHANNEL = "session_revoked"
 
 _active_sessions = (

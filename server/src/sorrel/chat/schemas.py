@@ -24,7 +24,9 @@ def check_body(body: str) -> str:
 
 
 # With a length constraint, Pydantic also rejects lone surrogates.
-Body = Annotated[str, Field(min_length=1, max_length=MAX_BODY_LENGTH), AfterValidator(check_body)]
+Body = Annotated[
+    str, Field(strict=True, min_length=1, max_length=MAX_BODY_LENGTH), AfterValidator(check_body)
+]
 PageSize = Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)]
 SequenceNumber = Annotated[int, Field(ge=0, le=MAX_SEQUENCE)]
 

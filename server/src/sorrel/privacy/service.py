@@ -45,7 +45,7 @@ async def delete_account(context: Context, account_id: UUID) -> list[UUID]:
     email_hash = select(Account.email_hash).where(Account.id == account_id).scalar_subquery()
     async with context.database.begin_transaction() as session:
         # Threads before the account: sending locks them in that order, and the reverse deadlocks.
-        thread_ids = await session.scalars(
+        deleted_threads = await session.exec(
             delete(ChatThread)
             .where(col(ChatThread.patient_id) == account_id)
             .returning(col(ChatThread.id))
@@ -55,4 +55,4 @@ async def delete_account(context: Context, account_id: UUID) -> list[UUID]:
             delete(SignInChallenge).where(col(SignInChallenge.email_hash) == email_hash)
         )
         await session.exec(delete(Account).where(col(Account.id) == account_id))
-    return list(thread_ids)
+    return list(deleted_threads.scalars())

@@ -68,7 +68,7 @@ async def consume_quota(context: Context, quota: Quota) -> None:
 
 
 async def refund_quota(context: Context, quota: Quota) -> None:
-    """Undo `consume_quota` for a request that failed through no fault of the client."""
+    """Undo `consume_quota` for a request that had no effect."""
     async with context.database.connect_autocommit() as connection:
         await connection.execute(
             update(RateLimitCounter)

@@ -1,0 +1,57 @@
+"""Runs the server in a thread or in a child process, on a free loopback port."""
+
+import asyncio
+import os
+import socket
+import sys
+from collections.abc import AsyncIterator, Mapping
+from contextlib import asynccontextmanager
+from threading import Thread
+
+from fastapi import FastAPI
+
+from sorrel.serving import create_uvicorn_server
+from sorrel.settings import SERVER_DIRECTORY
+from tests.support.waiting import wait_until
+
+HOST = "127.0.0.1"
+PROCESS_TIMEOUT_SECONDS = 60
+
+
+@asynccontextmanager
+async def run_server_thread(app: FastAPI) -> AsyncIterator[str]:
+    server = create_uvicorn_server(app, HOST, port=0)
+    thread = Thread(target=server.run, daemon=True)
+    thread.start()
+    try:
+        await wait_until(lambda: server.started)
+        yield f"http://{HOST}:{server.servers[0].sockets[0].getsockname()[1]}"
+    finally:
+        server.should_exit = True
+        await asyncio.to_thread(thread.join)
+
+
+@asynccontextmanager
+async def run_server_process(environment: Mapping[str, str], *options: str) -> AsyncIterator[str]:
+    """Run `python -m dev`, which prints its URL first, once its socket is listening."""
+    process = await asyncio.create_subprocess_exec(
+        *(sys.executable, "-m", "dev", "--port", "0", *options),
+        cwd=SERVER_DIRECTORY,
+        env={**os.environ, **environment},
+        stdout=asyncio.subprocess.PIPE,
+    )
+    try:
+        assert process.stdout is not None
+        first_line = await asyncio.wait_for(process.stdout.readline(), PROCESS_TIMEOUT_SECONDS)
+        yield first_line.decode().split()[-1]
+    finally:
+        if process.returncode is None:
+            process.terminate()
+        await process.communicate()
+
+
+def reserve_refusing_port() -> socket.socket:
+    """Return a bound socket that doesn't listen, so that connections to its port are refused."""
+    reserved_socket = socket.socket()
+    reserved_socket.bind((HOST, 0))
+    return reserved_socket

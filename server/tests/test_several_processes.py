@@ -1,0 +1,60 @@
+import asyncio
+import os
+from contextlib import AsyncExitStack
+
+import pytest
+
+from sorrel.context import Context
+from tests.conftest import StartServer
+from tests.support.clients import Clinician, Patient
+from tests.support.driver import Driver
+from tests.support.fakes import FakeMailSender
+from tests.support.servers import run_server_process
+
+REDIS_URL = os.environ.get("REDIS_URL", "")
+
+requires_redis = pytest.mark.skipif(not REDIS_URL, reason="REDIS_URL is not set")
+
+
+@requires_redis
+async def test_messages_cross_between_two_processes(
+    context: Context,
+    mail_sender: FakeMailSender,
+    exit_stack: AsyncExitStack,
+    patient: Patient,
+    clinician: Clinician,
+) -> None:
+    environment = {"DATABASE_URL": context.settings.database_url}
+    first_url, second_url = await asyncio.gather(
+        exit_stack.enter_async_context(run_server_process(environment)),
+        exit_stack.enter_async_context(run_server_process(environment)),
+    )
+    first_driver = Driver(first_url, context, mail_sender, exit_stack)
+    second_driver = Driver(second_url, context, mail_sender, exit_stack)
+    patient = await first_driver.connect_client(Patient, patient.token, patient.account)
+    clinician = await second_driver.connect_client(Clinician, clinician.token, clinician.account)
+
+    question = await patient.send_message()
+    [thread] = await clinician.socket.wait_for_events("thread:update")
+    reply = await clinician.send_reply(thread["id"])
+
+    assert await patient.socket.wait_for_events("message:new", 2) == [question, reply]
+
+
+async def test_message_is_acknowledged_while_redis_is_unreachable(
+    start_server: StartServer, refusing_port: int
+) -> None:
+    driver = await start_server(redis_url=f"redis://127.0.0.1:{refusing_port}")
+    patient = await driver.connect_patient()
+
+    assert "message" in await patient.emit_message()
+
+
+async def test_sign_out_disconnects_a_socket_on_another_server(
+    start_server: StartServer, patient: Patient
+) -> None:
+    other_socket = await (await start_server()).connect_socket({"token": patient.token})
+
+    await patient.http.post("/auth/sign-out")
+
+    assert await other_socket.wait_for_disconnect() == "server disconnect"
