@@ -1,5 +1,4 @@
 import jwt
-import pytest
 
 from sorrel.clinicians.schemas import ClinicianSelector
 from sorrel.clinicians.service import disable_clinician, enable_clinician

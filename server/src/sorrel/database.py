@@ -1,12 +1,13 @@
 """Connections to PostgreSQL."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
 
 import psycopg
 from sqlalchemy import URL, make_url
-from sqlalchemy import exc as sqlalchemy_errors
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -18,11 +19,12 @@ CONNECTION_OPTIONS: dict[str, Any] = {
     "options": "-c statement_timeout=5000",
 }
 
-DATABASE_UNAVAILABLE_ERRORS = (
-    psycopg.OperationalError,
-    sqlalchemy_errors.OperationalError,
-    sqlalchemy_errors.TimeoutError,
-)
+
+class PoolTimeoutError(Exception):
+    """No connection became free within POOL_TIMEOUT_SECONDS."""
+
+
+DATABASE_UNAVAILABLE_ERRORS = (psycopg.OperationalError, OperationalError, PoolTimeoutError)
 
 
 def build_engine_url(database_url: str) -> URL:
@@ -39,21 +41,41 @@ class Database:
             build_engine_url(database_url),
             pool_size=pool_size,
             max_overflow=0,
-            pool_timeout=POOL_TIMEOUT_SECONDS,
             connect_args=CONNECTION_OPTIONS,
             hide_parameters=True,
         )
         self._autocommit_engine = self._engine.execution_options(isolation_level="AUTOCOMMIT")
+        # SQLAlchemy's pool lets a new caller overtake waiting ones, which under sustained load
+        # starves them until they time out. A semaphore admits callers in order of arrival.
+        self._pool_semaphore = asyncio.Semaphore(pool_size)
+
+    @asynccontextmanager
+    async def _reserve_connection(self) -> AsyncIterator[None]:
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await self._pool_semaphore.acquire()
+        except TimeoutError:
+            raise PoolTimeoutError from None
+        try:
+            yield
+        finally:
+            self._pool_semaphore.release()
 
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
         """Commit when the block ends, or roll back when it raises."""
-        async with AsyncSession(self._engine, expire_on_commit=False) as session, session.begin():
+        async with (
+            self._reserve_connection(),
+            AsyncSession(self._engine, expire_on_commit=False) as session,
+            session.begin(),
+        ):
             yield session
 
-    def connect_autocommit(self) -> AsyncConnection:
+    @asynccontextmanager
+    async def connect_autocommit(self) -> AsyncIterator[AsyncConnection]:
         """For a single statement: saves the round trips of BEGIN and COMMIT."""
-        return self._autocommit_engine.connect()
+        async with self._reserve_connection(), self._autocommit_engine.connect() as connection:
+            yield connection
 
     async def connect_unpooled(self) -> psycopg.AsyncConnection:
         """For LISTEN, which occupies its connection indefinitely."""

@@ -1,0 +1,38 @@
+import asyncio
+from collections.abc import AsyncIterator
+
+import pytest
+
+from sorrel.database import DATABASE_UNAVAILABLE_ERRORS, Database
+
+
+@pytest.fixture
+async def database(database_url: str) -> AsyncIterator[Database]:
+    database = Database(database_url, pool_size=1)
+    yield database
+    await database.close()
+
+
+async def test_pool_serves_callers_in_order_of_arrival(database: Database) -> None:
+    served_callers: list[str] = []
+
+    async def query_twice(caller: str) -> None:
+        for _ in range(2):
+            async with database.connect_autocommit() as connection:
+                await connection.exec_driver_sql("SELECT 1")
+                served_callers.append(caller)
+
+    await asyncio.gather(query_twice("a"), query_twice("b"), query_twice("c"))
+
+    assert served_callers == ["a", "b", "c", "a", "b", "c"]
+
+
+async def test_exhausted_pool_times_out(
+    database: Database, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setattr("sorrel.database.POOL_TIMEOUT_SECONDS", 0.05)
+
+    async with database.connect_autocommit():
+        with pytest.raises(DATABASE_UNAVAILABLE_ERRORS):
+            async with database.connect_autocommit():
+                pass
