@@ -1,0 +1,191 @@
+import { z } from 'zod';
+
+import {
+  addDays,
+  localDateSchema,
+  localTimeSchema,
+  toInstant,
+  toLocalDate,
+} from '../dates/localDate';
+
+import { REMINDER_TYPES, type ReminderDetails, type ReminderType } from './reminder';
+import { findNextDate, SCHEDULE_KINDS, type Schedule, type ScheduleKind } from './schedule';
+
+export const REMINDER_LIMITS = {
+  titleLength: 60,
+  doseLength: 40,
+  timeCount: 12,
+  minIntervalDays: 2,
+  maxIntervalDays: 365,
+} as const;
+
+const { titleLength, doseLength, timeCount, minIntervalDays, maxIntervalDays } = REMINDER_LIMITS;
+
+const fieldsSchema = z.object({
+  type: z.enum(REMINDER_TYPES),
+  title: z
+    .string()
+    .trim()
+    .min(1, 'Enter a name.')
+    .max(titleLength, `Use ${titleLength} characters or fewer.`),
+  dose: z.string().trim().max(doseLength, `Use ${doseLength} characters or fewer.`),
+  kind: z.enum(SCHEDULE_KINDS),
+  times: z
+    .array(localTimeSchema)
+    .min(1, 'Add a time.')
+    .max(timeCount, `A reminder can have up to ${timeCount} times a day.`)
+    .refine((times) => new Set(times).size === times.length, 'Each time can be added only once.'),
+  days: z.array(z.int().min(0).max(6)),
+  /** The text of the number field. */
+  intervalDays: z.string().trim(),
+  date: localDateSchema,
+  endDate: localDateSchema.nullable(),
+  alertsDayBefore: z.boolean(),
+});
+
+/** Fields that the chosen type or kind does not use are ignored. */
+export type ReminderFormValues = z.infer<typeof fieldsSchema>;
+
+export interface ReminderFormContext {
+  now: Date;
+  isPro: boolean;
+  /** The reminder being edited. */
+  savedDetails?: ReminderDetails;
+}
+
+type FormErrors = Partial<Record<keyof ReminderFormValues, string>>;
+
+export function requiresPro(type: ReminderType, kind: ScheduleKind): boolean {
+  return kind !== 'daily' && !(type === 'appointment' && kind === 'once');
+}
+
+/** A saved reminder keeps its kind of schedule, and stays editable, after Pro is lost. */
+export function isScheduleLocked(
+  type: ReminderType,
+  kind: ScheduleKind,
+  { isPro, savedDetails }: Omit<ReminderFormContext, 'now'>,
+): boolean {
+  const isSaved = savedDetails?.type === type && savedDetails.schedule.kind === kind;
+  return requiresPro(type, kind) && !isPro && !isSaved;
+}
+
+export function canHaveDose(type: ReminderType): boolean {
+  return type === 'medication' || type === 'vaccine';
+}
+
+export function canAlertDayBefore(type: ReminderType): boolean {
+  return type === 'appointment' || type === 'lab';
+}
+
+function toSchedule(values: ReminderFormValues): Schedule {
+  const { kind, date } = values;
+  const times = [...values.times].sort();
+  switch (kind) {
+    case 'daily':
+      return { kind, times };
+    case 'weekly':
+      return { kind, times, days: [...new Set(values.days)].sort() };
+    case 'interval':
+      return { kind, times, date, intervalDays: Number(values.intervalDays) };
+    case 'once':
+      return { kind, times, date };
+  }
+}
+
+function toDetails(values: ReminderFormValues): ReminderDetails {
+  const { type, title, dose, kind, endDate, alertsDayBefore } = values;
+  return {
+    type,
+    title,
+    dose: canHaveDose(type) && dose !== '' ? dose : null,
+    schedule: toSchedule(values),
+    endDate: kind === 'once' ? null : endDate,
+    alertsDayBefore: canAlertDayBefore(type) && alertsDayBefore,
+  };
+}
+
+function isValidInterval(text: string): boolean {
+  return /^\d+$/.test(text) && Number(text) >= minIntervalDays && Number(text) <= maxIntervalDays;
+}
+
+function validateOneOffDate(
+  { date, times }: ReminderFormValues,
+  { now, savedDetails }: ReminderFormContext,
+): FormErrors {
+  const savedTimes = savedDetails?.schedule.date === date ? savedDetails.schedule.times : [];
+  if (times.every((time) => savedTimes.includes(time) || toInstant(date, time) > now)) return {};
+  return date < toLocalDate(now)
+    ? { date: 'Choose today or a later date.' }
+    : { times: 'That time has already passed. Choose a later one.' };
+}
+
+function validateEndDate(
+  values: ReminderFormValues,
+  { now, savedDetails }: ReminderFormContext,
+): FormErrors {
+  const { endDate, times } = values;
+  const today = toLocalDate(now);
+  if (endDate === null) return {};
+  if (endDate < today) {
+    return endDate === savedDetails?.endDate ? {} : { endDate: 'Choose today or a later date.' };
+  }
+  // An existing course can be ended today, even after its last dose.
+  if (savedDetails && endDate === today) return {};
+
+  const hasTimeLeftToday = times.some((time) => toInstant(today, time) > now);
+  const fromDate = hasTimeLeftToday || savedDetails ? today : addDays(today, 1);
+  const firstDate = findNextDate(toSchedule(values), fromDate);
+  return firstDate !== undefined && firstDate <= endDate
+    ? {}
+    : { endDate: 'This ends before the first reminder. Choose a later date.' };
+}
+
+function validateSchedule(values: ReminderFormValues, context: ReminderFormContext): FormErrors {
+  const { type, kind, days, intervalDays } = values;
+  if (isScheduleLocked(type, kind, context)) return { kind: 'This schedule needs Sorrel Pro.' };
+  if (kind === 'once') return validateOneOffDate(values, context);
+  if (kind === 'weekly' && days.length === 0) return { days: 'Choose at least one day.' };
+  if (kind === 'interval' && !isValidInterval(intervalDays)) {
+    return { intervalDays: `Enter a whole number from ${minIntervalDays} to ${maxIntervalDays}.` };
+  }
+  return validateEndDate(values, context);
+}
+
+/** Returns the schema that validates the form and converts it to ReminderDetails. */
+export function createReminderFormSchema(
+  context: ReminderFormContext,
+): z.ZodType<ReminderDetails, ReminderFormValues> {
+  return fieldsSchema
+    .superRefine(
+      (values, refinement) => {
+        for (const [field, message] of Object.entries(validateSchedule(values, context))) {
+          refinement.addIssue({ code: 'custom', path: [field], message });
+        }
+      },
+      // The date arithmetic throws on a malformed date. Errors in the text fields do not affect it.
+      {
+        when: ({ issues }) => issues.every(({ path }) => /^(title|dose)$/.test(String(path?.[0]))),
+      },
+    )
+    .transform(toDetails);
+}
+
+/** Returns the form's initial values: those of `savedDetails`, or a daily medication at 08:00. */
+export function getReminderFormValues(
+  now: Date,
+  savedDetails?: ReminderDetails,
+): ReminderFormValues {
+  const schedule = savedDetails?.schedule;
+  return {
+    type: savedDetails?.type ?? 'medication',
+    title: savedDetails?.title ?? '',
+    dose: savedDetails?.dose ?? '',
+    kind: schedule?.kind ?? 'daily',
+    times: schedule?.times ?? ['08:00'],
+    days: schedule?.days ?? [],
+    intervalDays: String(schedule?.intervalDays ?? minIntervalDays),
+    date: schedule?.date ?? toLocalDate(now),
+    endDate: savedDetails?.endDate ?? null,
+    alertsDayBefore: savedDetails?.alertsDayBefore ?? true,
+  };
+}

@@ -1,0 +1,10 @@
+import type { DateRange } from '../dates/localDate';
+
+import type { AdherenceEvent } from './adherenceEvent';
+import type { ReminderVersion } from './reminder';
+
+/** The input of every selector. The database, or snapshots of its two collections, satisfy it. */
+export interface ReminderRecords {
+  reminderVersions: { listAll(): ReminderVersion[] };
+  adherenceEvents: { listRange(range: DateRange): AdherenceEvent[] };
+}
