@@ -1,0 +1,49 @@
+import { expect, type Browser, type Locator, type Page } from '@playwright/test';
+
+import { API_URL } from './environment';
+import { readSignInCode, type Clinician } from './server';
+
+export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
+
+/** Completes the sign-in form that `page` shows. */
+export async function signInToConsole(page: Page, email: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Work email' }).fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByRole('textbox', { name: 'Sign-in code' }).fill(await readSignInCode(email));
+}
+
+/** Opens the console in a browser context of its own, signed in and connected. */
+export async function openConsole(browser: Browser, clinician: Clinician): Promise<Page> {
+  const page = await browser.newPage({ viewport: DESKTOP_VIEWPORT });
+  await page.goto(API_URL);
+  await signInToConsole(page, clinician.email);
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+  return page;
+}
+
+export function getQueueRow(page: Page, patientName: string): Locator {
+  return page.getByRole('link', { name: patientName });
+}
+
+export function getConsoleMessages(page: Page): Locator {
+  return page.getByRole('log', { name: 'Messages' });
+}
+
+export function getReplyField(page: Page): Locator {
+  return page.getByRole('textbox', { name: 'Reply' });
+}
+
+/** `patientName` is the pseudonym of a patient whose thread is under the selected filter. */
+export async function openThread(page: Page, patientName: string): Promise<void> {
+  await getQueueRow(page, patientName).click();
+  await expect(page.getByRole('heading', { name: patientName })).toBeVisible();
+  await expect(getConsoleMessages(page)).toBeVisible();
+}
+
+/** Resolves once the server has acknowledged the reply. */
+export async function sendReply(page: Page, body: string): Promise<void> {
+  await getReplyField(page).fill(body);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await expect(getConsoleMessages(page).getByText(body)).toBeVisible();
+  await expect(getConsoleMessages(page).getByText(/^(Sending…|Waiting to send)$/)).toBeHidden();
+}
