@@ -1,4 +1,6 @@
+import { calculationSchema, type Calculation } from '@/domain/calculators/calculation';
 import { actionLogSchema, type ActionLog } from '@/domain/habits/actionLog';
+import { bloodTestSchema, type BloodTest } from '@/domain/labs/bloodTest';
 import {
   compareByTakenAt,
   measurementSchema,
@@ -11,19 +13,29 @@ import {
   type Preferences,
 } from '@/domain/profile/preferences';
 import { profileSchema, type Profile } from '@/domain/profile/profile';
+import {
+  compareScreenerResults,
+  screenerResultSchema,
+  type ScreenerResult,
+} from '@/domain/screener/screenerResult';
 
 import { createCollection, type Collection } from './collection';
 import { createDatedCollection, type DatedCollection } from './datedCollection';
 import { createLocalValue, type LocalValue } from './localValue';
+import { createProValues, type ProValues } from './proValues';
+import { createReminderCollections, type ReminderCollections } from './reminderCollections';
 import type { StorageContext } from './storageContext';
 
 /** Everything that the app stores. A collection's `name` is part of the stored format. */
-export interface Database {
+export interface Database extends ProValues, ReminderCollections {
   actionLogs: DatedCollection<ActionLog>;
+  bloodTests: DatedCollection<BloodTest>;
+  calculations: DatedCollection<Calculation>;
   /** One collection per kind, so that a chart reads only its own records. */
   measurements: Record<MeasurementKind, DatedCollection<Measurement>>;
   preferences: LocalValue<Preferences>;
   profiles: Collection<Profile>;
+  screenerResults: DatedCollection<ScreenerResult>;
 }
 
 export function createDatabase(context: StorageContext): Database {
@@ -36,7 +48,14 @@ export function createDatabase(context: StorageContext): Database {
   }
 
   return {
+    ...createProValues(context),
+    ...createReminderCollections(context),
     actionLogs: createDatedCollection(context, { name: 'actionLogs', schema: actionLogSchema }),
+    bloodTests: createDatedCollection(context, { name: 'bloodTests', schema: bloodTestSchema }),
+    calculations: createDatedCollection(context, {
+      name: 'calculations',
+      schema: calculationSchema,
+    }),
     measurements: {
       weight: createMeasurementCollection('weight'),
       bp: createMeasurementCollection('bp'),
@@ -50,5 +69,10 @@ export function createDatabase(context: StorageContext): Database {
       defaultValue: DEFAULT_PREFERENCES,
     }),
     profiles: createCollection(context, { name: 'profiles', schema: profileSchema }),
+    screenerResults: createDatedCollection(context, {
+      name: 'screenerResults',
+      schema: screenerResultSchema,
+      compareWithinDay: compareScreenerResults,
+    }),
   };
 }

@@ -10,7 +10,7 @@ export interface Unit<Id extends string = string> {
   optionLabel?: string;
   /** A value in this unit times `factor` is the canonical value. */
   factor: number;
-  /** The most decimals that are displayed. For a compound unit it applies to the minor part. */
+  /** The decimals to which a converted value is rounded. For a compound unit it applies to the minor part. */
   decimalCount: number;
   /** The second part of a compound unit, such as the inches of feet and inches. */
   minor?: { symbol: string; countPerMajor: number };
@@ -57,13 +57,19 @@ export interface DisplayPart {
   symbol: string;
 }
 
+/** A value that is exact with one more decimal was typed that way, so it reads back the same. */
+function getDisplayDecimalCount(value: number, { decimalCount }: Unit): number {
+  const isExact = Math.abs(value - roundToDecimals(value, decimalCount + 1)) < 1e-6;
+  return isExact ? decimalCount + 1 : decimalCount;
+}
+
 /** Returns one part, or the major and the minor part for a compound unit. */
 export function getDisplayParts(
   canonicalValue: number,
   unit: Unit,
-  decimalCount: number = unit.decimalCount,
 ): [DisplayPart] | [DisplayPart, DisplayPart] {
   const value = canonicalValue / unit.factor;
+  const decimalCount = getDisplayDecimalCount(value * (unit.minor?.countPerMajor ?? 1), unit);
   if (!unit.minor) {
     return [{ text: String(roundToDecimals(value, decimalCount)), symbol: unit.symbol }];
   }

@@ -1,0 +1,21 @@
+import type { Services } from '@/services/createServices';
+
+import type { FakeAdapters } from '../fakes/createFakeAdapters';
+
+/** What the app's frame exposes to the control panel and to end-to-end tests. */
+export interface PreviewDevice {
+  adapters: FakeAdapters;
+  services: Services;
+  /** Sets the clock and notifies the app as a return to the foreground does. */
+  setTime(now: Date): void;
+  /** Reloads the app, which keeps its storage. */
+  restart(): void;
+}
+
+declare global {
+  interface Window {
+    previewDevice?: PreviewDevice;
+  }
+}
+
+export const FONT_SCALE_KEY = 'fontScale';

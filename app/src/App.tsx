@@ -1,0 +1,50 @@
+import './global.css';
+
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { HeroUINativeProvider, type HeroUINativeConfig } from 'heroui-native/provider';
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useUniwind } from 'uniwind';
+
+import { DialogProvider } from './components/feedback/DialogProvider';
+import { Launch } from './navigation/Launch';
+import { RecoveryScreen } from './screens/recovery/Recovery.screen';
+import type { Services } from './services/createServices';
+import { ClockProvider } from './stores/clock';
+import { ServicesContext } from './stores/useServices';
+import { FONT_ASSETS } from './theme/fonts';
+
+const HERO_UI_CONFIG: HeroUINativeConfig = {
+  devInfo: { stylingPrinciples: false },
+  // The inset keeps a toast above the tab bar and a screen's footer button.
+  toast: { insets: { bottom: 100, left: 16, right: 16 }, maxVisibleToasts: 1 },
+};
+
+/** The entry point must supply the safe-area insets above this component. */
+export function App({ services }: { services: Services }): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const { theme } = useUniwind();
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <ServicesContext value={services}>
+      <ClockProvider>
+        <GestureHandlerRootView>
+          <KeyboardProvider>
+            <HeroUINativeProvider config={HERO_UI_CONFIG}>
+              <DialogProvider>
+                <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
+                <ErrorBoundary FallbackComponent={RecoveryScreen}>
+                  <Launch />
+                </ErrorBoundary>
+              </DialogProvider>
+            </HeroUINativeProvider>
+          </KeyboardProvider>
+        </GestureHandlerRootView>
+      </ClockProvider>
+    </ServicesContext>
+  );
+}

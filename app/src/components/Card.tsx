@@ -1,0 +1,8 @@
+import { Surface } from 'heroui-native/surface';
+import { cn } from 'heroui-native/utils';
+import type { ReactElement } from 'react';
+import type { ViewProps } from 'react-native';
+
+export function Card({ className, ...props }: ViewProps): ReactElement {
+  return <Surface className={cn('gap-3 rounded-3xl p-4', className)} {...props} />;
+}

@@ -1,0 +1,53 @@
+import { cn } from 'heroui-native/utils';
+import type { LucideIcon } from 'lucide-react-native';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { TONE_CLASSES, type Tone } from '@/theme/colors';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface NoticeProps {
+  title: string;
+  body?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  /** Compact buttons. */
+  children?: ReactNode;
+}
+
+export function Notice({
+  title,
+  body,
+  tone = 'warning',
+  icon,
+  children,
+}: NoticeProps): ReactElement {
+  const defaultIcon = tone === 'warning' || tone === 'danger' ? TriangleAlert : Info;
+  return (
+    <View className="flex-row gap-3 rounded-3xl bg-surface p-4">
+      <View
+        className={cn(
+          'absolute inset-0 rounded-3xl border',
+          TONE_CLASSES[tone].tint,
+          TONE_CLASSES[tone].border,
+        )}
+      />
+      <View className="pt-0.5">
+        <Icon icon={icon ?? defaultIcon} color={tone} />
+      </View>
+      <View className="flex-1 gap-1">
+        <Text variant="label">{title}</Text>
+        {body !== undefined && (
+          <Text variant="caption" className="text-foreground">
+            {body}
+          </Text>
+        )}
+        {children && <View className="flex-row flex-wrap gap-2 pt-2">{children}</View>}
+      </View>
+    </View>
+  );
+}

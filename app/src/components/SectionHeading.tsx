@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { Text } from './Text';
+
+export function SectionHeading({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="heading" role="heading" className="px-1 pt-2 text-lg">
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,112 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useColor } from '@/theme/colors';
+
+import { useConfirmDiscard } from '../feedback/useDiscardGuard';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+
+interface SheetProps {
+  title: string;
+  /** While true, the sheet closes only after a confirmation. */
+  hasUnsavedInput?: boolean;
+  children: ReactNode;
+  /** The parent must unmount the sheet. */
+  onClose(): void;
+}
+
+/**
+ * A bottom sheet that is open for as long as it is mounted. Its children render in a portal, so
+ * they see the app's providers but none that the parent screen adds.
+ */
+export function Sheet({
+  title,
+  hasUnsavedInput = false,
+  children,
+  onClose,
+}: SheetProps): ReactElement {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+  const confirmDiscard = useConfirmDiscard();
+  const backdropColor = useColor('backdrop');
+
+  async function requestClose(): Promise<void> {
+    if (!hasUnsavedInput || (await confirmDiscard())) onClose();
+  }
+  const handleBackPress = useEffectEvent(() => {
+    void requestClose();
+    return true;
+  });
+
+  useEffect(() => {
+    modalRef.current?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={1}
+        pressBehavior={hasUnsavedInput ? 'none' : 'close'}
+        style={[props.style, { backgroundColor: backdropColor }]}
+      />
+    ),
+    [backdropColor, hasUnsavedInput],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The default merges the whole sheet into one element for VoiceOver.
+      accessible={false}
+      accessibilityRole="none"
+      backdropComponent={renderBackdrop}
+      backgroundStyle={{ backgroundColor: useColor('surface'), borderRadius: 28 }}
+      handleComponent={null}
+      enablePanDownToClose={!hasUnsavedInput}
+      keyboardBlurBehavior="restore"
+      topInset={insets.top}
+      onDismiss={onClose}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="gap-4 px-5 pt-2"
+          style={{ paddingBottom: insets.bottom + 12 }}
+        >
+          <View className="-mb-3 h-1 w-10 self-center rounded-full bg-separator" />
+          <View className="flex-row items-center gap-3">
+            <Text variant="heading" role="heading" className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon={X} accessibleLabel="Close" onPress={requestClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,100 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createStaticNavigation,
+  DefaultTheme,
+  type StaticParamList,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+
+import { ONBOARDING_ROUTES } from '@/screens/onboarding/routes';
+import { PRO_ROUTES } from '@/screens/pro/routes';
+import { ReminderNotificationRouter } from '@/screens/reminders/ReminderNotificationRouter';
+import { RemindersScreen } from '@/screens/reminders/Reminders.screen';
+import { REMINDER_ROUTES } from '@/screens/reminders/routes';
+import { SAFETY_ROUTES } from '@/screens/safety/routes';
+import { SCREENER_ROUTES } from '@/screens/screener/routes';
+import { SETTINGS_ROUTES } from '@/screens/settings/routes';
+import { TODAY_ROUTES } from '@/screens/today/routes';
+import { TodayScreen } from '@/screens/today/Today.screen';
+import { TOOLS_ROUTES } from '@/screens/tools/routes';
+import { ToolsScreen } from '@/screens/tools/Tools.screen';
+import { TRACK_ROUTES } from '@/screens/track/routes';
+import { TrackScreen } from '@/screens/track/Track.screen';
+import { useIsOnboarded } from '@/stores/useProfile';
+import { useServices } from '@/stores/useServices';
+import { useColor } from '@/theme/colors';
+
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator({
+  layout: ({ children }) => (
+    <>
+      {children}
+      <ReminderNotificationRouter />
+    </>
+  ),
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { headerShown: false, freezeOnBlur: true },
+  screens: {
+    Today: TodayScreen,
+    Track: TrackScreen,
+    Tools: ToolsScreen,
+    Reminders: RemindersScreen,
+  },
+});
+
+function useNeedsOnboarding(): boolean {
+  return !useIsOnboarded();
+}
+
+const RootStack = createNativeStackNavigator({
+  // Sheets render inside this provider, where they can use `useNavigation`.
+  layout: ({ children }) => <BottomSheetModalProvider>{children}</BottomSheetModalProvider>,
+  screenOptions: { headerShown: false },
+  groups: {
+    Onboarding: { if: useNeedsOnboarding, screens: ONBOARDING_ROUTES },
+    Main: {
+      if: useIsOnboarded,
+      screens: {
+        Tabs,
+        ...PRO_ROUTES,
+        ...REMINDER_ROUTES,
+        ...SAFETY_ROUTES,
+        ...SCREENER_ROUTES,
+        ...SETTINGS_ROUTES,
+        ...TODAY_ROUTES,
+        ...TOOLS_ROUTES,
+        ...TRACK_ROUTES,
+      },
+    },
+  },
+});
+
+type RootStackParamList = StaticParamList<typeof RootStack>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types `useNavigation`
+    interface RootParamList extends RootStackParamList {}
+  }
+}
+
+const Navigation = createStaticNavigation(RootStack);
+
+export function RootNavigation(): ReactElement {
+  const { appLifecycle } = useServices();
+  const background = useColor('background');
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+  return (
+    <Navigation
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={appLifecycle.hideSplashScreen}
+    />
+  );
+}

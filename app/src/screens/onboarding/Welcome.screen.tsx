@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import Gauge from 'lucide-react-native/icons/gauge';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/layout/Screen';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+
+import { WelcomeIllustration } from './components/WelcomeIllustration';
+
+export function WelcomeScreen(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen
+      footer={
+        <Button label="Get started" onPress={() => navigation.navigate('AcceptDisclaimer')} />
+      }
+    >
+      <WelcomeIllustration />
+      <View className="gap-1 px-1 py-2">
+        <Text variant="title" role="heading">
+          Welcome to Sorrel
+        </Text>
+        <Text className="text-muted">Look after your liver, one day at a time.</Text>
+      </View>
+      <ListGroup>
+        <ListRow
+          icon={Sun}
+          tone="orange"
+          title="Build good habits"
+          description="Log each one with a tap"
+        />
+        <ListRow
+          icon={Gauge}
+          title="Understand your tests"
+          description="Liver scores in plain words"
+        />
+        <ListRow
+          icon={LockKeyhole}
+          tone="blue"
+          title="Keep it private"
+          description="Encrypted on your phone"
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

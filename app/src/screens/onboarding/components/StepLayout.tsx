@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { Text } from '@/components/Text';
+
+const STEP_NUMBERS = [1, 2, 3];
+
+interface StepLayoutProps {
+  stepNumber: number;
+  title: string;
+  introduction: string;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export function StepLayout({
+  stepNumber,
+  title,
+  introduction,
+  footer,
+  children,
+}: StepLayoutProps): ReactElement {
+  const progress = (
+    <View aria-hidden className="flex-row gap-1.5 pr-1">
+      {STEP_NUMBERS.map((number) => (
+        <View
+          key={number}
+          className={`h-1.5 w-6 rounded-full ${number <= stepNumber ? 'bg-accent' : 'bg-separator'}`}
+        />
+      ))}
+    </View>
+  );
+
+  return (
+    <Screen
+      header={<Header title={`Step ${stepNumber} of ${STEP_NUMBERS.length}`} actions={progress} />}
+      footer={footer}
+    >
+      <View className="gap-1 px-1 py-2">
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        <Text className="text-muted">{introduction}</Text>
+      </View>
+      {children}
+    </Screen>
+  );
+}

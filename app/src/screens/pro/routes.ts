@@ -1,0 +1,1 @@
+export const PRO_ROUTES = {};

@@ -1,0 +1,3 @@
+export function ReminderNotificationRouter(): null {
+  return null;
+}

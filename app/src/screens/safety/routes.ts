@@ -1,0 +1,3 @@
+import { WarningSignsScreen } from './WarningSigns.screen';
+
+export const SAFETY_ROUTES = { WarningSigns: WarningSignsScreen };

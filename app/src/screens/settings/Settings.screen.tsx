@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Siren from 'lucide-react-native/icons/siren';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+
+import { Footnote } from '@/components/Footnote';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { SEX_LABELS } from '@/components/profile/ProfileFormCard';
+import { SectionHeading } from '@/components/SectionHeading';
+import type { ProfileFields } from '@/domain/profile/profile';
+import { HEIGHT } from '@/domain/units/bodyQuantities';
+import { formatQuantity, getUnit } from '@/domain/units/quantity';
+import { useProfile } from '@/stores/useProfile';
+
+import { ThemeSetting } from './components/ThemeSetting';
+import { UnitSettings } from './components/UnitSettings';
+
+function formatProfile({ birthYear, sex, heightCm, units }: ProfileFields): string {
+  const details = [
+    birthYear !== null && `Born ${birthYear}`,
+    sex !== null && SEX_LABELS[sex],
+    heightCm !== null && formatQuantity(heightCm, getUnit(HEIGHT, units.height)),
+  ];
+  return details.filter(Boolean).join(' · ') || 'Birth year, sex and height';
+}
+
+export function SettingsScreen(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen header={<Header title="Settings" />}>
+      <ListGroup>
+        <ListRow
+          icon={UserRound}
+          title="Profile"
+          description={formatProfile(useProfile())}
+          onPress={() => navigation.navigate('Profile')}
+        />
+        <ListRow
+          icon={LayoutGrid}
+          tone="violet"
+          title="Habits"
+          description="Choose the tiles on Today"
+          onPress={() => navigation.navigate('ChooseHabits')}
+        />
+      </ListGroup>
+      <SectionHeading>Units</SectionHeading>
+      <UnitSettings />
+      <SectionHeading>Theme</SectionHeading>
+      <ThemeSetting />
+      <SectionHeading>Safety</SectionHeading>
+      <ListGroup>
+        <ListRow
+          icon={Siren}
+          tone="danger"
+          title="Warning signs"
+          onPress={() => navigation.navigate('WarningSigns')}
+        />
+        <ListRow
+          icon={Info}
+          tone="blue"
+          title="Medical disclaimer"
+          onPress={() => navigation.navigate('Disclaimer')}
+        />
+      </ListGroup>
+      <Footnote icon={LockKeyhole}>
+        Your health record is encrypted and stays on this phone.
+      </Footnote>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import Sprout from 'lucide-react-native/icons/sprout';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { findBestComparison, formatFeedback } from '@/domain/habits/weeklyFeedback';
+
+import { useWeeklyComparisons } from '../hooks/useWeeklyComparisons';
+
+export function FeedbackCard(): ReactElement {
+  const navigation = useNavigation();
+  const best = findBestComparison(useWeeklyComparisons().comparisons);
+  const isCompared =
+    best !== undefined && best.previousDayCount > 0 && best.dayCount >= best.previousDayCount;
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon={isCompared ? TrendingUp : Sprout}
+        title={best ? formatFeedback(best) : 'Your week starts with one tap'}
+        description={isCompared ? 'Compared with this point last week' : 'Small steps add up'}
+        onPress={() => navigation.navigate('Week')}
+      />
+    </ListGroup>
+  );
+}
