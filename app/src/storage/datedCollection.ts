@@ -8,6 +8,7 @@ import {
   type LocalDate,
   type LocalMonth,
 } from '@/domain/dates/localDate';
+import { groupItems } from '@/domain/lists/groupItems';
 import { compareIsoStrings, type DatedRecord, type Draft } from '@/domain/records/record';
 
 import { createObservableReader, type Observable } from './observable';
@@ -34,6 +35,8 @@ export interface DatedCollection<T extends DatedRecord>
   extends DatedCollectionReader<T>, Observable<DatedCollectionReader<T>> {
   /** Inserts the record, or replaces the one with the same id and month. */
   save(draft: Draft<T> & { localDate: LocalDate }): T;
+  /** Saves with one write per month. */
+  saveMany(drafts: (Draft<T> & { localDate: LocalDate })[]): void;
   /** Replaces the record at `key`. `draft` may have another `localDate`. */
   replace(key: RecordKey, draft: Draft<T> & { localDate: LocalDate }): T;
   remove(key: RecordKey): void;
@@ -99,6 +102,13 @@ export function createDatedCollection<T extends DatedRecord>(
     ...reader,
     ...observable,
     save: (draft) => table.saveRecord(draft, getMonth(draft.localDate)),
+    saveMany(drafts) {
+      for (const [month, monthDrafts] of groupItems(drafts, ({ localDate }) =>
+        getMonth(localDate),
+      )) {
+        table.saveRecords(monthDrafts, month);
+      }
+    },
     replace: (key, draft) =>
       table.saveRecord(
         { ...draft, id: key.id },

@@ -26,6 +26,8 @@ export interface PartitionTable<T extends SyncedRecord> {
   listRecords(partition: string): T[];
   /** Inserts or replaces a record. `sourcePartition` is where it is stored now. */
   saveRecord(draft: Draft<T>, partition: string, sourcePartition?: string): T;
+  /** Inserts or replaces records in one write. */
+  saveRecords(drafts: Draft<T>[], partition: string): void;
   /** Replaces a record with a tombstone. Does nothing if the partition has no such record. */
   removeRecord(id: string, partition: string): void;
 }
@@ -66,11 +68,21 @@ export function createPartitionTable<T extends SyncedRecord>(
     return readEntries(partition).find((entry) => entry.id === id);
   }
 
-  function writeEntry(entry: Entry, partition: string): void {
+  /** Replaces the entries that have the same id in place, and appends the others. */
+  function upsertEntries(partition: string, changedEntries: Entry[]): void {
     const entries = [...readEntries(partition)];
-    const index = entries.findIndex(({ id }) => id === entry.id);
-    entries[index === -1 ? entries.length : index] = entry;
+    for (const entry of changedEntries) {
+      const index = entries.findIndex(({ id }) => id === entry.id);
+      entries[index === -1 ? entries.length : index] = entry;
+    }
     writeEntries(partition, entries);
+    onChange();
+  }
+
+  function createRecord(draft: Draft<T>, partition: string): T {
+    const previousEntry = draft.id === undefined ? undefined : findEntry(draft.id, partition);
+    const updatedAt = getNextUpdatedAt(context.clock.getNow(), previousEntry?.updatedAt);
+    return schema.parse({ ...draft, id: draft.id ?? context.createId(), updatedAt });
   }
 
   // A move takes two partition writes, the target first. The pending move marks the source copy as
@@ -112,19 +124,22 @@ export function createPartitionTable<T extends SyncedRecord>(
 
     saveRecord(draft, partition, sourcePartition = partition) {
       completePendingMove();
-      const id = draft.id ?? context.createId();
-      const previousUpdatedAt = findEntry(id, sourcePartition)?.updatedAt;
-      const updatedAt = getNextUpdatedAt(context.clock.getNow(), previousUpdatedAt);
-      const record = schema.parse({ ...draft, id, updatedAt });
-
+      const record = createRecord(draft, sourcePartition);
       if (sourcePartition !== partition) {
-        const move: PendingMove = { id, sourcePartition, targetPartition: partition };
+        const move: PendingMove = { id: record.id, sourcePartition, targetPartition: partition };
         context.getStore().set(pendingMoveKey, JSON.stringify(move));
       }
-      writeEntry(record, partition);
-      onChange();
+      upsertEntries(partition, [record]);
       completePendingMove();
       return record;
+    },
+
+    saveRecords(drafts, partition) {
+      completePendingMove();
+      upsertEntries(
+        partition,
+        drafts.map((draft) => createRecord(draft, partition)),
+      );
     },
 
     removeRecord(id, partition) {
@@ -132,8 +147,7 @@ export function createPartitionTable<T extends SyncedRecord>(
       const entry = findEntry(id, partition);
       if (!entry || isTombstone(entry)) return;
       const updatedAt = getNextUpdatedAt(context.clock.getNow(), entry.updatedAt);
-      writeEntry({ id, updatedAt, isDeleted: true }, partition);
-      onChange();
+      upsertEntries(partition, [{ id, updatedAt, isDeleted: true }]);
     },
   };
 }
