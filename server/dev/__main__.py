@@ -7,6 +7,7 @@ import socket
 import sys
 
 import psycopg
+from pydantic import ValidationError
 from sqlalchemy.exc import ArgumentError, DBAPIError
 
 from dev.databases import create_database_if_missing, drop_database, get_database_url
@@ -22,7 +23,7 @@ from dev.settings import (
 from sorrel.app import create_app
 from sorrel.migration import migrate_database
 from sorrel.serving import configure_logging, create_uvicorn_server
-from sorrel.settings import Settings
+from sorrel.settings import Settings, describe_invalid_settings
 
 
 class StartupError(Exception):
@@ -55,8 +56,10 @@ def create_settings(arguments: argparse.Namespace) -> Settings:
     overrides = {name: value for name, value in options.items() if value is not None}
     try:
         return create_development_settings(get_database_url(arguments.database), **overrides)
+    except ValidationError as error:
+        raise StartupError(describe_invalid_settings(error)) from error
     except (ArgumentError, ValueError) as error:
-        raise StartupError(f"DATABASE_URL or another setting is invalid ({error})") from error
+        raise StartupError("DATABASE_URL is not a postgresql:// URL") from error
 
 
 def bind_socket(host: str, port: int) -> socket.socket:

@@ -19,7 +19,7 @@ from sorrel.context import Context, create_context
 from sorrel.database import DATABASE_UNAVAILABLE_ERRORS
 from sorrel.migration import migrate_database
 from sorrel.serving import configure_logging, create_uvicorn_server
-from sorrel.settings import Settings
+from sorrel.settings import Settings, describe_invalid_settings
 
 logger = logging.getLogger(__name__)
 
@@ -105,8 +105,7 @@ def run_command(arguments: argparse.Namespace, load_settings: Callable[[], Setti
     try:
         settings = load_settings()
     except ValidationError as error:
-        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
-        sys.exit(f"Invalid settings. {'; '.join(problems)}")
+        sys.exit(f"Invalid settings. {describe_invalid_settings(error)}")
 
     try:
         if arguments.command == "serve":

@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import Field, PositiveFloat, PositiveInt, SecretStr, field_validator
+from pydantic import Field, PositiveFloat, PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -55,3 +55,8 @@ class Settings(DatabaseSettings):
         if isinstance(value, str):
             return [origin.strip() for origin in value.split(",") if origin.strip()]
         return value
+
+
+def describe_invalid_settings(error: ValidationError) -> str:
+    """Name each invalid environment variable on one line, without its value."""
+    return "; ".join(f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
