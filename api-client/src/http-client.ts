@@ -20,7 +20,29 @@ type ResponseBody<Operation extends keyof operations> = operations[Operation]['r
   ? Body
   : undefined;
 
-export type ApiClient = ReturnType<typeof createApiClient>;
+interface RequestArguments {
+  getHealth: [];
+  requestCode: [body: CodeRequest];
+  verifyCode: [body: CodeVerification];
+  signOut: [];
+  getAccount: [];
+  exportAccount: [];
+  deleteAccount: [];
+  getHistory: [query?: HistoryQuery];
+  getQueue: [query?: QueueQuery];
+  getQueueCounts: [];
+  getThreadHistory: [threadId: string, query?: HistoryQuery];
+  assignThread: [threadId: string, body: AssignmentRequest];
+  unassignThread: [threadId: string];
+  setThreadUrgency: [threadId: string, body: UrgencyRequest];
+}
+
+/** Mapped over the generated operations, so a route without a method fails to compile. */
+export type ApiClient = {
+  [Operation in keyof operations]: (
+    ...requestArguments: RequestArguments[Operation]
+  ) => Promise<ResponseBody<Operation>>;
+};
 
 /**
  * One method per route. A failed request rejects with an `ApiError`.
@@ -29,7 +51,7 @@ export type ApiClient = ReturnType<typeof createApiClient>;
  * const api = createApiClient({ baseUrl, getToken: () => session.token });
  * const { messages, hasMore } = await api.getHistory({ after: 12 });
  */
-export function createApiClient({ baseUrl, getToken }: ClientOptions) {
+export function createApiClient({ baseUrl, getToken }: ClientOptions): ApiClient {
   const http = create({
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
@@ -50,7 +72,9 @@ export function createApiClient({ baseUrl, getToken }: ClientOptions) {
     return (status === NO_CONTENT_STATUS ? undefined : data) as ResponseBody<Operation>;
   }
 
-  async function sendRequest<Operation extends keyof operations>(config: AxiosRequestConfig) {
+  async function sendRequest<Operation extends keyof operations>(
+    config: AxiosRequestConfig,
+  ): Promise<ResponseBody<Operation>> {
     const token = await getToken();
     const headers = token === null ? {} : { Authorization: `Bearer ${token}` };
     return sendPublicRequest<Operation>({ ...config, headers });
@@ -59,9 +83,9 @@ export function createApiClient({ baseUrl, getToken }: ClientOptions) {
   return {
     getHealth: () => sendPublicRequest<'getHealth'>({ url: '/health' }),
 
-    requestCode: (data: CodeRequest) =>
+    requestCode: (data) =>
       sendPublicRequest<'requestCode'>({ method: 'POST', url: '/auth/request', data }),
-    verifyCode: (data: CodeVerification) =>
+    verifyCode: (data) =>
       sendPublicRequest<'verifyCode'>({ method: 'POST', url: '/auth/verify', data }),
     signOut: () => sendRequest<'signOut'>({ method: 'POST', url: '/auth/sign-out' }),
 
@@ -69,31 +93,30 @@ export function createApiClient({ baseUrl, getToken }: ClientOptions) {
     exportAccount: () => sendRequest<'exportAccount'>({ url: '/account/export' }),
     deleteAccount: () => sendRequest<'deleteAccount'>({ method: 'DELETE', url: '/account' }),
 
-    getHistory: (params?: HistoryQuery) =>
-      sendRequest<'getHistory'>({ url: '/chat/messages', params }),
+    getHistory: (params) => sendRequest<'getHistory'>({ url: '/chat/messages', params }),
 
-    getQueue: (params?: QueueQuery) => sendRequest<'getQueue'>({ url: '/chat/queue', params }),
+    getQueue: (params) => sendRequest<'getQueue'>({ url: '/chat/queue', params }),
     getQueueCounts: () => sendRequest<'getQueueCounts'>({ url: '/chat/queue/counts' }),
-    getThreadHistory: (threadId: string, params?: HistoryQuery) =>
+    getThreadHistory: (threadId, params) =>
       sendRequest<'getThreadHistory'>({ url: buildThreadUrl(threadId, 'messages'), params }),
-    assignThread: (threadId: string, data: AssignmentRequest) =>
+    assignThread: (threadId, data) =>
       sendRequest<'assignThread'>({
         method: 'PUT',
         url: buildThreadUrl(threadId, 'assignee'),
         data,
       }),
-    unassignThread: (threadId: string) =>
+    unassignThread: (threadId) =>
       sendRequest<'unassignThread'>({
         method: 'DELETE',
         url: buildThreadUrl(threadId, 'assignee'),
       }),
-    setThreadUrgency: (threadId: string, data: UrgencyRequest) =>
+    setThreadUrgency: (threadId, data) =>
       sendRequest<'setThreadUrgency'>({
         method: 'PUT',
         url: buildThreadUrl(threadId, 'urgency'),
         data,
       }),
-  } satisfies Record<keyof operations, unknown>;
+  };
 }
 
 function buildThreadUrl(threadId: string, resource: string): string {
