@@ -1,0 +1,63 @@
+import { Button, cn } from '@heroui/react';
+import type { QueueThread } from '@sorrel/api-client';
+import { UserRound } from 'lucide-react';
+import type { ReactElement } from 'react';
+
+import { ThreadFlags } from '../../../components/ThreadFlags';
+import { TONE_CLASSES } from '../../../components/tones';
+import { useServices } from '../../../hooks/useServices';
+import type { ThreadActions } from './useThreadActions';
+
+interface Assignment {
+  text: string;
+  buttonLabel: string;
+  className: string;
+}
+
+function describeAssignment(thread: QueueThread, accountId: string): Assignment {
+  if (thread.assigneeId === null) {
+    return { text: 'Unassigned', buttonLabel: 'Assign to me', className: 'text-muted' };
+  }
+  if (thread.assigneeId === accountId) {
+    return { text: 'Assigned to you', buttonLabel: 'Release', className: 'text-muted' };
+  }
+  return {
+    text: `Assigned to ${thread.assigneeName}`,
+    buttonLabel: 'Take over',
+    className: TONE_CLASSES.warning,
+  };
+}
+
+interface AssigneeBarProps {
+  thread: QueueThread;
+  actions: ThreadActions;
+}
+
+export function AssigneeBar({ thread, actions }: AssigneeBarProps): ReactElement {
+  const { text, buttonLabel, className } = describeAssignment(thread, useServices().account.id);
+  return (
+    <div className="flex flex-wrap items-center gap-x-3 gap-y-2 px-3 pb-3 md:px-4">
+      <div
+        className={cn(
+          'flex min-w-0 items-center gap-2 rounded-full bg-background pl-3.5 max-md:grow',
+          className,
+        )}
+      >
+        <UserRound className="size-4 shrink-0" aria-hidden />
+        <p role="status" className="min-w-0 flex-1 py-1 text-sm font-medium wrap-anywhere">
+          {text}
+        </p>
+        <Button
+          variant="ghost"
+          className="shrink-0 text-foreground md:h-9"
+          onPress={actions.toggleAssignment}
+        >
+          {buttonLabel}
+        </Button>
+      </div>
+      <div className="flex gap-1.5 empty:hidden">
+        <ThreadFlags thread={thread} />
+      </div>
+    </div>
+  );
+}

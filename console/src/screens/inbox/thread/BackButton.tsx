@@ -1,0 +1,19 @@
+import { Button } from '@heroui/react';
+import { ChevronLeft } from 'lucide-react';
+import type { ReactElement } from 'react';
+
+import { updateRoute } from '../../../hooks/useRoute';
+
+export function BackButton(): ReactElement {
+  return (
+    <Button
+      isIconOnly
+      variant="tertiary"
+      aria-label="Back to the queue"
+      className="md:hidden"
+      onPress={() => updateRoute({ threadId: null })}
+    >
+      <ChevronLeft />
+    </Button>
+  );
+}

@@ -1,0 +1,54 @@
+import { Archive } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Notice } from '../../../components/Notice';
+import { NoticeButton } from '../../../components/NoticeButton';
+import { useNextThread } from '../../../hooks/useQueue';
+import { updateRoute } from '../../../hooks/useRoute';
+import { useServices } from '../../../hooks/useServices';
+import { setDraft } from '../../../stores/replyStore';
+
+export function ClosedThreadFooter({ threadId }: { threadId: string }): ReactElement {
+  const { replyStore } = useServices();
+  const draft = useStore(replyStore, ({ drafts }) => drafts[threadId]?.trim());
+  const nextThread = useNextThread();
+
+  return (
+    <>
+      {draft && (
+        <>
+          <Notice
+            tone="warning"
+            action={
+              <NoticeButton onPress={() => setDraft(replyStore, threadId, '')}>
+                Discard draft
+              </NoticeButton>
+            }
+          >
+            The thread was closed before you sent this draft.
+          </Notice>
+          <p
+            tabIndex={0}
+            className="max-h-32 overflow-y-auto rounded-2xl border border-separator px-4 py-3 wrap-anywhere whitespace-pre-wrap"
+          >
+            {draft}
+          </p>
+        </>
+      )}
+      <Notice
+        tone="neutral"
+        icon={Archive}
+        action={
+          nextThread && (
+            <NoticeButton onPress={() => updateRoute({ status: 'open', threadId: nextThread.id })}>
+              Open next
+            </NoticeButton>
+          )
+        }
+      >
+        This thread is closed. If the patient writes again, a new one starts.
+      </Notice>
+    </>
+  );
+}
