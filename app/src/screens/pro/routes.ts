@@ -1,1 +1,5 @@
-export const PRO_ROUTES = {};
+import { ProScreen } from './Pro.screen';
+
+export const PRO_ROUTES = {
+  Pro: ProScreen,
+};

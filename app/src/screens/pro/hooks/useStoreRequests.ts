@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { useConfirm } from '@/components/feedback/DialogProvider';
+import type { RestoreOutcome } from '@/services/pro.service';
+import { useServices } from '@/stores/useServices';
+
+type RequestKind = 'purchase' | 'restore';
+
+/** The outcomes that the screen does not show by itself. */
+const OUTCOME_DIALOGS: Record<
+  RequestKind,
+  Partial<Record<RestoreOutcome, { title: string; body: string }>>
+> = {
+  purchase: {
+    failed: {
+      title: 'The purchase didn’t go through',
+      body: 'Check your connection and payment method, then try again. If you were charged, choose Restore purchase.',
+    },
+  },
+  restore: {
+    failed: {
+      title: 'We couldn’t check your purchases',
+      body: 'Check your connection, then try again.',
+    },
+    notOwned: {
+      title: 'No purchase to restore',
+      body: 'This store account hasn’t bought Sorrel Pro. If you used another account, sign in to the store with that one and try again.',
+    },
+    pending: {
+      title: 'Your payment is still pending',
+      body: 'Pro unlocks as soon as the store confirms it.',
+    },
+  },
+};
+
+export interface StoreRequests {
+  activeKind: RequestKind | null;
+  /** True from a cancelled purchase until the next request. */
+  isPurchaseCancelled: boolean;
+  sendRequest(kind: RequestKind): Promise<void>;
+}
+
+/** Runs a purchase or a restore, and tells the user its outcome. */
+export function useStoreRequests(): StoreRequests {
+  const { haptics, pro } = useServices();
+  const confirm = useConfirm();
+  const [activeKind, setActiveKind] = useState<RequestKind | null>(null);
+  const [isPurchaseCancelled, setIsPurchaseCancelled] = useState(false);
+
+  async function sendRequest(kind: RequestKind): Promise<void> {
+    setActiveKind(kind);
+    setIsPurchaseCancelled(false);
+    // The service rejects if it cannot cache the ownership.
+    const outcome = await pro[kind]().catch(() => 'failed' as const);
+    setActiveKind(null);
+    setIsPurchaseCancelled(kind === 'purchase' && outcome === 'cancelled');
+
+    if (outcome === 'owned') {
+      haptics.playSuccess();
+      AccessibilityInfo.announceForAccessibility('Sorrel Pro is unlocked');
+    }
+    const dialog = OUTCOME_DIALOGS[kind][outcome];
+    if (dialog) await confirm({ ...dialog, confirmLabel: 'OK', cancelLabel: null });
+  }
+
+  return { activeKind, isPurchaseCancelled, sendRequest };
+}
