@@ -14,6 +14,7 @@ import { Launch } from './navigation/Launch';
 import { RecoveryScreen } from './screens/recovery/Recovery.screen';
 import type { Services } from './services/createServices';
 import { ClockProvider } from './stores/clock';
+import { QueryProvider } from './stores/QueryProvider';
 import { ServicesContext } from './stores/useServices';
 import { FONT_ASSETS } from './theme/fonts';
 
@@ -38,7 +39,9 @@ export function App({ services }: { services: Services }): ReactElement | null {
               <DialogProvider>
                 <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
                 <ErrorBoundary FallbackComponent={RecoveryScreen}>
-                  <Launch />
+                  <QueryProvider>
+                    <Launch />
+                  </QueryProvider>
                 </ErrorBoundary>
               </DialogProvider>
             </HeroUINativeProvider>

@@ -1,21 +1,28 @@
 import type { Adapters } from '@/platform/adapters';
+import type { SharedFile } from '@/platform/fileSharing';
 
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './fakeAppLifecycle';
+import { createFakeBackgroundCheck, type FakeBackgroundCheck } from './fakeBackgroundCheck';
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
 import type { FakeClock } from './fakeClock';
+import { createFakeFileSharing, type FakeFileSharing } from './fakeFileSharing';
 import {
   createFakeKeyValueStoreFactory,
   type FakeKeyValueStoreFactory,
 } from './fakeKeyValueStoreFactory';
+import { createFakeNetwork, routeThroughNetwork, type FakeNetwork } from './fakeNetwork';
 import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
 import { createFakeSecureStore, type FakeSecureStore } from './fakeSecureStore';
 import type { StringStorage } from './stringStorage';
 
 export interface FakeAdapters extends Adapters {
   appLifecycle: FakeAppLifecycle;
+  backgroundCheck: FakeBackgroundCheck;
   billing: FakeBilling;
   clock: FakeClock;
+  fileSharing: FakeFileSharing;
   keyValueStoreFactory: FakeKeyValueStoreFactory;
+  network: FakeNetwork;
   notifications: FakeNotifications;
   secureStore: FakeSecureStore;
   /** Holds everything that survives a restart of this fake device. */
@@ -25,17 +32,22 @@ export interface FakeAdapters extends Adapters {
 /** The adapters that differ between the preview and tests. */
 type HostAdapters = Pick<
   FakeAdapters,
-  'clock' | 'cryptography' | 'DateTimePicker' | 'locale' | 'storage'
->;
+  'clock' | 'cryptography' | 'DateTimePicker' | 'locale' | 'server' | 'storage'
+> & { onShareFile?(file: SharedFile): void };
 
-export function createFakeAdapters(host: HostAdapters): FakeAdapters {
+export function createFakeAdapters({ onShareFile, ...host }: HostAdapters): FakeAdapters {
+  const network = createFakeNetwork(host.storage);
   return {
     ...host,
     appLifecycle: createFakeAppLifecycle(),
+    backgroundCheck: createFakeBackgroundCheck(),
     billing: createFakeBilling(host.storage),
+    fileSharing: createFakeFileSharing(onShareFile),
     haptics: { playSuccess: () => undefined },
     keyValueStoreFactory: createFakeKeyValueStoreFactory(host.storage),
+    network,
     notifications: createFakeNotifications(host),
     secureStore: createFakeSecureStore(host.storage),
+    server: routeThroughNetwork(host.server, network),
   };
 }

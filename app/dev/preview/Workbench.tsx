@@ -8,6 +8,7 @@ import { FONT_ASSETS } from '@/theme/fonts';
 import { BillingControls } from './controls/BillingControls';
 import { ClockControls } from './controls/ClockControls';
 import { DeviceControls } from './controls/DeviceControls';
+import { NetworkControls } from './controls/NetworkControls';
 import { NotificationControls } from './controls/NotificationControls';
 import { SampleDataControls } from './controls/SampleDataControls';
 import type { PreviewDevice } from './previewDevice';
@@ -36,6 +37,7 @@ export function Workbench(): ReactElement {
             <SampleDataControls device={device} />
             <ClockControls device={device} />
             <NotificationControls device={device} />
+            <NetworkControls device={device} />
             <BillingControls device={device} />
             <DeviceControls device={device} />
           </>

@@ -1,7 +1,11 @@
+import './device.css';
+
 import type { ComponentType } from 'react';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { App } from '@/App';
+import { resolveServerUrl } from '@/domain/account/serverUrl';
+import { createRemoteServer } from '@/platform/server';
 import { createServices } from '@/services/createServices';
 
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
@@ -9,15 +13,23 @@ import { createFakeClock } from '../fakes/fakeClock';
 import { browserCryptography, getBrowserLocale } from './browserAdapters';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserStorage } from './browserStorage';
+import { downloadFile } from './downloadFile';
 import { FONT_SCALE_KEY } from './previewDevice';
 import { installReactNativePolyfills } from './reactNativePolyfills';
 
 const NOTIFICATION_POLL_MILLISECONDS = 1000;
 const PHONE_INSETS = { top: 40, right: 0, bottom: 20, left: 0 };
 
-/** Runs the app on fakes. The `device` query parameter selects which device's storage it uses. */
+/**
+ * Runs the app on fakes and a real server. The `device` query parameter selects which device's
+ * storage it uses, and `apiUrl` which server.
+ */
 export function createDeviceRoot(): ComponentType {
-  const storage = createBrowserStorage(new URLSearchParams(location.search).get('device') ?? 'A');
+  const query = new URLSearchParams(location.search);
+  const serverUrl = resolveServerUrl(query.get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL, {
+    isRelease: false,
+  });
+  const storage = createBrowserStorage(query.get('device') ?? 'A');
   installReactNativePolyfills({ fontScale: Number(storage.get(FONT_SCALE_KEY) ?? 1) });
 
   const adapters = createFakeAdapters({
@@ -26,9 +38,14 @@ export function createDeviceRoot(): ComponentType {
     cryptography: browserCryptography,
     DateTimePicker: BrowserDateTimePicker,
     locale: getBrowserLocale(),
+    onShareFile: downloadFile,
+    server: createRemoteServer(serverUrl),
   });
   const services = createServices(adapters);
   setInterval(() => adapters.notifications.deliverDue(), NOTIFICATION_POLL_MILLISECONDS);
+  for (const eventName of ['online', 'offline']) {
+    window.addEventListener(eventName, () => adapters.network.setOnline(navigator.onLine));
+  }
 
   window.previewDevice = {
     adapters,
@@ -38,6 +55,8 @@ export function createDeviceRoot(): ComponentType {
       adapters.notifications.deliverDue();
       adapters.appLifecycle.emitForeground();
     },
+    setOffline: (isOffline) => adapters.network.setOnline(!isOffline),
+    runBackgroundCheck: services.chat.replyCheck.runCheck,
     restart: () => location.reload(),
   };
 

@@ -8,6 +8,10 @@ export interface PreviewDevice {
   services: Services;
   /** Sets the clock and notifies the app as a return to the foreground does. */
   setTime(now: Date): void;
+  /** Closes the socket and fails every request until it is called with false. */
+  setOffline(isOffline: boolean): void;
+  /** Runs what the system's periodic task runs. */
+  runBackgroundCheck(): Promise<void>;
   /** Reloads the app, which keeps its storage. */
   restart(): void;
 }

@@ -1,7 +1,10 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { createElement } from 'react';
 
+import type { Server } from '@/platform/server';
+
 import { createFakeAdapters, type FakeAdapters } from '../fakes/createFakeAdapters';
+import { createFakeServer } from '../fakes/fakeServer';
 import type { StringStorage } from '../fakes/stringStorage';
 
 export const DEFAULT_TEST_TIME = '2027-01-15T09:00';
@@ -11,14 +14,18 @@ export interface TestAdapterOptions {
   now?: string;
   /** Pass the storage of earlier adapters to simulate a restart. */
   storage?: StringStorage;
+  /** Pass a fake server to control it, or to share it between devices. */
+  server?: Server;
 }
 
 export function createTestAdapters({
   now = DEFAULT_TEST_TIME,
   storage = new Map<string, string>(),
+  server = createFakeServer({ getNow: () => new Date(now) }),
 }: TestAdapterOptions = {}): FakeAdapters {
   let currentTime = new Date(now).getTime();
   return createFakeAdapters({
+    server,
     storage,
     clock: {
       getNow: () => new Date(currentTime),

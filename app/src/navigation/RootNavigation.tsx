@@ -8,6 +8,9 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
+import { ACCOUNT_ROUTES, SIGN_IN_ROUTES } from '@/screens/account/routes';
+import { ReplyNotificationRouter } from '@/screens/chat/ReplyNotificationRouter';
+import { CHAT_ROUTES } from '@/screens/chat/routes';
 import { ONBOARDING_ROUTES } from '@/screens/onboarding/routes';
 import { PRO_ROUTES } from '@/screens/pro/routes';
 import { ReminderNotificationRouter } from '@/screens/reminders/ReminderNotificationRouter';
@@ -33,6 +36,7 @@ const Tabs = createBottomTabNavigator({
     <>
       {children}
       <ReminderNotificationRouter />
+      <ReplyNotificationRouter />
     </>
   ),
   tabBar: (props) => <TabBar {...props} />,
@@ -59,6 +63,8 @@ const RootStack = createNativeStackNavigator({
       if: useIsOnboarded,
       screens: {
         Tabs,
+        ...ACCOUNT_ROUTES,
+        ...CHAT_ROUTES,
         ...PRO_ROUTES,
         ...REMINDER_ROUTES,
         ...SAFETY_ROUTES,
@@ -69,6 +75,7 @@ const RootStack = createNativeStackNavigator({
         ...TRACK_ROUTES,
       },
     },
+    SignIn: { screens: SIGN_IN_ROUTES },
   },
 });
 

@@ -1,8 +1,12 @@
 import { createDateFormatter, type DateFormatter } from '@/domain/dates/dateFormatter';
 import type { Adapters } from '@/platform/adapters';
+import type { NotificationResponseListener } from '@/platform/notifications';
 import { createDatabase, type Database } from '@/storage/database';
 import { createStoreConnection, type StoreConnection } from '@/storage/storeConnection';
 
+import { createAccountService, type AccountService } from './account.service';
+import { createChatServices, type ChatServices } from './chat/createChatServices';
+import { hideReplyNotification, interceptReplyResponses } from './chat/replyNotificationRouting';
 import { createHabitService, type HabitService } from './habit.service';
 import { createProService, type ProService } from './pro.service';
 import { createProfileService, type ProfileService } from './profile.service';
@@ -15,6 +19,8 @@ type UiAdapters = Pick<
 >;
 
 export interface Services extends UiAdapters {
+  account: AccountService;
+  chat: ChatServices;
   connection: StoreConnection;
   /** Readable once `connection.open()` has resolved. */
   database: Database;
@@ -23,6 +29,8 @@ export interface Services extends UiAdapters {
   pro: ProService;
   profile: ProfileService;
   reminders: ReminderServices;
+  /** For Android's notification task, which can run before `start`. */
+  handleNotificationResponse: NotificationResponseListener;
   /** Starts the work that continues while the app is open. Needs an open store. Returns the stop function. */
   start(): () => void;
 }
@@ -32,12 +40,14 @@ export function createServices(adapters: Adapters): Services {
   const connection = createStoreConnection(adapters);
   const database = createDatabase(connection);
   const pro = createProService({ appLifecycle, billing: adapters.billing, database });
+  const account = createAccountService({ ...adapters, database });
+  const chat = createChatServices({ ...adapters, account, connection, database, pro });
   const reminders = createReminderServices({
     appLifecycle,
     clock,
     connection,
     database,
-    notifications: adapters.notifications,
+    notifications: hideReplyNotification(adapters.notifications, chat.replyCheck),
   });
 
   return {
@@ -46,6 +56,8 @@ export function createServices(adapters: Adapters): Services {
     DateTimePicker,
     haptics,
     locale,
+    account,
+    chat,
     connection,
     database,
     dateFormatter: createDateFormatter(locale),
@@ -53,10 +65,17 @@ export function createServices(adapters: Adapters): Services {
     pro,
     profile: createProfileService({ clock, database }),
     reminders,
+    handleNotificationResponse: interceptReplyResponses(
+      reminders.responses.handleResponse,
+      chat.replyCheck,
+    ),
 
     start() {
       reminders.start().catch((error: unknown) => console.warn('Starting reminders failed', error));
-      const stopFunctions = [pro.start()];
+      adapters.fileSharing
+        .deleteTemporaryFiles()
+        .catch((error: unknown) => console.warn('Deleting temporary files failed', error));
+      const stopFunctions = [account.start(), chat.start(), pro.start()];
       return () => stopFunctions.forEach((stop) => stop());
     },
   };

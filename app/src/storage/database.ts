@@ -1,3 +1,4 @@
+import { accountSchema, type Account } from '@/domain/account/account';
 import { calculationSchema, type Calculation } from '@/domain/calculators/calculation';
 import { actionLogSchema, type ActionLog } from '@/domain/habits/actionLog';
 import { bloodTestSchema, type BloodTest } from '@/domain/labs/bloodTest';
@@ -19,6 +20,7 @@ import {
   type ScreenerResult,
 } from '@/domain/screener/screenerResult';
 
+import { createChatValues, type ChatValues } from './chatValues';
 import { createCollection, type Collection } from './collection';
 import { createDatedCollection, type DatedCollection } from './datedCollection';
 import { createLocalValue, type LocalValue } from './localValue';
@@ -27,7 +29,9 @@ import { createReminderCollections, type ReminderCollections } from './reminderC
 import type { StorageContext } from './storageContext';
 
 /** Everything that the app stores. A collection's `name` is part of the stored format. */
-export interface Database extends ProValues, ReminderCollections {
+export interface Database extends ChatValues, ProValues, ReminderCollections {
+  /** Null when signed out. Only the account service writes it. */
+  account: LocalValue<Account | null>;
   actionLogs: DatedCollection<ActionLog>;
   bloodTests: DatedCollection<BloodTest>;
   calculations: DatedCollection<Calculation>;
@@ -48,8 +52,14 @@ export function createDatabase(context: StorageContext): Database {
   }
 
   return {
+    ...createChatValues(context),
     ...createProValues(context),
     ...createReminderCollections(context),
+    account: createLocalValue(context, {
+      name: 'account',
+      schema: accountSchema.nullable(),
+      defaultValue: null,
+    }),
     actionLogs: createDatedCollection(context, { name: 'actionLogs', schema: actionLogSchema }),
     bloodTests: createDatedCollection(context, { name: 'bloodTests', schema: bloodTestSchema }),
     calculations: createDatedCollection(context, {

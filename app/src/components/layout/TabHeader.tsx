@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { ChatButton } from './ChatButton';
 import { HeaderSurface } from './Header';
 
 export function TabHeader({ title, caption }: { title: string; caption: string }): ReactElement {
@@ -20,6 +21,7 @@ export function TabHeader({ title, caption }: { title: string; caption: string }
         </Text>
       </View>
       <View className="flex-row gap-2">
+        <ChatButton />
         <IconButton
           icon={Settings}
           accessibleLabel="Settings"

@@ -3,6 +3,7 @@ import { openSettings } from 'expo-linking';
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { isReplyNotification } from '@/domain/chat/replyNotification';
 import {
   NOTIFICATION_ACTIONS,
   NOTIFICATION_CATEGORIES,
@@ -15,6 +16,7 @@ import {
   fromExpoNotification,
   fromExpoRequest,
   fromExpoResponse,
+  MESSAGE_CHANNEL_ID,
   toExpoRequest,
 } from './notificationsMapping';
 import { registerNotificationTask } from './notificationsTask';
@@ -40,6 +42,14 @@ async function configureSystem(): Promise<void> {
     }));
     await ExpoNotifications.setNotificationCategoryAsync(categoryId, actions);
   }
+}
+
+async function createMessageChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await ExpoNotifications.setNotificationChannelAsync(MESSAGE_CHANNEL_ID, {
+    name: 'Messages',
+    importance: ExpoNotifications.AndroidImportance.DEFAULT,
+  });
 }
 
 async function isChannelBlocked(): Promise<boolean> {
@@ -106,6 +116,7 @@ export function createNativeNotifications({
 
     async schedule(request) {
       await configureOnce();
+      if (isReplyNotification(request)) await createMessageChannel();
       await ExpoNotifications.scheduleNotificationAsync(toExpoRequest(request));
     },
 

@@ -8,6 +8,7 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { isReplyNotification } from '@/domain/chat/replyNotification';
 import type { LocalTime } from '@/domain/dates/localDate';
 import {
   NOTIFICATION_ACTIONS,
@@ -20,6 +21,8 @@ import {
 import type { NotificationResponse } from '@/platform/notifications';
 
 export const CHANNEL_ID = 'reminders';
+/** A channel of its own lets the user silence chat and keep their reminders. */
+export const MESSAGE_CHANNEL_ID = 'messages';
 
 /** iOS runs no task for a local notification, so its buttons must open the app to be recorded. */
 export const BUTTONS_OPEN_APP = Platform.OS === 'ios';
@@ -28,8 +31,8 @@ function splitTime(time: LocalTime): { hour: number; minute: number } {
   return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)) };
 }
 
-function toExpoTrigger(trigger: NotificationTrigger): NotificationTriggerInput {
-  const channel = Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null;
+function toExpoTrigger(trigger: NotificationTrigger, channelId: string): NotificationTriggerInput {
+  const channel = Platform.OS === 'android' ? { channelId } : null;
   switch (trigger.kind) {
     case 'daily':
       return { type: SchedulableTriggerInputTypes.DAILY, ...splitTime(trigger.time), ...channel };
@@ -51,6 +54,7 @@ function toExpoTrigger(trigger: NotificationTrigger): NotificationTriggerInput {
 /** The payload holds the whole request, because each platform reports triggers in its own form. */
 export function toExpoRequest(request: NotificationRequest): NotificationRequestInput {
   const { id, title, body, categoryId, trigger } = request;
+  const isReminder = !isReplyNotification(request);
   return {
     identifier: id,
     content: {
@@ -59,9 +63,9 @@ export function toExpoRequest(request: NotificationRequest): NotificationRequest
       sound: 'default',
       data: { request: serializeRequest(request) },
       ...(categoryId !== null && { categoryIdentifier: categoryId }),
-      ...(Platform.OS === 'ios' && { interruptionLevel: 'timeSensitive' }),
+      ...(Platform.OS === 'ios' && isReminder && { interruptionLevel: 'timeSensitive' }),
     },
-    trigger: toExpoTrigger(trigger),
+    trigger: toExpoTrigger(trigger, isReminder ? CHANNEL_ID : MESSAGE_CHANNEL_ID),
   };
 }
 

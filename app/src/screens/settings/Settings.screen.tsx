@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import Info from 'lucide-react-native/icons/info';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
@@ -13,9 +14,11 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SEX_LABELS } from '@/components/profile/ProfileFormCard';
 import { SectionHeading } from '@/components/SectionHeading';
+import type { Account } from '@/domain/account/account';
 import type { ProfileFields } from '@/domain/profile/profile';
 import { HEIGHT } from '@/domain/units/bodyQuantities';
 import { formatQuantity, getUnit } from '@/domain/units/quantity';
+import { useAccount } from '@/stores/useAccount';
 import { useProfile } from '@/stores/useProfile';
 
 import { ThemeSetting } from './components/ThemeSetting';
@@ -30,8 +33,14 @@ function formatProfile({ birthYear, sex, heightCm, units }: ProfileFields): stri
   return details.filter(Boolean).join(' · ') || 'Birth year, sex and height';
 }
 
+function formatAccount(account: Account | null): string {
+  if (!account) return 'Sign in to message the clinical team';
+  return account.isSessionExpired ? 'Your sign-in has expired' : account.email;
+}
+
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
+  const account = useAccount();
   return (
     <Screen header={<Header title="Settings" />}>
       <ListGroup>
@@ -40,6 +49,13 @@ export function SettingsScreen(): ReactElement {
           title="Profile"
           description={formatProfile(useProfile())}
           onPress={() => navigation.navigate('Profile')}
+        />
+        <ListRow
+          icon={AtSign}
+          tone="blue"
+          title="Account"
+          description={formatAccount(account)}
+          onPress={() => navigation.navigate('Account')}
         />
         <ListRow
           icon={LayoutGrid}

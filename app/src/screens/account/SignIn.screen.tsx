@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { RequestFailureNotice } from '@/components/account/RequestFailureNotice';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { useConfirm } from '@/components/feedback/DialogProvider';
+import { TextField } from '@/components/fields/TextField';
+import { Footnote } from '@/components/Footnote';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { hasErrorCode } from '@/domain/account/requestFailure';
+import { emailFormSchema, INVALID_EMAIL_MESSAGE } from '@/domain/account/signIn';
+import { useAccount } from '@/stores/useAccount';
+import { useServices } from '@/stores/useServices';
+
+import { SignInIntroduction } from './components/SignInIntroduction';
+
+export function SignInScreen(): ReactElement {
+  const navigation = useNavigation();
+  const services = useServices();
+  const confirm = useConfirm();
+  const expiredAccount = useAccount();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(emailFormSchema),
+    defaultValues: { email: expiredAccount?.email ?? '' },
+  });
+  const codeRequest = useMutation({ mutationFn: services.account.requestCode });
+  const hasFailed = codeRequest.isError && !hasErrorCode(codeRequest.error, 'invalid_request');
+
+  async function confirmAddress(email: string): Promise<boolean> {
+    const hasUnsentMessages = services.database.chatOutbox.getSnapshot().length > 0;
+    if (!expiredAccount || expiredAccount.email === email || !hasUnsentMessages) return true;
+    return confirm({
+      title: 'Use a different account?',
+      body: `You have unsent messages from ${expiredAccount.email}. Signing in with another address deletes them.`,
+      confirmLabel: 'Use different account',
+      isDestructive: true,
+    });
+  }
+
+  const requestCode = handleSubmit(async ({ email }) => {
+    if (codeRequest.isPending || !(await confirmAddress(email))) return;
+    codeRequest.mutate(email, {
+      onSuccess: () => navigation.navigate('SignInCode', { email }),
+      onError(error) {
+        if (hasErrorCode(error, 'invalid_request')) {
+          setError('email', { message: INVALID_EMAIL_MESSAGE });
+        }
+      },
+    });
+  });
+
+  return (
+    <Screen
+      header={<Header title="Sign in" />}
+      footer={
+        <Button
+          label={hasFailed ? 'Try again' : 'Send code'}
+          isLoading={codeRequest.isPending}
+          onPress={requestCode}
+        />
+      }
+    >
+      <SignInIntroduction title="What’s your email?">
+        We’ll send you a 6-digit code. If you’re new, that also creates your account.
+      </SignInIntroduction>
+      {hasFailed && <RequestFailureNotice error={codeRequest.error} />}
+      <Card>
+        <TextField
+          control={control}
+          name="email"
+          label="Email address"
+          placeholder="name@example.com"
+          autoFocus
+          autoCapitalize="none"
+          autoComplete="email"
+          autoCorrect={false}
+          inputMode="email"
+          returnKeyType="send"
+          onSubmitEditing={() => requestCode()}
+        />
+      </Card>
+      <Footnote icon={LockKeyhole}>
+        We use your address only to send the code. The clinical team never sees it.
+      </Footnote>
+    </Screen>
+  );
+}

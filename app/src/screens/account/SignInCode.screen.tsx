@@ -1,0 +1,134 @@
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+
+import { RequestFailureNotice } from '@/components/account/RequestFailureNotice';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { useShowToast } from '@/components/feedback/useShowToast';
+import { Field } from '@/components/fields/Field';
+import { Footnote } from '@/components/Footnote';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { describeLockout, hasErrorCode } from '@/domain/account/requestFailure';
+import { CODE_LENGTH, RESEND_DELAY_SECONDS } from '@/domain/account/signIn';
+import { useServices } from '@/stores/useServices';
+
+import { CodeInput } from './components/CodeInput';
+import { SignInIntroduction } from './components/SignInIntroduction';
+import { useCountdown } from './hooks/useCountdown';
+
+const FIELD_LABEL = 'Sign-in code';
+/** This screen and the email screen. */
+const SIGN_IN_SCREEN_COUNT = 2;
+
+export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>): ReactElement {
+  const { email } = route.params;
+  const navigation = useNavigation();
+  const { account } = useServices();
+  const showToast = useShowToast();
+  const [code, setCode] = useState('');
+  const [fieldError, setFieldError] = useState<string>();
+  const [requestError, setRequestError] = useState<Error>();
+  const resendDelay = useCountdown(RESEND_DELAY_SECONDS);
+  const lockout = useCountdown(0);
+  const verification = useMutation({
+    mutationFn: (text: string) => account.verifyCode(email, text),
+  });
+  const resend = useMutation({ mutationFn: () => account.requestCode(email) });
+
+  function clearErrors(): void {
+    setFieldError(undefined);
+    setRequestError(undefined);
+  }
+
+  function showError(error: Error): void {
+    if (hasErrorCode(error, 'invalid_code')) {
+      setCode('');
+      setFieldError('That code is wrong or has expired. Check it, or get a new one.');
+    } else if (hasErrorCode(error, 'email_locked') && error.retryAfterSeconds) {
+      setCode('');
+      lockout.restart(error.retryAfterSeconds);
+    } else {
+      setRequestError(error);
+    }
+  }
+
+  function verifyCode(text: string): void {
+    clearErrors();
+    if (text.length < CODE_LENGTH) return setFieldError(`Enter all ${CODE_LENGTH} digits.`);
+    verification.mutate(text, {
+      onSuccess: () => navigation.dispatch(StackActions.pop(SIGN_IN_SCREEN_COUNT)),
+      onError: showError,
+    });
+  }
+
+  function changeCode(text: string): void {
+    if (text === code || verification.isPending) return;
+    setCode(text);
+    clearErrors();
+    if (text.length === CODE_LENGTH) verifyCode(text);
+  }
+
+  function resendCode(): void {
+    clearErrors();
+    setCode('');
+    resend.mutate(undefined, {
+      onSuccess() {
+        resendDelay.restart(RESEND_DELAY_SECONDS);
+        showToast('New code sent');
+      },
+      onError: showError,
+    });
+  }
+
+  if (lockout.remainingSeconds > 0) {
+    return (
+      <Screen header={<Header title="Sign in" />}>
+        <Notice {...describeLockout(lockout.remainingSeconds)} />
+        <Footnote>You can still use everything in Sorrel that doesn’t need an account.</Footnote>
+      </Screen>
+    );
+  }
+
+  const isResendDelayed = resendDelay.remainingSeconds > 0;
+  return (
+    <Screen
+      header={<Header title="Sign in" />}
+      footer={
+        <Button
+          label={requestError && code !== '' ? 'Try again' : 'Continue'}
+          isLoading={verification.isPending}
+          onPress={() => verifyCode(code)}
+        />
+      }
+    >
+      <SignInIntroduction title="Check your email">
+        We sent a code to <Text variant="label">{email}</Text>. It works for 10 minutes.
+      </SignInIntroduction>
+      {requestError && <RequestFailureNotice error={requestError} />}
+      <Card>
+        <Field label={FIELD_LABEL} errorMessage={fieldError}>
+          <CodeInput
+            label={FIELD_LABEL}
+            code={code}
+            isInvalid={fieldError !== undefined}
+            onChange={changeCode}
+          />
+        </Field>
+      </Card>
+      {isResendDelayed ? (
+        <Footnote>{`No email? Check your spam folder, or ask for a new code in ${resendDelay.remainingSeconds}\u00a0s.`}</Footnote>
+      ) : (
+        <Button
+          variant="text"
+          label="Send a new code"
+          isLoading={resend.isPending}
+          onPress={resendCode}
+        />
+      )}
+    </Screen>
+  );
+}

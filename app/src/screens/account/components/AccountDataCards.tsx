@@ -1,0 +1,72 @@
+import { useMutation } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { DetailCard } from '@/components/DetailCard';
+import { useConfirm } from '@/components/feedback/DialogProvider';
+import { useShowToast } from '@/components/feedback/useShowToast';
+import { Text } from '@/components/Text';
+import { describeRequestFailure } from '@/domain/account/requestFailure';
+import { useServices } from '@/stores/useServices';
+
+export function AccountDataCards(): ReactElement {
+  const { account } = useServices();
+  const confirm = useConfirm();
+  const showToast = useShowToast();
+
+  function showFailure(title: string, error: Error): void {
+    const failure = describeRequestFailure(error);
+    const body = `${failure.title}. ${failure.body}`;
+    void confirm({ title, body, confirmLabel: 'OK', cancelLabel: null });
+  }
+
+  const dataExport = useMutation({
+    mutationFn: account.exportData,
+    onError: (error) => showFailure('Your data wasn’t exported', error),
+  });
+  const deletion = useMutation({
+    mutationFn: account.deleteAccount,
+    onSuccess: () => showToast('Account deleted'),
+    onError: (error) => showFailure('We couldn’t confirm the deletion', error),
+  });
+
+  async function deleteAccount(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Delete your account?',
+      body: 'Your account and all your messages will be deleted for good. Your health record stays on this phone.',
+      confirmLabel: 'Delete for good',
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate();
+  }
+
+  return (
+    <>
+      <DetailCard icon={Download} tone="blue" title="Get a copy">
+        <Text className="text-muted">
+          One file with your messages, your sign-ins and which clinicians opened your chat.
+        </Text>
+        <Button
+          isCompact
+          variant="secondary"
+          label="Export account data"
+          isLoading={dataExport.isPending}
+          onPress={dataExport.mutate}
+        />
+      </DetailCard>
+      <DetailCard icon={Trash} tone="danger" title="Close your account">
+        <Text className="text-muted">Removes your account and messages from our server.</Text>
+        <Button
+          isCompact
+          variant="dangerText"
+          className="bg-danger/12"
+          label="Delete account"
+          isLoading={deletion.isPending}
+          onPress={deleteAccount}
+        />
+      </DetailCard>
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import { ChatScreen } from './Chat.screen';
+
+export const CHAT_ROUTES = { Chat: ChatScreen };
