@@ -88,6 +88,11 @@
   }
 }
 
+/* Opaque, so that the text keeps its contrast on a selected row and on the page background. */
+@utility bg-tint {
+  background-color: color-mix(in srgb, currentColor 12%, var(--surface));
+}
+
 @layer base {
   body {
     @apply bg-background text-foreground antialiased;

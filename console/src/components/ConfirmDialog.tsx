@@ -1,6 +1,8 @@
 import { AlertDialog, Button } from '@heroui/react';
 import type { ReactElement, ReactNode } from 'react';
 
+import { BusyButton } from './BusyButton';
+
 interface ConfirmDialogProps {
   title: string;
   cancelLabel: string;
@@ -26,13 +28,13 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
             <Button variant="tertiary" onPress={props.onCancel}>
               {cancelLabel}
             </Button>
-            <Button
+            <BusyButton
               variant={isDestructive ? 'danger' : 'primary'}
-              isPending={isPending}
+              isBusy={isPending}
               onPress={props.onConfirm}
             >
               {confirmLabel}
-            </Button>
+            </BusyButton>
           </AlertDialog.Footer>
         </AlertDialog.Dialog>
       </AlertDialog.Container>

@@ -3,13 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Logo } from './Logo';
 
-export function HeroCard({
-  className,
-  children,
-}: {
+interface HeroCardProps {
   className: string;
+  /** Sizes and positions the leaf behind the content. */
+  logoClassName: string;
   children: ReactNode;
-}): ReactElement {
+}
+
+export function HeroCard({ className, logoClassName, children }: HeroCardProps): ReactElement {
   return (
     <div
       className={cn(
@@ -17,7 +18,7 @@ export function HeroCard({
         className,
       )}
     >
-      <Logo className="absolute -right-[12%] -bottom-[14%] -z-10 w-3/5 rotate-12 text-hero-accent/10" />
+      <Logo className={cn('absolute -z-10 rotate-12 text-hero-accent/10', logoClassName)} />
       {children}
     </div>
   );

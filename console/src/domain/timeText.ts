@@ -7,7 +7,7 @@ const DATE_FORMAT = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' });
 export function formatWaitingTime(waitingSince: string, now: Date): string {
   const minuteCount = differenceInMinutes(now, waitingSince);
   if (minuteCount < 1) {
-    return 'under 1 min';
+    return '<1 min';
   }
   if (minuteCount < minutesInHour) {
     return `${minuteCount} min`;

@@ -22,9 +22,12 @@ export const SHORTCUTS = {
 
 export type ShortcutName = keyof typeof SHORTCUTS;
 
+const REPEATABLE_KEYS = [SHORTCUTS.focusNextRow.key, SHORTCUTS.focusPreviousRow.key];
+
 function shouldIgnoreEvent(event: KeyboardEvent): boolean {
   const hasCommandModifier = event.ctrlKey || event.metaKey || event.altKey;
-  return hasCommandModifier || document.querySelector(OVERLAY_SELECTOR) !== null;
+  const isIgnoredRepeat = event.repeat && !REPEATABLE_KEYS.includes(event.key);
+  return hasCommandModifier || isIgnoredRepeat || document.querySelector(OVERLAY_SELECTOR) !== null;
 }
 
 /** Binds a single-key shortcut. It is inactive in text fields and while an overlay is open. */

@@ -35,10 +35,16 @@ export function InboxScreen(): ReactElement {
   }, [openCount]);
 
   return (
-    <div className="mx-auto flex h-dvh max-w-[1600px] flex-col md:gap-3 md:p-3">
+    <div
+      className={cn(
+        'mx-auto flex h-dvh max-w-[1600px] flex-col md:gap-3 md:p-3',
+        threadId !== null && 'max-md:bg-surface',
+      )}
+    >
       <InboxHeader className={queueOnlyClass} />
       <InboxNotices />
       <main className="flex min-h-0 flex-1 gap-3">
+        <h1 className="sr-only">Patient messages</h1>
         <QueuePane className={queueOnlyClass} />
         {threadId === null ? <QueueSummary /> : <ThreadPane key={threadId} threadId={threadId} />}
       </main>

@@ -35,7 +35,7 @@ export function InboxHeader({ className }: { className: string }): ReactElement 
         <Logo className="size-7 text-hero-accent" />
       </span>
       <div className="mr-auto ml-1 min-w-0">
-        <h1 className="text-xl leading-6 font-bold">Sorrel</h1>
+        <p className="text-xl leading-6 font-bold">Sorrel</p>
         <p className="truncate text-sm text-muted">Clinician console</p>
       </div>
       <Badge tone={tone} icon={icon}>

@@ -27,7 +27,7 @@ export function InboxNotices(): ReactElement {
   return (
     <aside
       aria-label="Notices"
-      className="flex max-h-[30dvh] shrink-0 flex-col gap-2 overflow-y-auto empty:hidden max-md:m-3"
+      className="flex max-h-[30dvh] shrink-0 flex-col gap-2 overflow-y-auto empty:hidden max-md:mx-3 max-md:mt-3"
     >
       {isOffline && (
         <Notice tone="warning" icon={WifiOff}>

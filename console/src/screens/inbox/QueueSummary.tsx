@@ -9,7 +9,7 @@ import { updateRoute } from '../../hooks/useRoute';
 
 function describeQueue(openCount: number | undefined): { title: string; description: string } {
   if (openCount === undefined) {
-    return { title: 'Patient messages', description: 'Choose a thread to read and answer it.' };
+    return { title: 'Your queue', description: 'Choose a thread to read and answer it.' };
   }
   if (openCount === 0) {
     return { title: 'All caught up', description: 'Nobody is waiting for a reply.' };
@@ -30,7 +30,7 @@ export function QueueSummary(): ReactElement {
 
   return (
     <div className="flex flex-1 flex-col items-center justify-center gap-5 rounded-3xl bg-surface p-6 max-md:hidden">
-      <HeroCard className="w-full max-w-lg p-8">
+      <HeroCard className="w-full max-w-lg p-8" logoClassName="-right-6 -bottom-8 size-44">
         <h2 className="text-3xl font-bold tracking-tight">{title}</h2>
         <p className="mt-2 text-hero-muted">{description}</p>
         {nextThread && (

@@ -1,8 +1,9 @@
-import { Button, Form, InputOTP, Label, REGEXP_ONLY_DIGITS, Spinner } from '@heroui/react';
+import { Button, Form, InputOTP, Label, REGEXP_ONLY_DIGITS } from '@heroui/react';
 import type { ApiClient, SignInResult } from '@sorrel/api-client';
 import { MailCheck } from 'lucide-react';
 import { useId, useState, type FormEvent, type ReactElement } from 'react';
 
+import { BusyButton } from '../../components/BusyButton';
 import { Notice } from '../../components/Notice';
 import { describeError, getErrorCode } from '../../domain/errorText';
 import { useCountdown } from './useCountdown';
@@ -107,28 +108,27 @@ export function CodeForm({ api, email, onBack, onSignedIn }: CodeFormProps): Rea
           We sent a new code. The old one no longer works.
         </Notice>
       )}
-      <Button
+      <BusyButton
         type="submit"
         fullWidth
-        isPending={pendingAction === 'verify'}
+        isBusy={pendingAction === 'verify'}
         className="h-12 text-base"
       >
-        {pendingAction === 'verify' && <Spinner size="sm" color="current" aria-hidden />}
         Sign in
-      </Button>
+      </BusyButton>
       <div className="-mx-4 -mt-2 flex flex-wrap justify-between">
         <Button variant="ghost" className="text-accent" onPress={onBack}>
           Change email
         </Button>
-        <Button
+        <BusyButton
           variant="ghost"
-          className="text-accent tabular-nums"
+          className="text-accent tabular-nums disabled:text-muted disabled:opacity-100"
           isDisabled={remainingSeconds > 0}
-          isPending={pendingAction === 'resend'}
+          isBusy={pendingAction === 'resend'}
           onPress={resendCode}
         >
           {remainingSeconds > 0 ? `Resend in ${remainingSeconds} s` : 'Resend code'}
-        </Button>
+        </BusyButton>
       </div>
     </Form>
   );

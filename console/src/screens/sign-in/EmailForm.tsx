@@ -1,7 +1,8 @@
-import { Button, FieldError, Form, Input, Label, Spinner, TextField } from '@heroui/react';
+import { FieldError, Form, Input, Label, TextField } from '@heroui/react';
 import type { ApiClient } from '@sorrel/api-client';
 import { useState, type FormEvent, type ReactElement } from 'react';
 
+import { BusyButton } from '../../components/BusyButton';
 import { Notice } from '../../components/Notice';
 import { describeError, getErrorCode } from '../../domain/errorText';
 
@@ -55,10 +56,9 @@ export function EmailForm({ api, email, onEmailChange, onCodeSent }: EmailFormPr
         <FieldError className="text-sm">{INVALID_EMAIL_TEXT}</FieldError>
       </TextField>
       {errorText && <Notice tone="danger">{errorText}</Notice>}
-      <Button type="submit" fullWidth isPending={isPending} className="h-12 text-base">
-        {isPending && <Spinner size="sm" color="current" aria-hidden />}
+      <BusyButton type="submit" fullWidth isBusy={isPending} className="h-12 text-base">
         Send code
-      </Button>
+      </BusyButton>
       <p className="text-sm text-muted">
         For the clinical team only. Opening a thread is recorded in the audit log.
       </p>

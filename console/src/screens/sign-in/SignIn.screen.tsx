@@ -26,7 +26,10 @@ export function SignInScreen({ api, endReason, onSignedIn }: SignInScreenProps):
 
   return (
     <main className="grid min-h-dvh content-start gap-3 p-3 lg:grid-cols-2 lg:content-stretch">
-      <HeroCard className="flex flex-col justify-between gap-8 p-6 lg:p-12">
+      <HeroCard
+        className="flex flex-col justify-between gap-8 p-6 lg:p-12"
+        logoClassName="-top-2 -right-6 size-36 lg:top-auto lg:-right-12 lg:-bottom-16 lg:size-112"
+      >
         <p className="flex items-center gap-3 text-2xl font-bold">
           <Logo className="size-9 text-hero-accent" />
           Sorrel

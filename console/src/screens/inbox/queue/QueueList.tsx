@@ -3,6 +3,7 @@ import type { ThreadStatus } from '@sorrel/api-client';
 import { Archive, CloudOff, Inbox, MessageCircle } from 'lucide-react';
 import { useRef, type ComponentProps, type ReactElement } from 'react';
 
+import { BusyButton } from '../../../components/BusyButton';
 import { Notice } from '../../../components/Notice';
 import { StatusMessage } from '../../../components/StatusMessage';
 import { describeError } from '../../../domain/errorText';
@@ -107,14 +108,14 @@ export function QueueList({ status, selectedThreadId }: QueueListProps): ReactEl
           {query.isFetchNextPageError && (
             <Notice tone="danger">{describeError(query.error)}</Notice>
           )}
-          <Button
+          <BusyButton
             variant="tertiary"
             fullWidth
-            isPending={query.isFetchingNextPage}
+            isBusy={query.isFetchingNextPage}
             onPress={loadNextPage}
           >
-            {query.isFetchingNextPage ? 'Loading…' : 'Show more'}
-          </Button>
+            Show more
+          </BusyButton>
         </div>
       )}
     </>

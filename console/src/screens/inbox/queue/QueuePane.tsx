@@ -34,7 +34,7 @@ export function QueuePane({ className }: { className: string }): ReactElement {
               <Tabs.Tab
                 key={status}
                 id={status}
-                className="h-11 w-auto flex-auto gap-1.5 px-2 font-semibold md:h-9"
+                className="h-11 w-auto flex-auto gap-x-1.5 px-2 leading-4 font-semibold max-[380px]:flex-col md:max-lg:flex-col lg:h-9"
               >
                 {STATUS_LABELS[status]}{' '}
                 {counts && (

@@ -35,8 +35,8 @@ export function QueueRow({ thread, isSelected, now }: QueueRowProps): ReactEleme
         className={cn(
           'flex gap-3 rounded-2xl p-2.5 outline-focus transition-colors focus-visible:outline-2',
           isSelected
-            ? 'bg-background ring-1 ring-accent/50'
-            : 'hover:bg-background active:bg-default',
+            ? 'bg-accent/6 ring-1 ring-accent/50'
+            : 'hover:bg-default/60 active:bg-default',
         )}
       >
         <PatientAvatar name={patientName} />

@@ -16,10 +16,10 @@ interface Assignment {
 
 function describeAssignment(thread: QueueThread, accountId: string): Assignment {
   if (thread.assigneeId === null) {
-    return { text: 'Unassigned', buttonLabel: 'Assign to me', className: 'text-muted' };
+    return { text: 'Unassigned', buttonLabel: 'Assign to me', className: TONE_CLASSES.neutral };
   }
   if (thread.assigneeId === accountId) {
-    return { text: 'Assigned to you', buttonLabel: 'Release', className: 'text-muted' };
+    return { text: 'Assigned to you', buttonLabel: 'Release', className: TONE_CLASSES.neutral };
   }
   return {
     text: `Assigned to ${thread.assigneeName}`,
@@ -38,10 +38,7 @@ export function AssigneeBar({ thread, actions }: AssigneeBarProps): ReactElement
   return (
     <div className="flex flex-wrap items-center gap-x-3 gap-y-2 px-3 pb-3 md:px-4">
       <div
-        className={cn(
-          'flex min-w-0 items-center gap-2 rounded-full bg-background pl-3.5 max-md:grow',
-          className,
-        )}
+        className={cn('flex min-w-0 items-center gap-2 rounded-3xl pl-3.5 max-md:grow', className)}
       >
         <UserRound className="size-4 shrink-0" aria-hidden />
         <p role="status" className="min-w-0 flex-1 py-1 text-sm font-medium wrap-anywhere">

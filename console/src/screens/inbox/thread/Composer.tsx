@@ -1,6 +1,6 @@
 import { Button, cn, Kbd, TextArea } from '@heroui/react';
 import { ArrowRight } from 'lucide-react';
-import { useId, useRef, type KeyboardEvent, type ReactElement } from 'react';
+import { useEffect, useId, useRef, type KeyboardEvent, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { Conversation } from '../../../domain/conversation';
@@ -9,6 +9,7 @@ import { useNextThread } from '../../../hooks/useQueue';
 import { updateRoute } from '../../../hooks/useRoute';
 import { useServices } from '../../../hooks/useServices';
 import { COMMAND_KEY_LABEL, useShortcut } from '../../../hooks/useShortcut';
+import { focusStore } from '../../../stores/focusStore';
 import { setDraft } from '../../../stores/replyStore';
 
 const COUNTER_THRESHOLD = MAX_REPLY_LENGTH - 500;
@@ -30,6 +31,14 @@ export function Composer({ conversation, onSubmitted }: ComposerProps): ReactEle
   const isSendable = isReplySendable(draft);
   useShortcut('focusReply', () => fieldRef.current?.focus());
 
+  useEffect(() => {
+    if (focusStore.getState().threadId === threadId) {
+      fieldRef.current?.focus();
+      // Deferred, because StrictMode repeats the effect in which the heading takes the focus.
+      queueMicrotask(() => focusStore.setState({ threadId: null }));
+    }
+  }, [threadId]);
+
   function sendReply(): void {
     if (outbox.submitDraft(conversation)) {
       onSubmitted();
@@ -39,7 +48,11 @@ export function Composer({ conversation, onSubmitted }: ComposerProps): ReactEle
 
   function sendReplyAndOpenNext(): void {
     if (outbox.submitDraft(conversation)) {
-      updateRoute({ status: 'open', threadId: nextThread?.id ?? null });
+      const nextThreadId = nextThread?.id ?? null;
+      // If the focus left the field, typing the next reply would trigger shortcuts.
+      const hasFocus = document.activeElement === fieldRef.current;
+      focusStore.setState({ threadId: hasFocus ? nextThreadId : null });
+      updateRoute({ status: 'open', threadId: nextThreadId });
     }
   }
 
@@ -59,7 +72,7 @@ export function Composer({ conversation, onSubmitted }: ComposerProps): ReactEle
   return (
     <div
       className={cn(
-        'rounded-3xl border focus-within:ring-1',
+        'rounded-3xl border pt-3 focus-within:ring-1',
         isTooLong
           ? 'border-danger ring-danger'
           : 'border-border ring-accent focus-within:border-accent',
@@ -72,7 +85,7 @@ export function Composer({ conversation, onSubmitted }: ComposerProps): ReactEle
         aria-invalid={isTooLong}
         dir="auto"
         placeholder={`Reply to ${patientName}`}
-        className="block field-sizing-content max-h-[28dvh] min-h-12 w-full resize-none rounded-3xl border-0 bg-transparent px-4 pt-3 text-base shadow-none ring-0 outline-none md:min-h-18"
+        className="block field-sizing-content max-h-[28dvh] min-h-9 w-full resize-none rounded-none border-0 bg-transparent px-4 py-0 text-base shadow-none ring-0 outline-none md:min-h-14"
         value={draft}
         onChange={(event) => setDraft(replyStore, threadId, event.target.value)}
         onKeyDown={handleKeyDown}

@@ -6,6 +6,7 @@ import { ArrowDown } from 'lucide-react';
 import { Fragment, useEffect, useRef, useState, type ReactElement, type UIEvent } from 'react';
 import { useStore } from 'zustand';
 
+import { BusyButton } from '../../../components/BusyButton';
 import { Notice } from '../../../components/Notice';
 import { getLastLoadedSequence, type Conversation } from '../../../domain/conversation';
 import { describeError } from '../../../domain/errorText';
@@ -59,14 +60,14 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
         <div className="mb-auto flex flex-col gap-3 p-3 md:px-6 md:py-4">
           {olderPage.isError && <Notice tone="danger">{describeError(olderPage.error)}</Notice>}
           {hasOlderMessages && (
-            <Button
+            <BusyButton
               variant="tertiary"
               className="self-center"
-              isPending={olderPage.isPending}
+              isBusy={olderPage.isPending}
               onPress={() => olderPage.mutate()}
             >
-              {olderPage.isPending ? 'Loading…' : 'Show earlier messages'}
-            </Button>
+              Show earlier messages
+            </BusyButton>
           )}
           <SentMessages messages={messages} />
           {unsentReplies.map((reply) => (
