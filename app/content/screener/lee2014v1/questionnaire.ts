@@ -5,20 +5,22 @@ import { SCORING } from './scoring';
 
 export const LEE_2014_V1: Questionnaire = {
   version: 'lee-2014-v1',
+  versionLabel: 'Lee 2014, version 1',
   title: 'Fatty liver risk',
-  introduction:
-    'A few questions about you and your habits estimate your chance of having extra fat in your liver. You need a tape measure, but no blood test.',
+  introduction: 'A few questions estimate your chance of having extra fat in your liver.',
   questions: QUESTIONS,
   scoring: SCORING,
   bandTexts: {
     low: {
       label: 'Low',
+      tone: 'success',
       explanation: 'Your answers suggest a lower chance of fatty liver. They cannot rule it out.',
       advice:
         'Keep up the habits that help, such as staying active and eating well. If you have symptoms or a liver condition, follow your clinician’s advice whatever this score says.',
     },
     moderate: {
       label: 'Moderate',
+      tone: 'warning',
       explanation:
         'You have some risk factors for fatty liver, but your score is below the level that the study counted as high risk.',
       advice:
@@ -26,6 +28,7 @@ export const LEE_2014_V1: Questionnaire = {
     },
     high: {
       label: 'High',
+      tone: 'danger',
       explanation:
         'Your answers suggest a higher chance of fatty liver. This is a common result, and it does not mean that your liver is damaged. Liver fat often improves with changes to food and activity.',
       advice:

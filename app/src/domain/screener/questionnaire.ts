@@ -61,6 +61,8 @@ export interface Scoring {
 
 export interface BandText {
   label: string;
+  /** The color in which the band is shown. */
+  tone: 'success' | 'warning' | 'danger';
   explanation: string;
   advice: string;
 }
@@ -75,6 +77,8 @@ export interface Caveat {
 
 export interface Questionnaire {
   version: QuestionnaireVersion;
+  /** The version as the user reads it. */
+  versionLabel: string;
   title: string;
   introduction: string;
   questions: readonly Question[];

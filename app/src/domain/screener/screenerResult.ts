@@ -9,7 +9,9 @@ import { WAIST, WEEKLY_ALCOHOL } from './quantities';
 const questionnaireVersionSchema = z.enum(['lee-2014-v1']);
 export type QuestionnaireVersion = z.infer<typeof questionnaireVersionSchema>;
 
-const screenerBandSchema = z.enum(['low', 'moderate', 'high']);
+/** In ascending order of risk. */
+export const SCREENER_BANDS = ['low', 'moderate', 'high'] as const;
+const screenerBandSchema = z.enum(SCREENER_BANDS);
 export type ScreenerBand = z.infer<typeof screenerBandSchema>;
 
 /** Numbers are in canonical units. An optional answer is absent if its question did not apply. */

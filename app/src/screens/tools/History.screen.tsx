@@ -1,4 +1,6 @@
+import { getQuestionnaire } from '@content/screener/questionnaires';
 import { useNavigation } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import History from 'lucide-react-native/icons/history';
 import { useMemo, type ReactElement } from 'react';
 
@@ -7,34 +9,70 @@ import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/layout/Header';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { ListRow } from '@/components/ListRow';
-import { ScoreSummary } from '@/components/ScoreSummary';
+import { BandedValue, ScoreSummary } from '@/components/ScoreSummary';
+import type { Calculation } from '@/domain/calculators/calculation';
+import { isScreenerResult, mergeSavedResults } from '@/domain/screener/resultHistory';
+import type { ScreenerResult } from '@/domain/screener/screenerResult';
 import { useServices } from '@/stores/useServices';
 import { useSnapshot } from '@/stores/useSnapshot';
 import { CALCULATOR_APPEARANCES } from '@/theme/scoreAppearance';
 
+function CalculationRow({ calculation }: { calculation: Calculation }): ReactElement {
+  const navigation = useNavigation();
+  const { dateFormatter } = useServices();
+  const { label, icon, tone } = CALCULATOR_APPEARANCES[calculation.kind];
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={label}
+      description={dateFormatter.formatDate(calculation.localDate)}
+      trailing={<ScoreSummary score={calculation} />}
+      onPress={() => navigation.navigate('SavedResult', { calculation })}
+    />
+  );
+}
+
+function ScreenerResultRow({ result }: { result: ScreenerResult }): ReactElement {
+  const navigation = useNavigation();
+  const { dateFormatter } = useServices();
+  const { title, scoring, bandTexts } = getQuestionnaire(result.questionnaireVersion);
+  const { label, tone } = bandTexts[result.band];
+  return (
+    <ListRow
+      icon={ClipboardList}
+      tone="orange"
+      title={title}
+      description={dateFormatter.formatDate(result.localDate)}
+      trailing={
+        <BandedValue text={`${result.score}/${scoring.maximumScore}`} label={label} tone={tone} />
+      }
+      onPress={() => navigation.navigate('SavedScreenerResult', { result })}
+    />
+  );
+}
+
 export function HistoryScreen(): ReactElement {
   const navigation = useNavigation();
-  const { database, dateFormatter } = useServices();
+  const { database } = useServices();
   const calculations = useSnapshot(database.calculations);
-  const items = useMemo(() => calculations.listAll().reverse(), [calculations]);
+  const screenerResults = useSnapshot(database.screenerResults);
+  const items = useMemo(
+    () => mergeSavedResults(calculations.listAll(), screenerResults.listAll()),
+    [calculations, screenerResults],
+  );
 
   return (
     <ListScreen
       header={<Header title="Calculation history" />}
       items={items}
-      renderRow={(calculation) => {
-        const { label, icon, tone } = CALCULATOR_APPEARANCES[calculation.kind];
-        return (
-          <ListRow
-            icon={icon}
-            tone={tone}
-            title={label}
-            description={dateFormatter.formatDate(calculation.localDate)}
-            trailing={<ScoreSummary score={calculation} />}
-            onPress={() => navigation.navigate('SavedResult', { calculation })}
-          />
-        );
-      }}
+      renderRow={(item) =>
+        isScreenerResult(item) ? (
+          <ScreenerResultRow result={item} />
+        ) : (
+          <CalculationRow calculation={item} />
+        )
+      }
     >
       {items.length === 0 && (
         <EmptyState
@@ -46,6 +84,11 @@ export function HistoryScreen(): ReactElement {
           <Button
             label="Work out your FIB-4"
             onPress={() => navigation.navigate('Calculator', { kind: 'fib4' })}
+          />
+          <Button
+            label="Try the risk screener"
+            variant="secondary"
+            onPress={() => navigation.navigate('Screener')}
           />
         </EmptyState>
       )}

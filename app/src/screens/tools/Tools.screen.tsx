@@ -1,5 +1,6 @@
 import { CALCULATOR_TEXTS } from '@content/calculatorTexts';
 import { useNavigation } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import History from 'lucide-react-native/icons/history';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
@@ -34,6 +35,13 @@ export function ToolsScreen(): ReactElement {
             />
           );
         })}
+        <ListRow
+          icon={ClipboardList}
+          tone="orange"
+          title="Risk screener"
+          description="Your chance of fatty liver"
+          onPress={() => navigation.navigate('Screener')}
+        />
       </ListGroup>
       <ListGroup>
         <ListRow

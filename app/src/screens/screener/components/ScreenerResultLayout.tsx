@@ -1,0 +1,79 @@
+import { DISCLAIMER_LINE } from '@content/disclaimer';
+import { getQuestionnaire } from '@content/screener/questionnaires';
+import { useNavigation } from '@react-navigation/native';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import type { ReactElement, ReactNode } from 'react';
+
+import { BulletList } from '@/components/BulletList';
+import { Button } from '@/components/Button';
+import { DetailCard } from '@/components/DetailCard';
+import { Footnote } from '@/components/Footnote';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import type { Draft } from '@/domain/records/record';
+import { listCaveats } from '@/domain/screener/scoring';
+import type { ScreenerResult } from '@/domain/screener/screenerResult';
+
+import { AnswersCard } from './AnswersCard';
+import { HepatitisTestingCard } from './HepatitisTestingCard';
+import { ScreenerScoreCard } from './ScreenerScoreCard';
+
+interface ScreenerResultLayoutProps {
+  result: Draft<ScreenerResult>;
+  /** Opens the FIB-4 calculator. */
+  calculatorButton: ReactNode;
+  headerActions?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** Takes every text from the questionnaire version that scored `result`. */
+export function ScreenerResultLayout({
+  result,
+  calculatorButton,
+  headerActions,
+  footer,
+}: ScreenerResultLayoutProps): ReactElement {
+  const navigation = useNavigation();
+  const questionnaire = getQuestionnaire(result.questionnaireVersion);
+  const { bandTexts, hepatitisTesting, limitations, source } = questionnaire;
+
+  return (
+    <Screen header={<Header title="Your result" actions={headerActions} />} footer={footer}>
+      <ScreenerScoreCard questionnaire={questionnaire} result={result} />
+      {listCaveats(questionnaire, result.answers).map(({ title, text, linksToWarningSigns }) => (
+        <Notice
+          key={title}
+          tone={linksToWarningSigns ? 'warning' : 'blue'}
+          title={title}
+          body={text}
+        >
+          {linksToWarningSigns && (
+            <Button
+              label="Warning signs"
+              className="max-w-full"
+              isCompact
+              onPress={() => navigation.navigate('WarningSigns')}
+            />
+          )}
+        </Notice>
+      ))}
+      <Footnote>{DISCLAIMER_LINE}</Footnote>
+      <DetailCard icon={Stethoscope} title="What to do next">
+        <Text>{bandTexts[result.band].advice}</Text>
+        <Text variant="caption">Already had a blood test?</Text>
+        {calculatorButton}
+      </DetailCard>
+      <AnswersCard questionnaire={questionnaire} answers={result.answers} />
+      <DetailCard icon={Lightbulb} tone="warning" title={limitations.title}>
+        <BulletList items={limitations.items} />
+        <Text variant="footnote" selectable>
+          Source: {source.citation}
+        </Text>
+      </DetailCard>
+      <HepatitisTestingCard {...hepatitisTesting} />
+    </Screen>
+  );
+}
