@@ -10,7 +10,12 @@ export function ProLockCard({ title, body }: { title: string; body: string }): R
   const navigation = useNavigation();
   return (
     <Notice icon={Lock} tone="accent" title={title} body={body}>
-      <Button label="See Sorrel Pro" isCompact onPress={() => navigation.navigate('Pro')} />
+      <Button
+        label="See Sorrel Pro"
+        isCompact
+        className="max-w-full"
+        onPress={() => navigation.navigate('Pro')}
+      />
     </Notice>
   );
 }

@@ -15,7 +15,7 @@ const OUTCOME_DIALOGS: Record<
   purchase: {
     failed: {
       title: 'The purchase didn’t go through',
-      body: 'Check your connection and payment method, then try again. If you were charged, choose Restore purchase.',
+      body: 'Try again. If you were charged, choose Restore purchase.',
     },
   },
   restore: {
@@ -25,7 +25,7 @@ const OUTCOME_DIALOGS: Record<
     },
     notOwned: {
       title: 'No purchase to restore',
-      body: 'This store account hasn’t bought Sorrel Pro. If you used another account, sign in to the store with that one and try again.',
+      body: 'Check that you’re signed in to the store account that bought Pro.',
     },
     pending: {
       title: 'Your payment is still pending',
