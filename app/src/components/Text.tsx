@@ -4,6 +4,7 @@ import { cn } from 'heroui-native/utils';
 
 const VARIANT_CLASSES = {
   display: 'font-bold text-5xl leading-tight tracking-tight text-foreground',
+  value: 'font-bold text-4xl leading-tight tracking-tight text-foreground',
   title: 'font-bold text-3xl tracking-tight text-foreground',
   heading: 'font-bold text-xl text-foreground',
   label: 'font-semibold text-base text-foreground',
@@ -15,6 +16,7 @@ const VARIANT_CLASSES = {
 /** Text that is already large grows less with the system text size, as in the system's own apps. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
+  value: 1.2,
   title: 1.4,
   heading: 1.6,
 };

@@ -25,6 +25,8 @@ export interface DatedCollectionReader<T extends DatedRecord> {
   /** Returns every month that was written to, including those whose records are all deleted. */
   listMonths(): LocalMonth[];
   listAll(): T[];
+  /** Returns up to `limit` records, newest first. */
+  listNewest(limit: number): T[];
   findByKey(key: RecordKey): T | undefined;
   findEarliest(): T | undefined;
   findLatest(predicate?: (record: T) => boolean): T | undefined;
@@ -73,6 +75,15 @@ export function createDatedCollection<T extends DatedRecord>(
         records.push(...reader.listMonth(month));
       }
       return records.filter(({ localDate }) => isInRange(localDate, range));
+    },
+
+    listNewest(limit) {
+      const records: T[] = [];
+      for (const month of [...reader.listMonths()].reverse()) {
+        if (records.length >= limit) break;
+        records.push(...reader.listMonth(month).reverse());
+      }
+      return records.slice(0, limit);
     },
 
     findByKey({ id, localDate }) {

@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
+import { FadeIn } from 'react-native-reanimated';
 
 import { Button } from '../Button';
 
@@ -55,7 +56,11 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
         <Dialog isOpen onOpenChange={() => closeDialog(false)}>
           <Dialog.Portal unstable_accessibilityContainerViewIsModal>
             <Dialog.Overlay />
-            <Dialog.Content isSwipeable={false} className="max-h-[90%] gap-5">
+            <Dialog.Content
+              animation={{ entering: FadeIn.duration(150) }}
+              isSwipeable={false}
+              className="max-h-[90%] gap-5"
+            >
               <ScrollView contentContainerClassName="gap-2" alwaysBounceVertical={false}>
                 <Dialog.Title className="font-bold text-xl">{dialog.title}</Dialog.Title>
                 <Dialog.Description>{dialog.body}</Dialog.Description>

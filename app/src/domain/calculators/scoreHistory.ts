@@ -4,12 +4,14 @@ import { calculateScore, CALCULATOR_FIELDS, type CalculatorKind, type Score } fr
 
 type DatedValues = Pick<BloodTest, 'localDate' | 'values'>;
 
-/** Returns the ids of the inputs of `kind` that `values` lacks. */
-export function listMissingFieldIds(
+/** Returns the labels of the inputs of `kind` that `values` lacks. */
+export function listMissingFieldLabels(
   kind: CalculatorKind,
   values: Record<string, number | null>,
 ): string[] {
-  return Object.keys(CALCULATOR_FIELDS[kind]).filter((id) => typeof values[id] !== 'number');
+  return Object.entries(CALCULATOR_FIELDS[kind])
+    .filter(([id]) => typeof values[id] !== 'number')
+    .map(([, { label }]) => label);
 }
 
 /** Returns undefined if the test lacks an input of `kind`. */
@@ -17,7 +19,7 @@ export function getBloodTestScore(
   kind: CalculatorKind,
   { localDate, values }: DatedValues,
 ): Score | undefined {
-  return listMissingFieldIds(kind, values).length === 0
+  return listMissingFieldLabels(kind, values).length === 0
     ? calculateScore(kind, values, localDate)
     : undefined;
 }

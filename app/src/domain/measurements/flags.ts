@@ -50,6 +50,12 @@ const MG_DL_FACTOR = getUnit(GLUCOSE, 'mg/dL').factor;
 const LOW_GLUCOSE_MMOL_L = removeFloatError(70 * MG_DL_FACTOR);
 const VERY_LOW_GLUCOSE_MMOL_L = removeFloatError(54 * MG_DL_FACTOR);
 
+/** The values that a chart marks, in canonical units. */
+export const FLAG_THRESHOLDS = {
+  bp: [ELEVATED_BP.diastolic, ELEVATED_BP.systolic],
+  glucose: [LOW_GLUCOSE_MMOL_L, HIGH_GLUCOSE_MMOL_L],
+};
+
 const WEIGHT_CHANGE_DAY_COUNT = 30;
 const WEIGHT_LOSS_RATIO = 0.95;
 const WEIGHT_GAIN_RATIO = 1.05;

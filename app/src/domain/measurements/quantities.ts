@@ -3,7 +3,7 @@ import type { Quantity } from '../units/quantity';
 const PRESSURE_UNITS = [{ id: 'mmHg', symbol: 'mmHg', factor: 1, decimalCount: 0 }] as const;
 
 export const SYSTOLIC: Quantity<'mmHg'> = {
-  label: 'Systolic (top number)',
+  label: 'Systolic',
   minimum: 60,
   maximum: 260,
   isInteger: true,
@@ -11,7 +11,7 @@ export const SYSTOLIC: Quantity<'mmHg'> = {
 };
 
 export const DIASTOLIC: Quantity<'mmHg'> = {
-  label: 'Diastolic (bottom number)',
+  label: 'Diastolic',
   minimum: 30,
   maximum: 160,
   isInteger: true,

@@ -2,9 +2,13 @@ const DECIMAL_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const AMBIGUOUS_COMMA_PATTERN = /^-?[1-9]\d{0,2},\d{3}$/;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([,.' ]\d{2,3})*[,.' ]\d{3}$/;
 
-/** NFKC maps full-width digits and no-break spaces to ASCII. */
+/** Full-width characters and no-break spaces. NFKC on all text would also turn 10⁹ into 109. */
+const COMPATIBILITY_CHARACTER_PATTERN = /[\uff0c-\uff19\u00a0\u202f]/g;
+
 function normalizeText(text: string): string {
-  return text.normalize('NFKC').trim();
+  return text
+    .replace(COMPATIBILITY_CHARACTER_PATTERN, (character) => character.normalize('NFKC'))
+    .trim();
 }
 
 /**

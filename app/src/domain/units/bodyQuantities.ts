@@ -10,7 +10,7 @@ export const WEIGHT: Quantity<'kg' | 'lb' | 'st'> = {
   minimum: 20,
   maximum: 400,
   units: [
-    { id: 'kg', symbol: 'kg', factor: 1, decimalCount: 2 },
+    { id: 'kg', symbol: 'kg', factor: 1, decimalCount: 1 },
     { id: 'lb', symbol: 'lb', factor: KILOGRAMS_PER_POUND, decimalCount: 1 },
     {
       id: 'st',

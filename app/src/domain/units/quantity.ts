@@ -37,10 +37,6 @@ export function getUnit(quantity: Quantity, unitId?: string): Unit {
   return unit;
 }
 
-export function convertToUnit(canonicalValue: number, unit: Unit): number {
-  return removeFloatError(canonicalValue / unit.factor);
-}
-
 export function createValueSchema(quantity: Quantity): z.ZodNumber {
   const schema = z.number().min(quantity.minimum).max(quantity.maximum);
   return quantity.isInteger ? schema.int() : schema;

@@ -65,6 +65,9 @@ export function parseQuantityInput(quantity: Quantity, input: QuantityInput): Pa
         : '';
       return { errorMessage: cause + rangeMessage };
     }
+    if (unit.minor && !Number.isInteger(majorValue)) {
+      return { errorMessage: 'Enter a whole number in the first box, and the rest in the second.' };
+    }
     value = majorValue;
 
     if (unit.minor && input.minorText.trim() !== '') {

@@ -1,0 +1,71 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { LineChart } from 'react-native-gifted-charts';
+
+import type { ChartPoint } from '@/domain/charts/timeSeries';
+import { useColor, type Tone } from '@/theme/colors';
+
+import { getPlotHeight, PLOT_MARGIN, type Plot } from './plot';
+
+/** Above this count, dots would merge into the line. */
+const MAX_DOT_COUNT = 16;
+const DOT_RADIUS = 3.5;
+/** gifted-charts shifts its canvas up by this distance, which `yAxisExtraHeight` cancels. */
+const CANVAS_SHIFT = 11;
+
+interface LineLayerProps {
+  plot: Plot;
+  /** Each run is drawn as one line. */
+  runs: ChartPoint[][];
+  tone: Tone;
+  hasDots?: boolean;
+}
+
+/** Draws lines only. Axes, thresholds and the selection are other layers of the same plot. */
+export const LineLayer = memo(function LineLayer({
+  plot,
+  runs,
+  tone,
+  hasDots = true,
+}: LineLayerProps): ReactElement | null {
+  const color = useColor(tone);
+  if (runs.length === 0) return null;
+  const isSparse = runs.flat().length <= MAX_DOT_COUNT;
+
+  return (
+    <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
+      <LineChart
+        // gifted-charts keeps its previous paths for some changes of `dataSet`, so each change remounts it.
+        key={JSON.stringify([plot, runs])}
+        dataSet={runs.map((run) => ({
+          data: run.map(({ position, value }) => ({
+            x: position * plot.width,
+            value: getPlotHeight(plot, value),
+            // An empty label would be replaced with the value of `x`.
+            label: ' ',
+          })),
+          color,
+          thickness: isSparse || !hasDots ? 2.5 : 2,
+          strokeLinecap: 'round',
+          hideDataPoints: run.length > 1 && !(hasDots && isSparse),
+          dataPointsColor: color,
+          dataPointsRadius: DOT_RADIUS,
+        }))}
+        width={plot.width + 2 * PLOT_MARGIN}
+        height={plot.height}
+        maxValue={plot.height}
+        xOffset={0}
+        xScale={1}
+        spacing={plot.width}
+        initialSpacing={PLOT_MARGIN}
+        endSpacing={PLOT_MARGIN}
+        yAxisExtraHeight={CANVAS_SHIFT}
+        yAxisLabelWidth={0}
+        xAxisThickness={0}
+        yAxisThickness={0}
+        hideAxesAndRules
+        disableScroll
+      />
+    </View>
+  );
+});

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+
+import {
+  countRangeDays,
+  FREE_CHART_DAY_COUNT,
+  stepPeriod,
+  type ChartPeriod,
+} from '@/domain/charts/chartPeriod';
+import type { DateRange, LocalDate } from '@/domain/dates/localDate';
+import { useToday } from '@/stores/clock';
+import { useIsPro } from '@/stores/useIsPro';
+import { useServices } from '@/stores/useServices';
+
+import { Card } from '../Card';
+import type { ChoiceOption } from '../fields/ChoiceChips';
+import { PeriodStepper } from '../fields/PeriodStepper';
+import { SegmentedControl } from '../fields/SegmentedControl';
+import { Icon } from '../Icon';
+import { Pressable } from '../Pressable';
+import { Text } from '../Text';
+import { DateRangeSheet } from './DateRange.sheet';
+
+/** A number of trailing days, or all time. */
+export type PeriodPreset = ChoiceOption<number | 'all'>;
+
+interface PeriodSelectorProps {
+  presets: PeriodPreset[];
+  period: ChartPeriod;
+  /** The dates that `period` resolves to. */
+  range: DateRange;
+  /** The date of the earliest record, before which there is nothing to look back at. */
+  firstDate: LocalDate | undefined;
+  onChange(period: ChartPeriod): void;
+}
+
+/** Chooses a chart's dates. Without Pro, every preset but the free one opens the Pro screen. */
+export function PeriodSelector({
+  presets,
+  period,
+  range,
+  firstDate,
+  onChange,
+}: PeriodSelectorProps): ReactElement {
+  const navigation = useNavigation();
+  const { dateFormatter } = useServices();
+  const today = useToday();
+  const isPro = useIsPro();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const rangeText = dateFormatter.formatRange(range);
+
+  function isLocked(value: PeriodPreset['value']): boolean {
+    return !isPro && value !== FREE_CHART_DAY_COUNT;
+  }
+
+  function selectPreset(value: PeriodPreset['value']): void {
+    if (isLocked(value)) navigation.navigate('Pro');
+    else onChange(value === 'all' ? { kind: 'all' } : { kind: 'trailing', dayCount: value });
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        accessibleLabel="Period"
+        options={presets.map((preset) => ({ ...preset, isLocked: isLocked(preset.value) }))}
+        value={period.kind === 'all' ? 'all' : countRangeDays(range)}
+        onChange={selectPreset}
+      />
+      {isPro && (
+        <Card className="p-1.5">
+          <PeriodStepper
+            periodName="period"
+            hasPrevious={firstDate !== undefined && firstDate < range.startDate}
+            hasNext={range.endDate < today}
+            onStep={(direction) => onChange(stepPeriod(range, direction, today))}
+          >
+            <Pressable
+              aria-label={`Dates: ${rangeText}`}
+              className="min-h-11 max-w-full flex-row items-center gap-1"
+              onPress={() => setIsSheetOpen(true)}
+            >
+              <Text variant="caption" className="shrink text-center font-semibold text-foreground">
+                {rangeText}
+              </Text>
+              <Icon icon={ChevronDown} color="muted" size={16} />
+            </Pressable>
+          </PeriodStepper>
+        </Card>
+      )}
+      {isSheetOpen && (
+        <DateRangeSheet
+          initialRange={range}
+          onConfirm={(chosenRange) => onChange({ kind: 'fixed', range: chosenRange })}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

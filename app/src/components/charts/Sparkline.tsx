@@ -1,0 +1,61 @@
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { downsamplePoints, splitAtGaps } from '@/domain/charts/timeSeries';
+import { TONE_CLASSES } from '@/theme/colors';
+
+import { BarLayer } from './BarLayer';
+import type { ChartModel } from './chartModel';
+import { LineLayer } from './LineLayer';
+import { getPlotOffset, PLOT_MARGIN } from './plot';
+
+const WIDTH = 104;
+const HEIGHT = 36;
+const BUCKET_COUNT = 16;
+const END_DOT_SIZE = 8;
+
+/** The first series of a chart at thumbnail size, without axes. */
+export function Sparkline({ model }: { model: ChartModel }): ReactElement | null {
+  const { plot, points, runs } = useMemo(() => {
+    const drawnPoints = downsamplePoints(model.series[0] ?? [], BUCKET_COUNT);
+    const values = drawnPoints.map(({ value }) => value);
+    const minimum = model.shape === 'bars' ? 0 : Math.min(...values);
+    const axis = { minimum, maximum: Math.max(...values, minimum + model.minAxisSpan / 2) };
+    return {
+      plot: { width: WIDTH, height: HEIGHT, axis },
+      points: drawnPoints,
+      runs: splitAtGaps(drawnPoints),
+    };
+  }, [model]);
+  const lastPoint = points.at(-1);
+  if (!lastPoint || points.length < 2) return null;
+  const { x, y } = getPlotOffset(plot, lastPoint);
+
+  return (
+    <View
+      aria-hidden
+      style={{
+        width: WIDTH + 2 * PLOT_MARGIN,
+        height: HEIGHT + 2 * PLOT_MARGIN,
+        margin: -PLOT_MARGIN / 2,
+      }}
+    >
+      {model.shape === 'bars' ? (
+        <BarLayer plot={plot} points={points} tone={model.tone} />
+      ) : (
+        <>
+          <LineLayer plot={plot} runs={runs} tone={model.tone} hasDots={false} />
+          <View
+            className={`absolute rounded-full ${TONE_CLASSES[model.tone].fill}`}
+            style={{
+              left: x - END_DOT_SIZE / 2,
+              top: y - END_DOT_SIZE / 2,
+              width: END_DOT_SIZE,
+              height: END_DOT_SIZE,
+            }}
+          />
+        </>
+      )}
+    </View>
+  );
+}

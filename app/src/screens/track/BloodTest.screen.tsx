@@ -1,0 +1,85 @@
+import { DISCLAIMER_LINE } from '@content/disclaimer';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { useRunWrite } from '@/components/feedback/useRunWrite';
+import { useShowToast } from '@/components/feedback/useShowToast';
+import { Footnote } from '@/components/Footnote';
+import { IconButton } from '@/components/IconButton';
+import { VeryHighEnzymeNotice } from '@/components/labs/VeryHighEnzymeNotice';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { ListGroup } from '@/components/ListGroup';
+import { SectionHeading } from '@/components/SectionHeading';
+import { hasVeryHighEnzyme } from '@/domain/calculators/cautions';
+import { MEASURED_FIELD_IDS, type BloodTest } from '@/domain/labs/bloodTest';
+import { useServices } from '@/stores/useServices';
+import { useSnapshot } from '@/stores/useSnapshot';
+
+import { ScoreRow } from './components/bloodTests/ScoreRow';
+import { ValueRow } from './components/bloodTests/ValueRow';
+
+export function BloodTestScreen({ route }: StaticScreenProps<{ id: string }>): ReactElement {
+  const navigation = useNavigation();
+  const { database, dateFormatter } = useServices();
+  const runWrite = useRunWrite();
+  const showToast = useShowToast();
+  const tests = useSnapshot(database.bloodTests).listAll();
+  const index = tests.findIndex(({ id }) => id === route.params.id);
+  const test = tests[index];
+
+  function deleteTest(deletedTest: BloodTest): void {
+    runWrite(() => {
+      database.bloodTests.remove(deletedTest);
+      showToast('Blood test deleted', { undo: () => database.bloodTests.save(deletedTest) });
+      navigation.goBack();
+    });
+  }
+
+  if (!test) {
+    return (
+      <Screen header={<Header title="Blood test" />}>
+        <Footnote>This blood test has been deleted.</Footnote>
+      </Screen>
+    );
+  }
+
+  const { values, unitIds, localDate } = test;
+  const editButton = (
+    <IconButton
+      icon={Pencil}
+      accessibleLabel="Edit blood test"
+      onPress={() => navigation.navigate('BloodTestForm', { saved: test })}
+    />
+  );
+  return (
+    <Screen header={<Header title={dateFormatter.formatDate(localDate)} actions={editButton} />}>
+      {hasVeryHighEnzyme([values.ast ?? 0, values.alt ?? 0]) && <VeryHighEnzymeNotice />}
+      <ListGroup>
+        <ScoreRow kind="fib4" test={test} />
+        <ScoreRow kind="apri" test={test} />
+      </ListGroup>
+      <SectionHeading>Results</SectionHeading>
+      <ListGroup>
+        {MEASURED_FIELD_IDS.map((fieldId) => {
+          const value = values[fieldId];
+          return (
+            value !== null && (
+              <ValueRow
+                key={fieldId}
+                fieldId={fieldId}
+                value={value}
+                unitId={unitIds[fieldId]}
+                earlierTests={tests.slice(0, index)}
+              />
+            )
+          );
+        })}
+      </ListGroup>
+      <Footnote>{`Normal ranges differ between labs, so use the ones on your report. ${DISCLAIMER_LINE}`}</Footnote>
+      <Button label="Delete blood test" variant="dangerText" onPress={() => deleteTest(test)} />
+    </Screen>
+  );
+}

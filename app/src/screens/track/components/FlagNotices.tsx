@@ -1,0 +1,46 @@
+import { FLAG_TEXTS } from '@content/flagTexts';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { countDaysBetween } from '@/domain/dates/localDate';
+import type { MeasurementKind } from '@/domain/measurements/measurement';
+import { useToday } from '@/stores/clock';
+
+import type { MeasurementStatus } from '../hooks/useMeasurementStatus';
+import { FLAG_TONES } from './FlagChip';
+
+/** Advice such as "have sugar now" is wrong for an older reading, which keeps only its chip. */
+const MAX_ADVICE_AGE_DAYS: Record<MeasurementKind, number> = {
+  weight: 30,
+  bp: 7,
+  glucose: 0,
+  alcohol: 7,
+  hr: 0,
+};
+
+export function FlagNotices({
+  status: { latest, flags },
+}: {
+  status: MeasurementStatus;
+}): ReactElement[] {
+  const navigation = useNavigation();
+  const isCurrent =
+    countDaysBetween(latest.localDate, useToday()) <= MAX_ADVICE_AGE_DAYS[latest.kind];
+
+  return (isCurrent ? flags : []).map(({ id, severity, linksToWarningSigns }) => {
+    const { title, explanation, advice } = FLAG_TEXTS.byFlagId[id];
+    return (
+      <Notice key={id} tone={FLAG_TONES[severity]} title={title} body={`${explanation} ${advice}`}>
+        {linksToWarningSigns && (
+          <Button
+            label="Warning signs"
+            isCompact
+            onPress={() => navigation.navigate('WarningSigns')}
+          />
+        )}
+      </Notice>
+    );
+  });
+}

@@ -1,0 +1,76 @@
+import { BAND_LABELS } from '@content/calculatorTexts';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { FieldRow } from '@/components/fields/FieldRow';
+import { calculateScore, type Score } from '@/domain/calculators/calculation';
+import { formatScore } from '@/domain/calculators/scoreDisplay';
+import type { Measurement } from '@/domain/measurements/measurement';
+import { formatWeightChange } from '@/domain/measurements/measurementDisplay';
+import { useProfile } from '@/stores/useProfile';
+import { useServices } from '@/stores/useServices';
+
+import { StatTile } from './StatTile';
+
+interface WeightPair {
+  first: Measurement;
+  last: Measurement;
+}
+
+function BmiTile({ first, last }: WeightPair): ReactElement {
+  const navigation = useNavigation();
+  const { heightCm } = useProfile();
+  if (heightCm === null)
+    return (
+      <StatTile
+        label="BMI"
+        value="–"
+        caption="Add your height"
+        onPress={() => navigation.navigate('Profile')}
+      />
+    );
+
+  const getScore = ({ value1, localDate }: Measurement): Score =>
+    calculateScore('bmi', { weightKg: value1, heightCm }, localDate);
+  const score = getScore(last);
+  const firstText = formatScore(getScore(first));
+  return (
+    <StatTile
+      label={
+        firstText === formatScore(score)
+          ? 'BMI'
+          : `BMI, ${last.value1 > first.value1 ? 'up' : 'down'} from ${firstText}`
+      }
+      value={formatScore(score)}
+      caption={BAND_LABELS[score.band]}
+      onPress={() => navigation.navigate('ScoreResult', { score })}
+    />
+  );
+}
+
+function ChangeTile({ first, last }: WeightPair): ReactElement {
+  const { dateFormatter } = useServices();
+  const { units } = useProfile();
+  if (first === last) return <StatTile label="Change" value="–" caption="Needs two entries" />;
+
+  const changeKg = last.value1 - first.value1;
+  const sizeText = formatWeightChange(changeKg, units);
+  const percentText = `${((Math.abs(changeKg) / first.value1) * 100).toFixed(1)}%`;
+  return (
+    <StatTile
+      label={`Since ${dateFormatter.formatDate(first.localDate)}`}
+      value={sizeText === null ? 'Steady' : `${changeKg > 0 ? '+' : '−'}${sizeText}`}
+      caption={sizeText === null ? 'No change' : `${changeKg > 0 ? 'Up' : 'Down'} ${percentText}`}
+    />
+  );
+}
+
+/** BMI and the change from the first to the last weight of the chart's period. */
+export function WeightStats(weights: WeightPair): ReactElement {
+  return (
+    <FieldRow>
+      <BmiTile {...weights} />
+      <ChangeTile {...weights} />
+    </FieldRow>
+  );
+}

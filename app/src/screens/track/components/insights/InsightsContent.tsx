@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+
+import { PeriodSelector, type PeriodPreset } from '@/components/charts/PeriodSelector';
+import { Footnote } from '@/components/Footnote';
+import { SectionHeading } from '@/components/SectionHeading';
+import { getPeriodRange, type ChartPeriod } from '@/domain/charts/chartPeriod';
+import { getMonth, type LocalDate } from '@/domain/dates/localDate';
+import { useToday } from '@/stores/clock';
+import { useScores } from '@/stores/useScores';
+import { useServices } from '@/stores/useServices';
+import { useSnapshot } from '@/stores/useSnapshot';
+
+import { ComparisonCard } from './ComparisonCard';
+import { HabitCalendarCard } from './HabitCalendarCard';
+import { TimelineCard } from './TimelineCard';
+
+const DEFAULT_DAY_COUNT = 91;
+
+const PRESETS: PeriodPreset[] = [
+  { value: DEFAULT_DAY_COUNT, label: '3 months' },
+  { value: 182, label: '6 months' },
+  { value: 365, label: 'Year' },
+  { value: 'all', label: 'All' },
+];
+
+function useFirstDate(): LocalDate | undefined {
+  const { actionLogs, measurements } = useServices().database;
+  const firstRecords = [
+    useSnapshot(actionLogs).findEarliest(),
+    useSnapshot(measurements.weight).findEarliest(),
+    useSnapshot(measurements.alcohol).findEarliest(),
+    useSnapshot(measurements.bp).findEarliest(),
+    useScores('fib4')[0],
+  ];
+  return firstRecords.flatMap((record) => record?.localDate ?? []).sort()[0];
+}
+
+export function InsightsContent(): ReactElement {
+  const [period, setPeriod] = useState<ChartPeriod>({
+    kind: 'trailing',
+    dayCount: DEFAULT_DAY_COUNT,
+  });
+  const firstDate = useFirstDate();
+  const range = getPeriodRange(period, useToday(), firstDate);
+  const lastMonth = getMonth(range.endDate);
+
+  return (
+    <>
+      <PeriodSelector
+        presets={PRESETS}
+        period={period}
+        range={range}
+        firstDate={firstDate}
+        onChange={setPeriod}
+      />
+      <TimelineCard range={range} />
+      <SectionHeading>This period</SectionHeading>
+      <ComparisonCard range={range} />
+      <Footnote>
+        These figures cover only what you logged. Two things changing together doesn’t mean that one
+        caused the other.
+      </Footnote>
+      <SectionHeading>Habits</SectionHeading>
+      <HabitCalendarCard key={lastMonth} initialMonth={lastMonth} />
+    </>
+  );
+}
