@@ -1,6 +1,6 @@
 import { listDates } from '../dates/localDate';
 
-import { calculateAdherence, calculateRecentAdherence } from './adherence';
+import { calculateAdherence, calculateRecentAdherence, getDayStatus } from './adherence';
 import {
   createDailyDetails,
   createDetails,
@@ -89,4 +89,19 @@ test('only the events of the period are read', () => {
   calculateRecentAdherence(records, 7, new Date('2027-06-30T12:00'));
 
   expect(listRange.mock.calls).toEqual([[{ startDate: '2027-06-24', endDate: '2027-06-30' }]]);
+});
+
+test.each([
+  { takenTimes: ['08:00', '20:00'], now: '2027-06-01T23:00', expected: 'allTaken' },
+  { takenTimes: ['08:00'], now: '2027-06-01T23:00', expected: 'someTaken' },
+  { takenTimes: [], now: '2027-06-01T23:00', expected: 'noneTaken' },
+  { takenTimes: ['08:00'], now: '2027-06-01T12:00', expected: 'pending' },
+])('getDayStatus returns $expected for $takenTimes at $now', ({ takenTimes, now, expected }) => {
+  const records = createTestRecords();
+  records.saveVersion('2027-06-01T07:00', createDailyDetails('08:00', '20:00'));
+  takenTimes.forEach((time) => records.saveEvent(now, { time }));
+
+  const { days } = calculateRecentAdherence(records, 1, new Date(now));
+
+  expect(days.map(getDayStatus)).toEqual([expected]);
 });

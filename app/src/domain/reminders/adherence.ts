@@ -1,4 +1,5 @@
 import { getTrailingRange, toLocalDate, type DateRange, type LocalDate } from '../dates/localDate';
+import { groupItems } from '../lists/groupItems';
 
 import { isMedicationDose, type Dose } from './dose';
 import { listDoses } from './doseQueries';
@@ -15,13 +16,13 @@ export interface AdherenceSummary {
   percentage: number | null;
 }
 
-export interface MedicineAdherence extends AdherenceSummary {
+interface MedicineAdherence extends AdherenceSummary {
   reminderId: string;
   /** Those of the medicine's last dose in the period. */
   details: ReminderDetails;
 }
 
-export interface DayAdherence extends AdherenceSummary {
+interface DayAdherence extends AdherenceSummary {
   localDate: LocalDate;
   doses: Dose[];
 }
@@ -50,16 +51,6 @@ function summarizeDoses(doses: Dose[]): AdherenceSummary {
   return { takenCount, skippedCount, missedCount, totalCount, percentage };
 }
 
-function groupDoses(doses: Dose[], field: 'reminderId' | 'localDate'): Map<string, Dose[]> {
-  const groups = new Map<string, Dose[]>();
-  for (const dose of doses) {
-    const group = groups.get(dose[field]);
-    if (group) group.push(dose);
-    else groups.set(dose[field], [dose]);
-  }
-  return groups;
-}
-
 /** Covers medication reminders only, and reads only the events of `range`. */
 export function calculateAdherence(
   records: ReminderRecords,
@@ -69,11 +60,11 @@ export function calculateAdherence(
   const doses = listDoses(records, range, now).filter(isMedicationDose);
   return {
     overall: summarizeDoses(doses),
-    medicines: [...groupDoses(doses, 'reminderId')].flatMap(([reminderId, group]) => {
+    medicines: [...groupItems(doses, (dose) => dose.reminderId)].flatMap(([reminderId, group]) => {
       const details = group.at(-1)?.version.details;
       return details ? { reminderId, details, ...summarizeDoses(group) } : [];
     }),
-    days: [...groupDoses(doses, 'localDate')].map(([localDate, group]) => ({
+    days: [...groupItems(doses, (dose) => dose.localDate)].map(([localDate, group]) => ({
       localDate,
       doses: group,
       ...summarizeDoses(group),
@@ -88,4 +79,13 @@ export function calculateRecentAdherence(
   now: Date,
 ): Adherence {
   return calculateAdherence(records, getTrailingRange(toLocalDate(now), dayCount), now);
+}
+
+/** `pending`: no dose is skipped or missed, and at least one is still open. */
+export type DayStatus = 'allTaken' | 'someTaken' | 'noneTaken' | 'pending';
+
+export function getDayStatus({ doses, takenCount, totalCount }: DayAdherence): DayStatus {
+  if (takenCount === doses.length) return 'allTaken';
+  if (takenCount === totalCount) return 'pending';
+  return takenCount > 0 ? 'someTaken' : 'noneTaken';
 }

@@ -5,7 +5,7 @@ import type { Reminder, ReminderVersion } from './reminder';
 import { findMovedTime, listSlots, type ScheduledSlot } from './scheduledSlots';
 
 export const MILLISECONDS_PER_MINUTE = 60_000;
-export const MISSED_DOSE_TIMEOUT_MINUTES = 120;
+const MISSED_DOSE_TIMEOUT_MINUTES = 120;
 export const SNOOZE_MINUTES = 10;
 
 export type DoseOutcome = 'taken' | 'skipped';
@@ -36,6 +36,11 @@ export function isDoseRecorded({ status }: Dose): boolean {
 /** Returns whether the dose's time has come and it is neither recorded nor missed. */
 export function isDoseDue({ status }: Dose): boolean {
   return status === 'due' || status === 'snoozed';
+}
+
+/** Returns whether the dose is upcoming, due or snoozed. */
+export function isDosePending(dose: Dose): boolean {
+  return isDoseDue(dose) || dose.status === 'upcoming';
 }
 
 export function isMedicationDose({ version }: Dose): boolean {

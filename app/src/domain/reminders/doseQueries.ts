@@ -5,10 +5,11 @@ import {
   type DateRange,
   type LocalDate,
 } from '../dates/localDate';
+import type { ActionLog } from '../habits/actionLog';
 
 import type { AdherenceEvent, DoseSlot } from './adherenceEvent';
 import { compareDoses, deriveDoses, isDoseMissed, type Dose } from './dose';
-import { groupVersions, type Reminder } from './reminder';
+import { groupVersions, type Reminder, type ReminderDetails } from './reminder';
 import type { ReminderRecords } from './reminderRecords';
 import { findNextSlotDate } from './scheduledSlots';
 
@@ -70,6 +71,19 @@ export function findDose(records: ReminderRecords, slot: DoseSlot, now: Date): D
   return listDosesOnDate(records, slot.localDate, now).find(
     ({ reminderId, time }) => reminderId === slot.reminderId && time === slot.time,
   );
+}
+
+/** Returns the details of the dose that `log` mirrors, or undefined for a log from a plain tap. */
+export function findLoggedDetails(
+  records: ReminderRecords,
+  { id, localDate }: ActionLog,
+): ReminderDetails | undefined {
+  const event = records.adherenceEvents
+    .listRange({ startDate: localDate, endDate: localDate })
+    .find((candidate) => candidate.id === id);
+  if (!event) return undefined;
+  return records.reminderVersions.listAll().find((version) => version.id === event.versionId)
+    ?.details;
 }
 
 /** Returns the doses on the next `dateCount` scheduled dates of `reminder`, counted from yesterday. */

@@ -7,7 +7,7 @@ export const NOTIFICATION_ACTIONS = ['taken', 'skipped', 'snoozed'] as const;
 export type NotificationAction = (typeof NOTIFICATION_ACTIONS)[number];
 
 const categoryIdSchema = z.enum(['singleDose', 'multipleDoses', 'singleTask', 'multipleTasks']);
-export type NotificationCategoryId = z.infer<typeof categoryIdSchema>;
+type NotificationCategoryId = z.infer<typeof categoryIdSchema>;
 
 /** The button titles of each category. A task is an appointment, a lab test or a vaccine. */
 export const NOTIFICATION_CATEGORIES: Record<

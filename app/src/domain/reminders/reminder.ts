@@ -9,7 +9,7 @@ export const REMINDER_TYPES = ['medication', 'appointment', 'lab', 'vaccine'] as
 export type ReminderType = (typeof REMINDER_TYPES)[number];
 
 /** What the user enters for a reminder. */
-export const reminderDetailsSchema = z.object({
+const reminderDetailsSchema = z.object({
   type: z.enum(REMINDER_TYPES),
   title: z.string().min(1),
   dose: z.string().nullable(),

@@ -1,7 +1,9 @@
 import {
   createReminderFormSchema,
+  getDefaultScheduleKind,
   getReminderFormValues,
   requiresPro,
+  suggestAdditionalTime,
   type ReminderFormContext,
   type ReminderFormValues,
 } from './reminderForm';
@@ -98,4 +100,23 @@ test.each([
     savedDetails,
   });
   expect(result.data).toEqual(savedDetails);
+});
+
+test.each([
+  ['medication', true, 'daily'],
+  ['appointment', false, 'once'],
+  ['lab', false, 'daily'],
+  ['lab', true, 'once'],
+] as const)('getDefaultScheduleKind(%s) with isPro %s returns %s', (type, isPro, expected) => {
+  expect(getDefaultScheduleKind(type, { isPro })).toBe(expected);
+});
+
+test('suggestAdditionalTime skips the times in use', () => {
+  expect(suggestAdditionalTime(['08:00', '20:00'])).toBe('14:00');
+});
+
+test('suggestAdditionalTime returns undefined for 12 times', () => {
+  const times = Array.from({ length: 12 }, (_, index) => `08:${index + 10}`);
+
+  expect(suggestAdditionalTime(times)).toBeUndefined();
 });

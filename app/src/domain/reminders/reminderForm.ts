@@ -6,12 +6,14 @@ import {
   localTimeSchema,
   toInstant,
   toLocalDate,
+  type LocalDate,
+  type LocalTime,
 } from '../dates/localDate';
 
 import { REMINDER_TYPES, type ReminderDetails, type ReminderType } from './reminder';
 import { findNextDate, SCHEDULE_KINDS, type Schedule, type ScheduleKind } from './schedule';
 
-export const REMINDER_LIMITS = {
+const REMINDER_LIMITS = {
   titleLength: 60,
   doseLength: 40,
   timeCount: 12,
@@ -20,6 +22,10 @@ export const REMINDER_LIMITS = {
 } as const;
 
 const { titleLength, doseLength, timeCount, minIntervalDays, maxIntervalDays } = REMINDER_LIMITS;
+
+const DEFAULT_COURSE_DAY_COUNT = 7;
+/** `timeCount` hours, ordered so that any prefix is spread over the waking day. */
+const SUGGESTED_HOURS = ['08', '20', '14', '22', '12', '18', '10', '16', '06', '07', '09', '21'];
 
 const fieldsSchema = z.object({
   type: z.enum(REMINDER_TYPES),
@@ -67,6 +73,25 @@ export function isScheduleLocked(
 ): boolean {
   const isSaved = savedDetails?.type === type && savedDetails.schedule.kind === kind;
   return requiresPro(type, kind) && !isPro && !isSaved;
+}
+
+/** A medicine starts as daily. Any other type starts as a single date, unless that is locked. */
+export function getDefaultScheduleKind(
+  type: ReminderType,
+  context: Omit<ReminderFormContext, 'now'>,
+): ScheduleKind {
+  if (context.savedDetails?.type === type) return context.savedDetails.schedule.kind;
+  return type === 'medication' || isScheduleLocked(type, 'once', context) ? 'daily' : 'once';
+}
+
+/** Returns a time that is not in `times`, or undefined if `times` is at its limit. */
+export function suggestAdditionalTime(times: LocalTime[]): LocalTime | undefined {
+  if (times.length >= timeCount) return undefined;
+  return SUGGESTED_HOURS.map((hour) => `${hour}:00`).find((time) => !times.includes(time));
+}
+
+export function suggestEndDate(firstDate: LocalDate, today: LocalDate): LocalDate {
+  return addDays(firstDate > today ? firstDate : today, DEFAULT_COURSE_DAY_COUNT - 1);
 }
 
 export function canHaveDose(type: ReminderType): boolean {

@@ -1,4 +1,6 @@
-import { compareDoses, isDoseDue, isMedicationDose, type Dose } from './dose';
+import type { LocalDate } from '../dates/localDate';
+
+import { compareDoses, isDosePending, isMedicationDose, type Dose } from './dose';
 import { createUpcomingDoseReader, listNextDoses } from './doseQueries';
 import { groupVersions, type Reminder, type ReminderDetails } from './reminder';
 import type { ReminderRecords } from './reminderRecords';
@@ -34,7 +36,7 @@ export function listReminders(records: ReminderRecords, now: Date): ReminderSumm
     const { details, state } = reminder.current;
     if (state === 'paused') return { id: reminder.id, details, state, nextDose: null };
     const doses = listNextDoses(reminder, { readDoses, dateCount: NEXT_DOSE_DATE_COUNT, now });
-    const nextDose = doses.find((dose) => isDoseDue(dose) || dose.status === 'upcoming') ?? null;
+    const nextDose = doses.find(isDosePending) ?? null;
     return { id: reminder.id, details, state: nextDose ? 'active' : 'ended', nextDose };
   }
 
@@ -49,4 +51,13 @@ export function findNextMedicationDose(records: ReminderRecords, now: Date): Dos
   return listReminders(records, now)
     .flatMap(({ nextDose }) => nextDose ?? [])
     .find(isMedicationDose);
+}
+
+/** Returns the first date on which a medication reminder existed, deleted ones included. */
+export function findFirstMedicationDate(records: ReminderRecords): LocalDate | undefined {
+  return records.reminderVersions
+    .listAll()
+    .filter(({ details }) => details.type === 'medication')
+    .map(({ effectiveDate }) => effectiveDate)
+    .sort()[0];
 }

@@ -1,4 +1,4 @@
-import { toLocalDate } from '@/domain/dates/localDate';
+import { toLocalDate, type LocalDate } from '@/domain/dates/localDate';
 import type { ActionLog } from '@/domain/habits/actionLog';
 import {
   getOutcomeEventId,
@@ -23,11 +23,11 @@ export interface DoseChange {
   undo(): void;
 }
 
-export type MedicationTileResult =
+type MedicationTileResult =
   | ({ kind: 'recorded' } & DoseChange)
   /** Nothing was written. The screen lists the tile's doses. */
   | { kind: 'checklist' }
-  /** Nothing was written. No dose is scheduled today, so the tap is an ordinary ActionLog. */
+  /** Nothing was written. The day has no dose, so the tap is an ordinary ActionLog. */
   | { kind: 'unscheduled' };
 
 /** A null result means that nothing was written. A storage failure throws. */
@@ -38,7 +38,8 @@ export interface DoseService {
   correctDose(slot: DoseSlot, outcome: DoseOutcome | null): DoseChange | null;
   /** Applies to a dose that is due or already snoozed. */
   snoozeDose(slot: DoseSlot): DoseChange | null;
-  pressMedicationTile(): MedicationTileResult;
+  /** `localDate` defaults to today. */
+  pressMedicationTile(localDate?: LocalDate): MedicationTileResult;
   /** Removes a log for which `isDoseActionLog` is true, and reverts its dose. */
   removeDoseActionLog(log: ActionLog): DoseChange | null;
 }
@@ -103,13 +104,12 @@ export function createDoseService(
       return dose && isDoseDue(dose) ? changeEvent(dose, 'snoozed') : null;
     },
 
-    pressMedicationTile() {
-      const { dueDoses, scheduledCount } = getMedicationTile(database, clock.getNow());
-      const [dueDose] = dueDoses;
-      if (dueDose && dueDoses.length === 1) {
-        return { kind: 'recorded', ...changeEvent(dueDose, 'taken') };
-      }
-      return { kind: dueDose || scheduledCount > 0 ? 'checklist' : 'unscheduled' };
+    pressMedicationTile(localDate) {
+      const now = clock.getNow();
+      const tile = getMedicationTile(database, localDate ?? toLocalDate(now), now);
+      if (tile.targetDose) return { kind: 'recorded', ...changeEvent(tile.targetDose, 'taken') };
+      const hasDoses = tile.scheduledCount > 0 || tile.doses.some(isDoseDue);
+      return { kind: hasDoses ? 'checklist' : 'unscheduled' };
     },
 
     removeDoseActionLog(log) {

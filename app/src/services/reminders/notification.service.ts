@@ -13,7 +13,7 @@ import type { ReminderDependencies } from './reminderDependencies';
 export type NotificationProblem =
   'permissionDenied' | 'permissionUndetermined' | 'schedulingFailed' | 'exactAlarmsUnconfirmed';
 
-export interface NotificationStatus {
+interface NotificationStatus {
   /** Null until it is first read. */
   permission: NotificationPermission | null;
   /** The banner to show. Null while no reminder is active. */

@@ -8,12 +8,12 @@ import type { ReminderDependencies } from './reminderDependencies';
 /** iOS truncates a date to whole seconds, and rejects one that has passed. */
 const IMMINENT_TRIGGER_MILLISECONDS = 1000;
 
-export interface ReconcileResult {
+interface ReconcileResult {
   hasFailed: boolean;
   expiresAt: Date | null;
 }
 
-export interface NotificationReconciler {
+interface NotificationReconciler {
   /**
    * Makes the system's requests match the plan. Calls must not overlap. `reschedulesAll` also
    * replaces unchanged requests: Android lists a request even after its alarm was cancelled.

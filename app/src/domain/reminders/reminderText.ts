@@ -1,0 +1,43 @@
+import type { DateFormatter } from '../dates/dateFormatter';
+import { formatCount } from '../text/formatCount';
+
+import type { AdherenceSummary } from './adherence';
+import type { Schedule } from './schedule';
+
+const NO_DOSES_TEXT = 'No doses yet';
+
+/** Returns the weekdays in display order. 0 is Sunday. */
+export function listWeekdays(firstWeekday: number): number[] {
+  return Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7);
+}
+
+/** Formats "Every day", "Every Mon, Thu", "Every 3 days" or "Once". */
+export function formatRepetition(
+  { kind, days = [], intervalDays = 1 }: Schedule,
+  dateFormatter: DateFormatter,
+  firstWeekday: number,
+): string {
+  switch (kind) {
+    case 'daily':
+      return 'Every day';
+    case 'weekly': {
+      const width = days.length === 1 ? 'long' : 'short';
+      const weekdays = listWeekdays(firstWeekday).filter((weekday) => days.includes(weekday));
+      return `Every ${weekdays.map((weekday) => dateFormatter.formatWeekday(weekday, width)).join(', ')}`;
+    }
+    case 'interval':
+      return `Every ${formatCount(intervalDays, 'day')}`;
+    case 'once':
+      return 'Once';
+  }
+}
+
+export function formatPercentage({ percentage }: Pick<AdherenceSummary, 'percentage'>): string {
+  return percentage === null ? NO_DOSES_TEXT : `${percentage}%`;
+}
+
+/** Formats "13 of 14 doses taken". */
+export function formatTakenCount({ takenCount, totalCount }: AdherenceSummary): string {
+  if (totalCount === 0) return NO_DOSES_TEXT;
+  return `${takenCount} of ${formatCount(totalCount, 'dose')} taken`;
+}
