@@ -1,1 +1,9 @@
-export const REMINDER_ROUTES = {};
+import { AdherenceLogScreen } from './AdherenceLog.screen';
+import { NotificationSettingsScreen } from './NotificationSettings.screen';
+import { ReminderFormScreen } from './ReminderForm.screen';
+
+export const REMINDER_ROUTES = {
+  AdherenceLog: AdherenceLogScreen,
+  NotificationSettings: NotificationSettingsScreen,
+  ReminderForm: ReminderFormScreen,
+};

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Footnote } from '@/components/Footnote';
+import { Sheet } from '@/components/layout/Sheet';
+import { ListRow } from '@/components/ListRow';
+import { DoseStatusChip, getStatusAppearance } from '@/components/reminders/DoseStatusChip';
+import { useDoseActions } from '@/components/reminders/useDoseActions';
+import { useFormatDayAndTime } from '@/components/reminders/useFormatDayAndTime';
+import { toLocalDate, toLocalTime } from '@/domain/dates/localDate';
+import { isMedicationDose, type Dose, type DoseOutcome } from '@/domain/reminders/dose';
+import { formatReminderName } from '@/domain/reminders/reminder';
+
+import { REMINDER_APPEARANCES } from './reminderAppearance';
+
+const OUTCOMES: DoseOutcome[] = ['taken', 'skipped'];
+
+export function CorrectDoseSheet({ dose, onClose }: { dose: Dose; onClose(): void }): ReactElement {
+  const { correctDose } = useDoseActions();
+  const formatDayAndTime = useFormatDayAndTime();
+  const { recordedAt, status, version } = dose;
+  const { icon, tone } = REMINDER_APPEARANCES[version.details.type];
+  const recordedText = recordedAt
+    ? `Recorded: ${formatDayAndTime({ localDate: toLocalDate(recordedAt), time: toLocalTime(recordedAt) })}`
+    : 'Nothing recorded';
+
+  function chooseOutcome(outcome: DoseOutcome | null): void {
+    onClose();
+    correctDose(dose, outcome);
+  }
+
+  return (
+    <Sheet title={formatReminderName(version.details)} onClose={onClose}>
+      <ListRow
+        icon={icon}
+        tone={tone}
+        title={formatDayAndTime(dose)}
+        description={recordedText}
+        trailing={<DoseStatusChip dose={dose} />}
+      />
+      <View className="gap-2">
+        {OUTCOMES.filter((outcome) => outcome !== status).map((outcome) => {
+          const appearance = getStatusAppearance(dose, outcome);
+          return (
+            <Button
+              key={outcome}
+              label={`Mark as ${appearance.label.toLowerCase()}`}
+              icon={appearance.icon}
+              variant={outcome === 'taken' ? 'primary' : 'secondary'}
+              onPress={() => chooseOutcome(outcome)}
+            />
+          );
+        })}
+        {recordedAt && (
+          <Button label="Clear this record" variant="text" onPress={() => chooseOutcome(null)} />
+        )}
+      </View>
+      {status === 'missed' && isMedicationDose(dose) && (
+        <Footnote>
+          Don’t take two doses to make up for a missed one. Check the leaflet or ask a pharmacist.
+        </Footnote>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from 'react';
+
+import { ListGroup } from '@/components/ListGroup';
+import type { LocalDate } from '@/domain/dates/localDate';
+import type { Dose } from '@/domain/reminders/dose';
+
+import { CorrectDoseSheet } from '../CorrectDose.sheet';
+import { DoseRow } from './DoseRow';
+
+/** The doses of `date`. A press on one opens the sheet that corrects it. */
+export function DoseList({ doses, date }: { doses: Dose[]; date: LocalDate }): ReactElement {
+  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  const selectedDose = doses.find(({ key }) => key === selectedKey);
+
+  return (
+    <>
+      <ListGroup>
+        {doses.map((dose) => (
+          <DoseRow
+            key={dose.key}
+            dose={dose}
+            listDate={date}
+            onPress={() => setSelectedKey(dose.key)}
+          />
+        ))}
+      </ListGroup>
+      {selectedDose && (
+        <CorrectDoseSheet dose={selectedDose} onClose={() => setSelectedKey(null)} />
+      )}
+    </>
+  );
+}

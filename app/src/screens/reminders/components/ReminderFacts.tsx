@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useFormatDayAndTime } from '@/components/reminders/useFormatDayAndTime';
+import { Text } from '@/components/Text';
+import type { ReminderSummary } from '@/domain/reminders/reminderQueries';
+import { formatRepetition } from '@/domain/reminders/reminderText';
+import { useServices } from '@/stores/useServices';
+import { useIsLargeText } from '@/theme/useIsLargeText';
+
+import { REMINDER_APPEARANCES } from '../reminderAppearance';
+
+function Fact({ name, value }: { name: string; value: string }): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <View accessible className={isLargeText ? '' : 'flex-row flex-wrap justify-between gap-x-4'}>
+      <Text className="text-muted">{name}</Text>
+      <Text variant="label" className="max-w-full">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export function ReminderFacts({ reminder }: { reminder: ReminderSummary }): ReactElement {
+  const { dateFormatter, locale } = useServices();
+  const formatDayAndTime = useFormatDayAndTime();
+  const { type, dose, schedule, endDate, alertsDayBefore } = reminder.details;
+  const timesText = schedule.times.map(dateFormatter.formatTime).join(', ');
+
+  return (
+    <View className="gap-2.5 rounded-3xl bg-surface-secondary p-4">
+      <Fact name="Type" value={REMINDER_APPEARANCES[type].label} />
+      {dose !== null && <Fact name="Dose" value={dose} />}
+      {schedule.kind === 'once' && schedule.date !== undefined ? (
+        <Fact name="Date" value={dateFormatter.formatDate(schedule.date)} />
+      ) : (
+        <Fact
+          name="Repeats"
+          value={formatRepetition(schedule, dateFormatter, locale.firstWeekday)}
+        />
+      )}
+      <Fact name={schedule.times.length === 1 ? 'Time' : 'Times'} value={timesText} />
+      {endDate !== null && <Fact name="Last day" value={dateFormatter.formatDate(endDate)} />}
+      {alertsDayBefore && <Fact name="Extra alert" value="The day before" />}
+      {reminder.nextDose ? (
+        <Fact name="Next" value={formatDayAndTime(reminder.nextDose)} />
+      ) : (
+        <Fact name="Status" value={reminder.state === 'paused' ? 'Paused' : 'Finished'} />
+      )}
+    </View>
+  );
+}
