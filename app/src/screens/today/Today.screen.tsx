@@ -8,11 +8,13 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { HouseAdCard } from '@/components/pro/HouseAdCard';
+import { TimeZoneNotice } from '@/components/reminders/TimeZoneNotice';
 import { useToday } from '@/stores/clock';
 import { useServices } from '@/stores/useServices';
 
 import { ActionGrid } from './components/ActionGrid';
 import { FeedbackCard } from './components/FeedbackCard';
+import { NextDoseCard } from './components/NextDoseCard';
 import { StreakCard } from './components/StreakCard';
 import { WithdrawalNotice } from './components/WithdrawalNotice';
 
@@ -23,9 +25,11 @@ export function TodayScreen(): ReactElement {
 
   return (
     <Screen header={<TabHeader title="Today" caption={dateFormatter.formatLongDay(today)} />}>
+      <TimeZoneNotice />
       <StreakCard />
       <ActionGrid date={today} />
       <WithdrawalNotice date={today} />
+      <NextDoseCard />
       <FeedbackCard />
       <HouseAdCard />
       <ListGroup>

@@ -5,19 +5,31 @@ import { useRunWrite } from '@/components/feedback/useRunWrite';
 import { useShowToast } from '@/components/feedback/useShowToast';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
+import { useDoseActions } from '@/components/reminders/useDoseActions';
 import type { ActionLog } from '@/domain/habits/actionLog';
+import { isDoseActionLog } from '@/domain/reminders/adherenceEvent';
+import { findLoggedDetails } from '@/domain/reminders/doseQueries';
+import { formatReminderName } from '@/domain/reminders/reminder';
+import { useReminderRecords } from '@/stores/useReminderRecords';
 import { useServices } from '@/stores/useServices';
 import { ACTION_APPEARANCES } from '@/theme/actionAppearance';
 
 export function ActionLogRow({ log }: { log: ActionLog }): ReactElement {
-  const { database, dateFormatter } = useServices();
+  const { database, dateFormatter, reminders } = useServices();
   const runWrite = useRunWrite();
   const showToast = useShowToast();
+  const { showOutcome } = useDoseActions();
   const { label, icon, tone } = ACTION_APPEARANCES[log.actionTypeId];
+  const details = findLoggedDetails(useReminderRecords(), log);
+  const title = details ? formatReminderName(details) : label;
   const timeText = log.localTime === null ? 'Added later' : dateFormatter.formatTime(log.localTime);
 
   function removeLog(): void {
     runWrite(() => {
+      if (isDoseActionLog(log)) {
+        showOutcome(reminders.doses.removeDoseActionLog(log), null);
+        return;
+      }
       database.actionLogs.remove(log);
       showToast(`${label} removed`, { undo: () => database.actionLogs.save(log) });
     });
@@ -27,12 +39,12 @@ export function ActionLogRow({ log }: { log: ActionLog }): ReactElement {
     <ListRow
       icon={icon}
       tone={tone}
-      title={label}
+      title={title}
       description={timeText}
       trailing={
         <IconButton
           icon={Trash}
-          accessibleLabel={`Remove ${label}, ${timeText}`}
+          accessibleLabel={`Remove ${title}, ${timeText}`}
           onPress={removeLog}
         />
       }

@@ -15,7 +15,7 @@ import type { ActionTypeId } from '@/domain/habits/actionLog';
 import { ACTION_APPEARANCES } from '@/theme/actionAppearance';
 import { TONE_CLASSES } from '@/theme/colors';
 
-interface ActionTileProps {
+export interface ActionTileProps {
   actionTypeId: ActionTypeId;
   caption: string;
   isLogged: boolean;

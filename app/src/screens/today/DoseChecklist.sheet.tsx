@@ -1,0 +1,73 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { useRunWrite } from '@/components/feedback/useRunWrite';
+import { Icon } from '@/components/Icon';
+import { Sheet } from '@/components/layout/Sheet';
+import { Separator } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { Pressable } from '@/components/Pressable';
+import { DoseStatusChip, formatDoseStatus } from '@/components/reminders/DoseStatusChip';
+import { useFormatDayAndTime } from '@/components/reminders/useFormatDayAndTime';
+import type { Dose } from '@/domain/reminders/dose';
+import { formatReminderName } from '@/domain/reminders/reminder';
+import { useServices } from '@/stores/useServices';
+
+function DoseCheckbox({ dose }: { dose: Dose }): ReactElement {
+  const { dateFormatter, haptics, reminders } = useServices();
+  const runWrite = useRunWrite();
+  const timeText = useFormatDayAndTime()(dose);
+  const name = formatReminderName(dose.version.details);
+  const isTaken = dose.status === 'taken';
+
+  function toggleDose(): void {
+    runWrite(() => {
+      reminders.doses.correctDose(dose, isTaken ? null : 'taken');
+      if (!isTaken) haptics.playSuccess();
+    });
+  }
+
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={isTaken}
+      aria-label={`${name}, ${timeText}, ${formatDoseStatus(dose, dateFormatter)}`}
+      className="flex-row items-center gap-3"
+      onPress={toggleDose}
+    >
+      <Icon icon={isTaken ? SquareCheck : Square} color={isTaken ? 'accent' : 'muted'} size={28} />
+      <View className="flex-1">
+        <ListRow
+          title={name}
+          description={timeText}
+          trailing={!isTaken && <DoseStatusChip dose={dose} />}
+        />
+      </View>
+    </Pressable>
+  );
+}
+
+export function DoseChecklistSheet({
+  doses,
+  onClose,
+}: {
+  doses: Dose[];
+  onClose(): void;
+}): ReactElement {
+  return (
+    <Sheet title="Tick what you took" onClose={onClose}>
+      <View>
+        {doses.map((dose, index) => (
+          <Fragment key={dose.key}>
+            {index > 0 && <Separator />}
+            <DoseCheckbox dose={dose} />
+          </Fragment>
+        ))}
+      </View>
+      <Button label="Done" onPress={onClose} />
+    </Sheet>
+  );
+}
