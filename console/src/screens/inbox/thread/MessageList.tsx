@@ -62,7 +62,8 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
           {hasOlderMessages && (
             <BusyButton
               variant="tertiary"
-              className="self-center"
+              // As the scroll anchor, this button would drag the view to the top of the new page.
+              className="self-center [overflow-anchor:none]"
               isBusy={olderPage.isPending}
               onPress={() => olderPage.mutate()}
             >
