@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/layout/Header';
 import { ListScreen } from '@/components/layout/ListScreen';
+import { Screen } from '@/components/layout/Screen';
 import { ListRow } from '@/components/ListRow';
 import { BandedValue, ScoreSummary } from '@/components/ScoreSummary';
 import type { Calculation } from '@/domain/calculators/calculation';
@@ -62,19 +63,11 @@ export function HistoryScreen(): ReactElement {
     [calculations, screenerResults],
   );
 
-  return (
-    <ListScreen
-      header={<Header title="Calculation history" />}
-      items={items}
-      renderRow={(item) =>
-        isScreenerResult(item) ? (
-          <ScreenerResultRow result={item} />
-        ) : (
-          <CalculationRow calculation={item} />
-        )
-      }
-    >
-      {items.length === 0 && (
+  const header = <Header title="Calculation history" />;
+
+  if (items.length === 0) {
+    return (
+      <Screen header={header}>
         <EmptyState
           icon={History}
           tone="blue"
@@ -91,7 +84,20 @@ export function HistoryScreen(): ReactElement {
             onPress={() => navigation.navigate('Screener')}
           />
         </EmptyState>
-      )}
-    </ListScreen>
+      </Screen>
+    );
+  }
+  return (
+    <ListScreen
+      header={header}
+      items={items}
+      renderRow={(item) =>
+        isScreenerResult(item) ? (
+          <ScreenerResultRow result={item} />
+        ) : (
+          <CalculationRow calculation={item} />
+        )
+      }
+    />
   );
 }
