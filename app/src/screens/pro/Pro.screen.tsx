@@ -77,10 +77,7 @@ export function ProScreen(): ReactElement {
         </DetailCard>
       )}
       {isLargeText && restoreButton}
-      <Footnote>
-        Pro belongs to your store account. On a new phone, use the same account and choose Restore
-        purchase.
-      </Footnote>
+      <Footnote>Pro stays with your store account, so you can restore it on a new phone.</Footnote>
     </Screen>
   );
 }
