@@ -7,10 +7,12 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { FadeIn } from 'react-native-reanimated';
 
 import { Button } from '../Button';
+
+const MAX_HEIGHT_RATIO = 0.86;
 
 interface DialogRequest {
   title: string;
@@ -39,6 +41,8 @@ export function useConfirm(): Confirm {
 export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
   const [dialog, setDialog] = useState<DialogState | null>(null);
 
+  const { height: windowHeight } = useWindowDimensions();
+
   const confirm = useCallback<Confirm>((request) => {
     Keyboard.dismiss();
     return new Promise((resolve) => setDialog({ ...request, resolve }));
@@ -59,7 +63,8 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
             <Dialog.Content
               animation={{ entering: FadeIn.duration(150) }}
               isSwipeable={false}
-              className="max-h-[90%] gap-5"
+              className="gap-5"
+              style={{ maxHeight: windowHeight * MAX_HEIGHT_RATIO }}
             >
               <ScrollView contentContainerClassName="gap-2" alwaysBounceVertical={false}>
                 <Dialog.Title className="font-bold text-xl">{dialog.title}</Dialog.Title>

@@ -82,11 +82,16 @@ export function Sheet({
       accessible={false}
       accessibilityRole="none"
       backdropComponent={renderBackdrop}
-      backgroundStyle={{ backgroundColor: useColor('surface'), borderRadius: 28 }}
+      backgroundStyle={{
+        backgroundColor: useColor('surface'),
+        borderTopLeftRadius: 28,
+        borderTopRightRadius: 28,
+        borderRadius: 0,
+      }}
       handleComponent={null}
       enablePanDownToClose={!hasUnsavedInput}
       keyboardBlurBehavior="restore"
-      topInset={insets.top}
+      topInset={insets.top + 8}
       onDismiss={onClose}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
