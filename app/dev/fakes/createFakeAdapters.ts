@@ -4,7 +4,9 @@ import type { SharedFile } from '@/platform/fileSharing';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './fakeAppLifecycle';
 import { createFakeBackgroundCheck, type FakeBackgroundCheck } from './fakeBackgroundCheck';
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
+import { createFakeBundledFiles, type FakeBundledFiles } from './fakeBundledFiles';
 import type { FakeClock } from './fakeClock';
+import { createFakeFilePicker, type FakeFilePicker } from './fakeFilePicker';
 import { createFakeFileSharing, type FakeFileSharing } from './fakeFileSharing';
 import {
   createFakeKeyValueStoreFactory,
@@ -12,19 +14,25 @@ import {
 } from './fakeKeyValueStoreFactory';
 import { createFakeNetwork, routeThroughNetwork, type FakeNetwork } from './fakeNetwork';
 import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
+import { createFakePrinting, type FakePrinting } from './fakePrinting';
 import { createFakeSecureStore, type FakeSecureStore } from './fakeSecureStore';
+import { createFakeSpeech, type FakeSpeech } from './fakeSpeech';
 import type { StringStorage } from './stringStorage';
 
 export interface FakeAdapters extends Adapters {
   appLifecycle: FakeAppLifecycle;
   backgroundCheck: FakeBackgroundCheck;
   billing: FakeBilling;
+  bundledFiles: FakeBundledFiles;
   clock: FakeClock;
+  filePicker: FakeFilePicker;
   fileSharing: FakeFileSharing;
   keyValueStoreFactory: FakeKeyValueStoreFactory;
   network: FakeNetwork;
   notifications: FakeNotifications;
+  printing: FakePrinting;
   secureStore: FakeSecureStore;
+  speech: FakeSpeech;
   /** Holds everything that survives a restart of this fake device. */
   storage: StringStorage;
 }
@@ -33,11 +41,18 @@ export interface FakeAdapters extends Adapters {
 type HostAdapters = Pick<
   FakeAdapters,
   'clock' | 'cryptography' | 'DateTimePicker' | 'locale' | 'server' | 'storage'
-> & { onShareFile?(file: SharedFile): void };
+> &
+  Partial<Pick<FakeAdapters, 'bundledFiles' | 'filePicker' | 'printing' | 'speech'>> & {
+    onShareFile?(file: SharedFile): void;
+  };
 
 export function createFakeAdapters({ onShareFile, ...host }: HostAdapters): FakeAdapters {
   const network = createFakeNetwork(host.storage);
   return {
+    bundledFiles: createFakeBundledFiles(),
+    filePicker: createFakeFilePicker(),
+    printing: createFakePrinting(),
+    speech: createFakeSpeech(),
     ...host,
     appLifecycle: createFakeAppLifecycle(),
     backgroundCheck: createFakeBackgroundCheck(),

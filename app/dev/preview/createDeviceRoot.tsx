@@ -11,7 +11,11 @@ import { createServices } from '@/services/createServices';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { createFakeClock } from '../fakes/fakeClock';
 import { browserCryptography, getBrowserLocale } from './browserAdapters';
+import { createBrowserBundledFiles } from './browserBundledFiles';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { createBrowserFilePicker } from './browserFilePicker';
+import { createBrowserPrinting } from './browserPrinting';
+import { createBrowserSpeech } from './browserSpeech';
 import { createBrowserStorage } from './browserStorage';
 import { downloadFile } from './downloadFile';
 import { FONT_SCALE_KEY } from './previewDevice';
@@ -37,6 +41,10 @@ export function createDeviceRoot(): ComponentType {
     clock: createFakeClock(storage),
     cryptography: browserCryptography,
     DateTimePicker: BrowserDateTimePicker,
+    bundledFiles: createBrowserBundledFiles(),
+    filePicker: createBrowserFilePicker(),
+    printing: createBrowserPrinting(),
+    speech: createBrowserSpeech(),
     locale: getBrowserLocale(),
     onShareFile: downloadFile,
     server: createRemoteServer(serverUrl),

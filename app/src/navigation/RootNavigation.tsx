@@ -11,11 +11,15 @@ import { useMemo, type ReactElement } from 'react';
 import { ACCOUNT_ROUTES, SIGN_IN_ROUTES } from '@/screens/account/routes';
 import { ReplyNotificationRouter } from '@/screens/chat/ReplyNotificationRouter';
 import { CHAT_ROUTES } from '@/screens/chat/routes';
+import { LearnScreen } from '@/screens/learn/Learn.screen';
+import { LEARN_ROUTES } from '@/screens/learn/routes';
 import { ONBOARDING_ROUTES } from '@/screens/onboarding/routes';
 import { PRO_ROUTES } from '@/screens/pro/routes';
+import { RECIPE_ROUTES } from '@/screens/recipes/routes';
 import { ReminderNotificationRouter } from '@/screens/reminders/ReminderNotificationRouter';
 import { RemindersScreen } from '@/screens/reminders/Reminders.screen';
 import { REMINDER_ROUTES } from '@/screens/reminders/routes';
+import { REPORT_ROUTES } from '@/screens/reports/routes';
 import { SAFETY_ROUTES } from '@/screens/safety/routes';
 import { SCREENER_ROUTES } from '@/screens/screener/routes';
 import { SETTINGS_ROUTES } from '@/screens/settings/routes';
@@ -46,6 +50,7 @@ const Tabs = createBottomTabNavigator({
     Track: TrackScreen,
     Tools: ToolsScreen,
     Reminders: RemindersScreen,
+    Learn: LearnScreen,
   },
 });
 
@@ -65,8 +70,11 @@ const RootStack = createNativeStackNavigator({
         Tabs,
         ...ACCOUNT_ROUTES,
         ...CHAT_ROUTES,
+        ...LEARN_ROUTES,
         ...PRO_ROUTES,
+        ...RECIPE_ROUTES,
         ...REMINDER_ROUTES,
+        ...REPORT_ROUTES,
         ...SAFETY_ROUTES,
         ...SCREENER_ROUTES,
         ...SETTINGS_ROUTES,

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Calculator from 'lucide-react-native/icons/calculator';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Sun from 'lucide-react-native/icons/sun';
@@ -17,6 +18,7 @@ const TAB_ICONS = {
   Track: ChartLine,
   Tools: Calculator,
   Reminders: Bell,
+  Learn: BookOpen,
 } satisfies Record<string, LucideIcon>;
 
 export type TabName = keyof typeof TAB_ICONS;

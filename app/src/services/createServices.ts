@@ -8,9 +8,12 @@ import { createAccountService, type AccountService } from './account.service';
 import { createChatServices, type ChatServices } from './chat/createChatServices';
 import { hideReplyNotification, interceptReplyResponses } from './chat/replyNotificationRouting';
 import { createHabitService, type HabitService } from './habit.service';
+import { createLearnServices, type LearnServices } from './learn/createLearnServices';
 import { createProService, type ProService } from './pro.service';
 import { createProfileService, type ProfileService } from './profile.service';
+import { createRecipeService, type RecipeService } from './recipe.service';
 import { createReminderServices, type ReminderServices } from './reminders/createReminderServices';
+import { createReportServices, type ReportServices } from './reports/createReportServices';
 
 /** The adapters that screens use directly. */
 type UiAdapters = Pick<
@@ -26,9 +29,12 @@ export interface Services extends UiAdapters {
   database: Database;
   dateFormatter: DateFormatter;
   habits: HabitService;
+  learn: LearnServices;
   pro: ProService;
   profile: ProfileService;
+  recipes: RecipeService;
   reminders: ReminderServices;
+  reports: ReportServices;
   /** For Android's notification task, which can run before `start`. */
   handleNotificationResponse: NotificationResponseListener;
   /** Starts the work that continues while the app is open. Needs an open store. Returns the stop function. */
@@ -39,6 +45,7 @@ export function createServices(adapters: Adapters): Services {
   const { appLifecycle, clock, DateTimePicker, haptics, locale } = adapters;
   const connection = createStoreConnection(adapters);
   const database = createDatabase(connection);
+  const dateFormatter = createDateFormatter(locale);
   const pro = createProService({ appLifecycle, billing: adapters.billing, database });
   const account = createAccountService({ ...adapters, database });
   const chat = createChatServices({ ...adapters, account, connection, database, pro });
@@ -60,11 +67,14 @@ export function createServices(adapters: Adapters): Services {
     chat,
     connection,
     database,
-    dateFormatter: createDateFormatter(locale),
+    dateFormatter,
     habits: createHabitService({ clock, database }),
+    learn: createLearnServices({ ...adapters, database, pro }),
     pro,
     profile: createProfileService({ clock, database }),
+    recipes: createRecipeService(adapters),
     reminders,
+    reports: createReportServices({ ...adapters, connection, database, dateFormatter, pro }),
     handleNotificationResponse: interceptReplyResponses(
       reminders.responses.handleResponse,
       chat.replyCheck,

@@ -23,13 +23,16 @@ import {
 import { createChatValues, type ChatValues } from './chatValues';
 import { createCollection, type Collection } from './collection';
 import { createDatedCollection, type DatedCollection } from './datedCollection';
+import { createLearnValues, type LearnValues } from './learnValues';
 import { createLocalValue, type LocalValue } from './localValue';
 import { createProValues, type ProValues } from './proValues';
 import { createReminderCollections, type ReminderCollections } from './reminderCollections';
+import { createReportValues, type ReportValues } from './reportValues';
 import type { StorageContext } from './storageContext';
 
 /** Everything that the app stores. A collection's `name` is part of the stored format. */
-export interface Database extends ChatValues, ProValues, ReminderCollections {
+export interface Database
+  extends ChatValues, LearnValues, ProValues, ReminderCollections, ReportValues {
   /** Null when signed out. Only the account service writes it. */
   account: LocalValue<Account | null>;
   actionLogs: DatedCollection<ActionLog>;
@@ -53,8 +56,10 @@ export function createDatabase(context: StorageContext): Database {
 
   return {
     ...createChatValues(context),
+    ...createLearnValues(context),
     ...createProValues(context),
     ...createReminderCollections(context),
+    ...createReportValues(context),
     account: createLocalValue(context, {
       name: 'account',
       schema: accountSchema.nullable(),

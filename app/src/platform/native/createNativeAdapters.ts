@@ -4,31 +4,39 @@ import { createRemoteServer } from '../server';
 import { createNativeAppLifecycle } from './appLifecycle';
 import { nativeBackgroundCheck } from './backgroundCheck';
 import { createNativeBilling } from './billing';
+import { nativeBundledFiles } from './bundledFiles';
 import { nativeCryptography } from './cryptography';
 import { NativeDateTimePicker } from './DateTimePicker';
 import { getNativeLocale } from './deviceLocale';
+import { nativeFilePicker } from './filePicker';
 import { nativeFileSharing } from './fileSharing';
 import { nativeHaptics } from './haptics';
 import { nativeKeyValueStoreFactory } from './keyValueStoreFactory';
 import { nativeNetwork } from './network';
 import { createNativeNotifications } from './notifications';
+import { nativePrinting } from './printing';
 import { nativeSecureStore } from './secureStore';
+import { nativeSpeech } from './speech';
 
 export function createNativeAdapters({ serverUrl }: { serverUrl: string }): Adapters {
   return {
     appLifecycle: createNativeAppLifecycle(),
     backgroundCheck: nativeBackgroundCheck,
     billing: createNativeBilling(),
+    bundledFiles: nativeBundledFiles,
     clock: { getNow: () => new Date() },
     cryptography: nativeCryptography,
     DateTimePicker: NativeDateTimePicker,
+    filePicker: nativeFilePicker,
     fileSharing: nativeFileSharing,
     haptics: nativeHaptics,
     keyValueStoreFactory: nativeKeyValueStoreFactory,
     locale: getNativeLocale(),
     network: nativeNetwork,
     notifications: createNativeNotifications({ androidPackage: appConfig.expo.android.package }),
+    printing: nativePrinting,
     secureStore: nativeSecureStore,
     server: createRemoteServer(serverUrl),
+    speech: nativeSpeech,
   };
 }

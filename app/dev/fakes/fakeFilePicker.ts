@@ -1,0 +1,7 @@
+import type { FilePicker } from '@/platform/filePicker';
+
+export interface FakeFilePicker extends FilePicker {}
+
+export function createFakeFilePicker(): FakeFilePicker {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Printing } from '@/platform/printing';
+
+export interface FakePrinting extends Printing {}
+
+export function createFakePrinting(): FakePrinting {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Speech } from '@/platform/speech';
+
+export interface FakeSpeech extends Speech {}
+
+export function createFakeSpeech(): FakeSpeech {
+  return {};
+}

@@ -1,0 +1,5 @@
+import { createFakeFilePicker, type FakeFilePicker } from '../fakes/fakeFilePicker';
+
+export function createBrowserFilePicker(): FakeFilePicker {
+  return createFakeFilePicker();
+}

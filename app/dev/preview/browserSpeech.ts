@@ -1,0 +1,5 @@
+import { createFakeSpeech, type FakeSpeech } from '../fakes/fakeSpeech';
+
+export function createBrowserSpeech(): FakeSpeech {
+  return createFakeSpeech();
+}

@@ -1,0 +1,3 @@
+import type { BundledFiles } from '../bundledFiles';
+
+export const nativeBundledFiles: BundledFiles = {};

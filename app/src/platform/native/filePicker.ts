@@ -1,0 +1,3 @@
+import type { FilePicker } from '../filePicker';
+
+export const nativeFilePicker: FilePicker = {};

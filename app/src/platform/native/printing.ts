@@ -1,0 +1,3 @@
+import type { Printing } from '../printing';
+
+export const nativePrinting: Printing = {};

@@ -1,0 +1,5 @@
+export interface LearnServices {}
+
+export function createLearnServices(_: unknown): LearnServices {
+  return {};
+}

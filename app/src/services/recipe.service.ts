@@ -1,0 +1,5 @@
+export interface RecipeService {}
+
+export function createRecipeService(_: unknown): RecipeService {
+  return {};
+}

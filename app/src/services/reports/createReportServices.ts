@@ -1,0 +1,5 @@
+export interface ReportServices {}
+
+export function createReportServices(_: unknown): ReportServices {
+  return {};
+}

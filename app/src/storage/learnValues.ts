@@ -1,0 +1,5 @@
+export interface LearnValues {}
+
+export function createLearnValues(_: unknown): LearnValues {
+  return {};
+}

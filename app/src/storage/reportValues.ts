@@ -1,0 +1,5 @@
+export interface ReportValues {}
+
+export function createReportValues(_: unknown): ReportValues {
+  return {};
+}
