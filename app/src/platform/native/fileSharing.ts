@@ -2,33 +2,46 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import type { FileSharing } from '../fileSharing';
+import type { FileSharing, SharedFile } from '../fileSharing';
 
-function getTemporaryDirectory(): Directory {
-  return new Directory(Paths.cache, 'shared');
-}
+const SHARED_DIRECTORY_NAME = 'shared';
+/** expo-print writes its output to this directory of the cache. */
+const PRINT_DIRECTORY_NAME = 'Print';
 
 async function deleteTemporaryFiles(): Promise<void> {
-  const directory = getTemporaryDirectory();
-  if (directory.exists) directory.delete();
+  for (const name of [SHARED_DIRECTORY_NAME, PRINT_DIRECTORY_NAME]) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
+}
+
+/** Opens the share sheet on a file in the cache, which `createFile` must create. */
+export async function shareTemporaryFile(
+  { name, mimeType }: Omit<SharedFile, 'content'>,
+  createFile: (file: File) => Promise<void>,
+): Promise<void> {
+  await deleteTemporaryFiles();
+  const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
+  directory.create();
+  const file = new File(directory, name);
+  try {
+    await createFile(file);
+    await shareAsync(file.uri, { mimeType });
+  } catch (error) {
+    await deleteTemporaryFiles();
+    throw error;
+  }
+  // On Android the receiving app can read the file after `shareAsync` has resolved, so the
+  // file stays until the next share or launch.
+  if (Platform.OS === 'ios') await deleteTemporaryFiles();
 }
 
 export const nativeFileSharing: FileSharing = {
   deleteTemporaryFiles,
 
-  async shareFile({ name, mimeType, content }) {
-    await deleteTemporaryFiles();
-    const directory = getTemporaryDirectory();
-    directory.create();
-    const file = new File(directory, name);
-    file.create();
-    file.write(content);
-    try {
-      await shareAsync(file.uri, { mimeType });
-    } finally {
-      // On Android the receiving app can read the file after `shareAsync` has resolved, so the
-      // file stays until the next share or launch.
-      if (Platform.OS === 'ios') await deleteTemporaryFiles();
-    }
-  },
+  shareFile: (sharedFile) =>
+    shareTemporaryFile(sharedFile, async (file) => {
+      file.create();
+      file.write(sharedFile.content);
+    }),
 };
