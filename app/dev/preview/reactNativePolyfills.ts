@@ -1,3 +1,5 @@
+import './reactNativeLayout.css';
+
 import { BackHandler, Dimensions, TextInput } from 'react-native';
 
 const TEXT_SIZES = { xs: 12, sm: 14, base: 16, lg: 18, xl: 20, '2xl': 24, '3xl': 28 };

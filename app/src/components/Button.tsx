@@ -51,7 +51,7 @@ export function Button({
       variant={heroVariant}
       isDisabled={isDisabled || isLoading}
       className={cn(
-        'h-auto gap-1.5 rounded-4xl py-2',
+        'h-auto max-w-full gap-1.5 rounded-4xl py-2',
         isCompact ? 'min-h-11' : 'min-h-13',
         className,
       )}

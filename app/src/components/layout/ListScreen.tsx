@@ -30,6 +30,8 @@ export function ListScreen<Item extends { id: string }>({
     <View className="flex-1 bg-background">
       {header}
       <FlashList
+        // FlashList stays blank when items return to a list that it has emptied.
+        key={String(items.length === 0)}
         data={items}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (

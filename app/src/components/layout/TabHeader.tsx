@@ -13,10 +13,21 @@ export function TabHeader({ title, caption }: { title: string; caption: string }
   return (
     <HeaderSurface>
       <View className="flex-1 pl-1">
-        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="caption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          className="text-[14px]"
+        >
           {caption}
         </Text>
-        <Text variant="title" role="heading" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="text-[28px] leading-[34px]"
+        >
           {title}
         </Text>
       </View>

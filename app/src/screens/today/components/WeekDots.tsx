@@ -41,7 +41,7 @@ export function WeekDots({ logs, loggedClasses, emptyClasses }: WeekDotsProps): 
       accessible
       role="img"
       aria-label={`Logged this week: ${loggedDayNames.join(', ') || 'no days yet'}`}
-      className="flex-row gap-1"
+      className="max-w-56 flex-row items-center gap-0.5"
     >
       {days.map(({ weekday, isLogged }) => {
         const classes = isLogged ? loggedClasses : emptyClasses;
@@ -49,7 +49,7 @@ export function WeekDots({ logs, loggedClasses, emptyClasses }: WeekDotsProps): 
           <View
             key={weekday}
             className={cn(
-              'aspect-square max-w-7 flex-1 items-center justify-center rounded-full',
+              'aspect-square mr-0.5 min-h-0 flex-1 items-center justify-center rounded-full',
               classes.dot,
             )}
           >
