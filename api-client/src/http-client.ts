@@ -1,7 +1,9 @@
-import { AxiosError, create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { create, type AxiosRequestConfig } from 'axios';
 
-import { ApiError, isErrorResponse } from './api-error';
+import { ApiError } from './api-error';
+import { createBackupTransfers, type BackupTransfers } from './backup-transfer';
 import { REQUEST_TIMEOUT_MS, type ClientOptions } from './client-options';
+import { convertRequestError } from './request-error';
 import type { operations } from './schema.generated';
 import type {
   AssignmentRequest,
@@ -35,11 +37,14 @@ interface RequestArguments {
   assignThread: [threadId: string, body: AssignmentRequest];
   unassignThread: [threadId: string];
   setThreadUrgency: [threadId: string, body: UrgencyRequest];
+  getBackupStatus: [];
+  deleteBackup: [];
+  getTopics: [code: string];
 }
 
 /** Mapped over the generated operations, so a route without a method fails to compile. */
-export type ApiClient = {
-  [Operation in keyof operations]: (
+export type ApiClient = BackupTransfers & {
+  [Operation in Exclude<keyof operations, keyof BackupTransfers>]: (
     ...requestArguments: RequestArguments[Operation]
   ) => Promise<ResponseBody<Operation>>;
 };
@@ -72,12 +77,15 @@ export function createApiClient({ baseUrl, getToken }: ClientOptions): ApiClient
     return (status === NO_CONTENT_STATUS ? undefined : data) as ResponseBody<Operation>;
   }
 
+  async function getAuthHeaders(): Promise<Record<string, string>> {
+    const token = await getToken();
+    return token === null ? {} : { Authorization: `Bearer ${token}` };
+  }
+
   async function sendRequest<Operation extends keyof operations>(
     config: AxiosRequestConfig,
   ): Promise<ResponseBody<Operation>> {
-    const token = await getToken();
-    const headers = token === null ? {} : { Authorization: `Bearer ${token}` };
-    return sendPublicRequest<Operation>({ ...config, headers });
+    return sendPublicRequest<Operation>({ ...config, headers: await getAuthHeaders() });
   }
 
   return {
@@ -116,25 +124,15 @@ export function createApiClient({ baseUrl, getToken }: ClientOptions): ApiClient
         url: buildThreadUrl(threadId, 'urgency'),
         data,
       }),
+
+    getBackupStatus: () => sendRequest<'getBackupStatus'>({ url: '/backup/status' }),
+    ...createBackupTransfers(http, getAuthHeaders),
+    deleteBackup: () => sendRequest<'deleteBackup'>({ method: 'DELETE', url: '/backup' }),
+
+    getTopics: (code) => sendPublicRequest<'getTopics'>({ url: '/topics', params: { code } }),
   };
 }
 
 function buildThreadUrl(threadId: string, resource: string): string {
   return `/chat/threads/${encodeURIComponent(threadId)}/${resource}`;
-}
-
-function convertRequestError(error: unknown): unknown {
-  if (!isAxiosError<unknown>(error)) {
-    return error;
-  }
-  if (error.code === AxiosError.ETIMEDOUT) {
-    return new ApiError('timeout', `No response arrived within ${REQUEST_TIMEOUT_MS} ms.`);
-  }
-  if (error.response === undefined) {
-    return new ApiError('network', 'The server is unreachable.');
-  }
-  if (isErrorResponse(error.response.data)) {
-    return ApiError.fromDetail(error.response.data.error);
-  }
-  return new ApiError('unexpected_response', `The response has status ${error.response.status}.`);
 }

@@ -1,4 +1,11 @@
 export { ApiError, type ApiErrorCode } from './api-error';
+export type {
+  BackupDownload,
+  BackupUpload,
+  NativeFilePart,
+  TransferOptions,
+  TransferProgress,
+} from './backup-transfer';
 export {
   createClinicianSocket,
   createPatientSocket,
@@ -9,6 +16,10 @@ export {
   type PatientEvents,
   type PatientSocket,
 } from './chat-socket';
-export { REQUEST_TIMEOUT_MS, type ClientOptions } from './client-options';
+export {
+  REQUEST_TIMEOUT_MS,
+  TRANSFER_STALL_TIMEOUT_MS,
+  type ClientOptions,
+} from './client-options';
 export { createApiClient, type ApiClient } from './http-client';
 export type * from './types';

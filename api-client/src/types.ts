@@ -28,6 +28,13 @@ export type QueueCounts = Schemas['QueueCounts'];
 export type AssignmentRequest = Schemas['AssignmentRequest'];
 export type UrgencyRequest = Schemas['UrgencyRequest'];
 
+export type BackupInfo = Schemas['BackupInfo'];
+export type BackupStatus = Schemas['BackupStatus'];
+
+export type TopicPage = Schemas['TopicPage'];
+export type TopicPages = Schemas['TopicPages'];
+export type TopicSource = Schemas['TopicSource'];
+
 export type SocketAuth = Schemas['SocketAuth'];
 export type PatientMessageRequest = Schemas['PatientMessageRequest'];
 export type ClinicianMessageRequest = Schemas['ClinicianMessageRequest'];

@@ -3,6 +3,7 @@
 import argparse
 import asyncio
 import contextlib
+import shutil
 import socket
 import sys
 
@@ -19,6 +20,7 @@ from dev.settings import (
     PREVIEW_PORT,
     SMTP_PORT,
     create_development_settings,
+    get_backup_directory,
 )
 from sorrel.app import create_app
 from sorrel.migration import migrate_database
@@ -35,7 +37,9 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("--host", default="127.0.0.1")
     parser.add_argument("--port", type=int, default=8000)
     parser.add_argument("--database", help="database name, replacing the one in DATABASE_URL")
-    parser.add_argument("--reset-database", action="store_true", help="drop the database first")
+    parser.add_argument(
+        "--reset-database", action="store_true", help="drop the database and its backups first"
+    )
     parser.add_argument("--smtp-port", type=int, default=SMTP_PORT)
     parser.add_argument("--allowed-origins", help="comma-separated browser origins")
     parser.add_argument("--no-sample-threads", action="store_true", help="seed only the clinician")
@@ -76,6 +80,7 @@ def prepare_database(database_url: str, *, should_reset: bool) -> None:
     try:
         if should_reset:
             drop_database(database_url)
+            shutil.rmtree(get_backup_directory(database_url), ignore_errors=True)
         create_database_if_missing(database_url)
         migrate_database(database_url)
     except (psycopg.Error, DBAPIError, ValueError) as error:

@@ -7,7 +7,7 @@ from sorrel.clinicians.schemas import NewClinician
 
 TEST_PATIENT_EMAIL = "patient@sorrel.example"
 TEST_CLINICIAN = NewClinician(
-    email="clinician@sorrel.example", name="Dr Maya Okafor", registration_number="TEST-0001"
+    email="clinician@sorrel.example", name="Dr Test Clinician", registration_number="TEST-0001"
 )
 
 

@@ -1,13 +1,17 @@
 """Development settings. These secrets are public: never use them for real data."""
 
+from pathlib import Path
 from typing import Any
+from urllib.parse import quote
 
-from sorrel.settings import Settings
+from dev.databases import get_database_name
+from sorrel.settings import SERVER_DIRECTORY, Settings
 
 PREVIEW_PORT = 8081
 CONSOLE_PORT = 5173
 INBOX_PORT = 1080
 SMTP_PORT = 1025
+BACKUP_ROOT_DIRECTORY = SERVER_DIRECTORY / ".backups"
 
 DEVELOPMENT_VALUES: dict[str, Any] = {
     "token_secret": "development-only-token-secret-000000",
@@ -27,7 +31,13 @@ DEVELOPMENT_VALUES: dict[str, Any] = {
 }
 
 
+def get_backup_directory(database_url: str) -> Path:
+    """One per database, because the cleanup job removes the files that its database lacks."""
+    return BACKUP_ROOT_DIRECTORY / f"database-{quote(get_database_name(database_url), safe='')}"
+
+
 def create_development_settings(database_url: str, **overrides: object) -> Settings:
     """Settings that are neither development values nor `overrides` come from the environment."""
-    values: dict[str, Any] = DEVELOPMENT_VALUES | overrides
+    values = DEVELOPMENT_VALUES | {"backup_directory": get_backup_directory(database_url)}
+    values.update(overrides)
     return Settings(database_url=database_url, **values)

@@ -13,9 +13,17 @@ from tests.support.clients import Clinician, Patient, get_error_code
 from tests.support.driver import CLINICIAN_EMAIL, Driver
 from tests.support.fakes import FakeClock
 
-PUBLIC_ROUTES = ["GET /health", "POST /auth/request", "POST /auth/verify"]
+PUBLIC_ROUTES = ["GET /health", "POST /auth/request", "POST /auth/verify", "GET /topics"]
 SIGNED_IN_ROUTES = ["GET /account", "POST /auth/sign-out"]
-PATIENT_ROUTES = ["GET /account/export", "DELETE /account", "GET /chat/messages"]
+PATIENT_ROUTES = [
+    "GET /account/export",
+    "DELETE /account",
+    "GET /chat/messages",
+    "GET /backup",
+    "PUT /backup",
+    "DELETE /backup",
+    "GET /backup/status",
+]
 CLINICIAN_ROUTES = [
     "GET /chat/queue",
     "GET /chat/queue/counts",

@@ -2,20 +2,18 @@ import { ApiError, type ApiErrorCode } from '@sorrel/api-client';
 
 const UNEXPECTED_ERROR_TEXT = 'Something went wrong. Try again.';
 
-const ERROR_TEXTS: Record<ApiErrorCode, string> = {
+const ERROR_TEXTS: Partial<Record<ApiErrorCode, string>> = {
   invalid_request: 'That wasn’t accepted. Check it and try again.',
   invalid_code: 'That code is wrong or has expired. Check it, or send a new one.',
   unauthorized: 'You’ve been signed out. Sign in again.',
   forbidden: 'This address has no clinician account. Ask your administrator to add you.',
   account_disabled: 'This account has been turned off. Contact your administrator.',
   not_found: 'This thread is no longer available.',
-  method_not_allowed: UNEXPECTED_ERROR_TEXT,
   thread_closed: 'This thread has been closed.',
   unloaded_messages: 'Not closed: a new message arrived. Read it first.',
   payload_too_large: 'That’s too long. Shorten it and try again.',
   rate_limited: 'Too many requests.',
   email_locked: 'Too many wrong codes.',
-  internal_error: UNEXPECTED_ERROR_TEXT,
   mail_unavailable: 'We couldn’t send the email. Try again in a moment.',
   service_unavailable: 'Sorrel is unavailable right now. Try again in a moment.',
   timeout: 'Sorrel took too long to answer. Try again.',
@@ -28,7 +26,7 @@ export function getErrorCode(error: unknown): ApiErrorCode {
 }
 
 export function describeErrorCode(code: ApiErrorCode): string {
-  return ERROR_TEXTS[code];
+  return ERROR_TEXTS[code] ?? UNEXPECTED_ERROR_TEXT;
 }
 
 export function describeError(error: unknown): string {

@@ -1,5 +1,7 @@
 """The size limit of request bodies."""
 
+from collections.abc import Collection
+
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -9,8 +11,10 @@ MAX_REQUEST_BODY_BYTES = 16 * 1024
 class BodyLimitMiddleware:
     """Unlike Starlette's middleware, which answers in plain text, it keeps the error shape."""
 
-    def __init__(self, app: ASGIApp) -> None:
+    def __init__(self, app: ASGIApp, exempt_routes: Collection[tuple[str, str]]) -> None:
+        """`exempt_routes` holds the (method, path) of each route that enforces its own limit."""
         self._app = app
+        self._exempt_routes = exempt_routes
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         byte_count = 0
@@ -23,4 +27,7 @@ class BodyLimitMiddleware:
                 raise HTTPException(413, f"The body exceeds {MAX_REQUEST_BODY_BYTES} bytes.")
             return message
 
-        await self._app(scope, receive_with_limit if scope["type"] == "http" else receive, send)
+        is_limited = (
+            scope["type"] == "http" and (scope["method"], scope["path"]) not in self._exempt_routes
+        )
+        await self._app(scope, receive_with_limit if is_limited else receive, send)

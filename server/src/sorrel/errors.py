@@ -14,14 +14,19 @@ class ErrorCode(StrEnum):
     FORBIDDEN = "forbidden"
     ACCOUNT_DISABLED = "account_disabled"
     NOT_FOUND = "not_found"
+    BACKUP_NOT_FOUND = "backup_not_found"
     METHOD_NOT_ALLOWED = "method_not_allowed"
+    REQUEST_TIMEOUT = "request_timeout"
     THREAD_CLOSED = "thread_closed"
     UNLOADED_MESSAGES = "unloaded_messages"
+    PRECONDITION_FAILED = "precondition_failed"
+    PRECONDITION_REQUIRED = "precondition_required"
     PAYLOAD_TOO_LARGE = "payload_too_large"
     RATE_LIMITED = "rate_limited"
     EMAIL_LOCKED = "email_locked"
     INTERNAL_ERROR = "internal_error"
     MAIL_UNAVAILABLE = "mail_unavailable"
+    STORAGE_UNAVAILABLE = "storage_unavailable"
     SERVICE_UNAVAILABLE = "service_unavailable"
 
 
@@ -32,14 +37,19 @@ HTTP_STATUS_BY_ERROR_CODE = {
     ErrorCode.FORBIDDEN: 403,
     ErrorCode.ACCOUNT_DISABLED: 403,
     ErrorCode.NOT_FOUND: 404,
+    ErrorCode.BACKUP_NOT_FOUND: 404,
     ErrorCode.METHOD_NOT_ALLOWED: 405,
+    ErrorCode.REQUEST_TIMEOUT: 408,
     ErrorCode.THREAD_CLOSED: 409,
     ErrorCode.UNLOADED_MESSAGES: 409,
+    ErrorCode.PRECONDITION_FAILED: 412,
+    ErrorCode.PRECONDITION_REQUIRED: 428,
     ErrorCode.PAYLOAD_TOO_LARGE: 413,
     ErrorCode.RATE_LIMITED: 429,
     ErrorCode.EMAIL_LOCKED: 429,
     ErrorCode.INTERNAL_ERROR: 500,
     ErrorCode.MAIL_UNAVAILABLE: 503,
+    ErrorCode.STORAGE_UNAVAILABLE: 503,
     ErrorCode.SERVICE_UNAVAILABLE: 503,
 }
 

@@ -5,6 +5,7 @@ from datetime import UTC
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from sorrel.accounts.jobs import delete_expired_sessions, expire_codes, reset_lockouts
+from sorrel.backups.jobs import delete_orphaned_files
 from sorrel.context import Context
 from sorrel.rate_limits.jobs import delete_expired_counters
 
@@ -18,4 +19,10 @@ def create_scheduler(context: Context) -> AsyncIOScheduler:
         scheduler.add_job(
             job, "interval", seconds=context.settings.job_interval_seconds, args=[context]
         )
+    scheduler.add_job(
+        delete_orphaned_files,
+        "interval",
+        seconds=context.settings.backup_cleanup_interval_seconds,
+        args=[context],
+    )
     return scheduler

@@ -35,6 +35,11 @@ class Settings(DatabaseSettings):
     smtp_password: SecretStr | None = None
     mail_from: str
 
+    backup_directory: Path
+    # The upper bound keeps a running upload's file younger than the cleanup job's minimum age.
+    backup_stall_timeout_seconds: float = Field(default=60, gt=0, le=600)
+    backup_cleanup_interval_seconds: PositiveFloat = 900
+
     allowed_origins: Annotated[list[str], NoDecode] = []
     console_directory: Path = SERVER_DIRECTORY.parent / "console" / "dist"
 
@@ -48,6 +53,8 @@ class Settings(DatabaseSettings):
     code_attempts_per_client_per_hour: PositiveInt = 60
     messages_per_minute: PositiveInt = 30
     exports_per_hour: PositiveInt = 10
+    backup_uploads_per_hour: PositiveInt = 60
+    backup_downloads_per_hour: PositiveInt = 120
 
     @field_validator("allowed_origins", mode="before")
     @classmethod

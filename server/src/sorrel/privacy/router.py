@@ -18,6 +18,6 @@ async def export_account(context: ContextDependency, patient: CurrentPatient) ->
 async def delete_account(
     context: ContextDependency, publisher: PublisherDependency, patient: CurrentPatient
 ) -> None:
-    """Deletes the account and its chat, and disconnects all its devices."""
+    """Deletes the account, its chat and its backup, and disconnects all its devices."""
     for thread_id in await service.delete_account(context, patient.account_id):
         await publisher.publish_removal(thread_id)

@@ -1,8 +1,9 @@
-from pydantic import AwareDatetime
+from pydantic import AwareDatetime, Field
 
 from sorrel.accounts.schemas import AccountProfile
 from sorrel.api_model import ApiModel
 from sorrel.audit.schemas import AuditEntry
+from sorrel.backups.schemas import BackupInfo
 from sorrel.chat.schemas import Message, QueueThread
 
 
@@ -24,3 +25,4 @@ class AccountExport(ApiModel):
     threads: list[QueueThread]
     messages: list[Message]
     access_log: list[AuditEntry]
+    backup: BackupInfo | None = Field(default=None, description="GET /backup returns its bytes.")

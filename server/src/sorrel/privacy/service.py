@@ -6,6 +6,7 @@ from sqlmodel import col, delete, select
 from sorrel.accounts.models import Account, AuthSession, SignInChallenge
 from sorrel.accounts.sessions import revoke_all_sessions
 from sorrel.audit.service import list_thread_entries
+from sorrel.backups.service import delete_backup_row, find_backup_info, remove_archive
 from sorrel.chat.history import list_patient_messages, list_patient_threads
 from sorrel.chat.models import ChatThread
 from sorrel.context import Context
@@ -37,11 +38,12 @@ async def export_account(context: Context, account_id: UUID) -> AccountExport:
         threads=threads,
         messages=await list_patient_messages(context, account_id),
         access_log=await list_thread_entries(context, [thread.id for thread in threads]),
+        backup=await find_backup_info(context, account_id),
     )
 
 
 async def delete_account(context: Context, account_id: UUID) -> list[UUID]:
-    """Delete the account with its sessions, threads and messages. Return the threads' ids."""
+    """Delete the account with its sessions, chat and backup. Return the threads' ids."""
     email_hash = select(Account.email_hash).where(Account.id == account_id).scalar_subquery()
     async with context.database.begin_transaction() as session:
         # Threads before the account: sending locks them in that order, and the reverse deadlocks.
@@ -54,5 +56,7 @@ async def delete_account(context: Context, account_id: UUID) -> list[UUID]:
         await session.exec(
             delete(SignInChallenge).where(col(SignInChallenge.email_hash) == email_hash)
         )
+        backup_path = await delete_backup_row(session, account_id)
         await session.exec(delete(Account).where(col(Account.id) == account_id))
+    await remove_archive(context, backup_path)
     return list(deleted_threads.scalars())

@@ -1,0 +1,1 @@
+"""One encrypted archive per patient, which the server stores but cannot read."""

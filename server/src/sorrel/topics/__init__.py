@@ -1,0 +1,1 @@
+"""Extra education pages, looked up by ICD-10 code."""
