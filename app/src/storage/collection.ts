@@ -31,7 +31,13 @@ export function createCollection<T extends SyncedRecord>(
     findById: (id) => reader.listAll().find((record) => record.id === id),
   };
   const { notifyChange, ...observable } = createObservableReader(reader);
-  const table = createPartitionTable(context, { name, schema, onChange: notifyChange });
+  const table = createPartitionTable(context, {
+    name,
+    schema,
+    partitionPattern: new RegExp(`^${ONLY_PARTITION}$`),
+    getPartition: () => ONLY_PARTITION,
+    onChange: notifyChange,
+  });
 
   return {
     ...reader,

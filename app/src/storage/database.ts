@@ -14,6 +14,7 @@ import {
   type Preferences,
 } from '@/domain/profile/preferences';
 import { profileSchema, type Profile } from '@/domain/profile/profile';
+import { compareIsoStrings } from '@/domain/records/record';
 import {
   compareScreenerResults,
   screenerResultSchema,
@@ -26,9 +27,13 @@ import { createDatedCollection, type DatedCollection } from './datedCollection';
 import { createLearnValues, type LearnValues } from './learnValues';
 import { createLocalValue, type LocalValue } from './localValue';
 import { createProValues, type ProValues } from './proValues';
+import { createRecordSetStore, type RecordSetStore } from './recordSetStore';
 import { createReminderCollections, type ReminderCollections } from './reminderCollections';
+import { repairActionLogs } from './repairActionLogs';
 import { createReportValues, type ReportValues } from './reportValues';
 import type { StorageContext } from './storageContext';
+
+const PROFILE_COLLECTION_NAME = 'profiles';
 
 /** Everything that the app stores. A collection's `name` is part of the stored format. */
 export interface Database
@@ -42,6 +47,8 @@ export interface Database
   measurements: Record<MeasurementKind, DatedCollection<Measurement>>;
   preferences: LocalValue<Preferences>;
   profiles: Collection<Profile>;
+  /** Every collection at once. Local values are not part of it. */
+  records: RecordSetStore;
   screenerResults: DatedCollection<ScreenerResult>;
 }
 
@@ -49,12 +56,14 @@ export function createDatabase(context: StorageContext): Database {
   function createMeasurementCollection(kind: MeasurementKind): DatedCollection<Measurement> {
     return createDatedCollection(context, {
       name: `measurements.${kind}`,
-      schema: measurementSchema,
+      schema: measurementSchema.refine((measurement) => measurement.kind === kind, {
+        error: `kind must be "${kind}"`,
+      }),
       compareWithinDay: compareByTakenAt,
     });
   }
 
-  return {
+  const database: Database = {
     ...createChatValues(context),
     ...createLearnValues(context),
     ...createProValues(context),
@@ -65,11 +74,16 @@ export function createDatabase(context: StorageContext): Database {
       schema: accountSchema.nullable(),
       defaultValue: null,
     }),
-    actionLogs: createDatedCollection(context, { name: 'actionLogs', schema: actionLogSchema }),
+    actionLogs: createDatedCollection(context, {
+      name: 'actionLogs',
+      schema: actionLogSchema,
+      compareWithinDay: (first, second) => compareIsoStrings(first.loggedAt, second.loggedAt),
+    }),
     bloodTests: createDatedCollection(context, { name: 'bloodTests', schema: bloodTestSchema }),
     calculations: createDatedCollection(context, {
       name: 'calculations',
       schema: calculationSchema,
+      compareWithinDay: (first, second) => compareIsoStrings(first.createdAt, second.createdAt),
     }),
     measurements: {
       weight: createMeasurementCollection('weight'),
@@ -83,11 +97,16 @@ export function createDatabase(context: StorageContext): Database {
       schema: preferencesSchema,
       defaultValue: DEFAULT_PREFERENCES,
     }),
-    profiles: createCollection(context, { name: 'profiles', schema: profileSchema }),
+    profiles: createCollection(context, { name: PROFILE_COLLECTION_NAME, schema: profileSchema }),
+    records: createRecordSetStore(context, {
+      profileCollectionName: PROFILE_COLLECTION_NAME,
+      repairRecords: (yieldToUi) => repairActionLogs(database, yieldToUi),
+    }),
     screenerResults: createDatedCollection(context, {
       name: 'screenerResults',
       schema: screenerResultSchema,
       compareWithinDay: compareScreenerResults,
     }),
   };
+  return database;
 }

@@ -15,7 +15,9 @@ import { createObservableReader, type Observable } from './observable';
 import { createPartitionTable } from './partitionTable';
 import type { StorageContext } from './storageContext';
 
-/** Locates a record without a scan of every month. */
+const MONTH_PATTERN = /^\d{4}-(0[1-9]|1[0-2])$/;
+
+/** Locates a record without a scan of every month. It stays valid when the record changes month. */
 export type RecordKey = Pick<DatedRecord, 'id' | 'localDate'>;
 
 /** Lists are ordered oldest first. Only the months that a call needs are read. */
@@ -86,9 +88,7 @@ export function createDatedCollection<T extends DatedRecord>(
       return records.slice(0, limit);
     },
 
-    findByKey({ id, localDate }) {
-      return table.listRecords(getMonth(localDate)).find((record) => record.id === id);
-    },
+    findByKey: ({ id, localDate }) => table.findRecord(id, getMonth(localDate)),
 
     findEarliest() {
       for (const month of reader.listMonths()) {
@@ -107,7 +107,13 @@ export function createDatedCollection<T extends DatedRecord>(
     },
   };
   const { notifyChange, ...observable } = createObservableReader(reader);
-  const table = createPartitionTable(context, { name, schema, onChange: notifyChange });
+  const table = createPartitionTable(context, {
+    name,
+    schema,
+    partitionPattern: MONTH_PATTERN,
+    getPartition: ({ localDate }) => getMonth(localDate),
+    onChange: notifyChange,
+  });
 
   return {
     ...reader,

@@ -9,145 +9,95 @@ import {
   type Tombstone,
 } from '@/domain/records/record';
 
-import { readJson, type StorageContext } from './storageContext';
+import { createPartitionStore } from './partitionStore';
+import type { StorageContext } from './storageContext';
+import { createSyncedTable } from './syncedTable';
 
-const pendingMoveSchema = z.object({
-  id: z.string(),
-  sourcePartition: z.string(),
-  targetPartition: z.string(),
-});
-type PendingMove = z.infer<typeof pendingMoveSchema>;
-
-/** The records of one collection, stored as one JSON array per partition. */
+/** The local reads and writes of one collection. Creating it adds the collection to the record set. */
 export interface PartitionTable<T extends SyncedRecord> {
   /** Returns the partition names in ascending order. */
   listPartitions(): string[];
   /** Returns the partition's records, without tombstones. */
   listRecords(partition: string): T[];
-  /** Inserts or replaces a record. `sourcePartition` is where it is stored now. */
+  findRecord(id: string, partition: string): T | undefined;
+  /** Inserts or replaces a record. `sourcePartition` is where the caller last saw it. */
   saveRecord(draft: Draft<T>, partition: string, sourcePartition?: string): T;
   /** Inserts or replaces records in one write. */
   saveRecords(drafts: Draft<T>[], partition: string): void;
-  /** Replaces a record with a tombstone. Does nothing if the partition has no such record. */
+  /** Replaces a record with a tombstone. Does nothing if there is no such record. */
   removeRecord(id: string, partition: string): void;
+}
+
+interface PartitionTableOptions<T> {
+  name: string;
+  schema: z.ZodType<T>;
+  /** Matches every valid partition name. */
+  partitionPattern: RegExp;
+  getPartition(record: T): string;
+  onChange(): void;
 }
 
 export function createPartitionTable<T extends SyncedRecord>(
   context: StorageContext,
-  { name, schema, onChange }: { name: string; schema: z.ZodType<T>; onChange(): void },
+  { name, schema, partitionPattern, getPartition, onChange }: PartitionTableOptions<T>,
 ): PartitionTable<T> {
-  type Entry = T | Tombstone;
-  const partitionSchema: z.ZodType<Entry[]> = z.array(z.union([schema, tombstoneSchema]));
-  const keyPrefix = `records/${name}/`;
-  const pendingMoveKey = `pendingMoves/${name}`;
-  const entriesByPartition = new Map<string, Entry[]>();
-  let partitionNames: string[] | undefined;
+  const entrySchema: z.ZodType<T | Tombstone> = z.union([schema, tombstoneSchema]);
+  const store = createPartitionStore(context, { name, entrySchema });
+  context.addResetListener(onChange);
+  context.syncedTables.set(
+    name,
+    createSyncedTable<T>({ store, entrySchema, partitionPattern, getPartition, onChange }),
+  );
 
-  context.addResetListener(() => {
-    entriesByPartition.clear();
-    partitionNames = undefined;
-    onChange();
-  });
-
-  function readEntries(partition: string): Entry[] {
-    const entries =
-      entriesByPartition.get(partition) ??
-      readJson(context.getStore(), keyPrefix + partition, partitionSchema) ??
-      [];
-    entriesByPartition.set(partition, entries);
-    return entries;
-  }
-
-  function writeEntries(partition: string, entries: Entry[]): void {
-    context.getStore().set(keyPrefix + partition, JSON.stringify(entries));
-    entriesByPartition.set(partition, entries);
-    if (!partitionNames?.includes(partition)) partitionNames = undefined;
-  }
-
-  function findEntry(id: string, partition: string): Entry | undefined {
-    return readEntries(partition).find((entry) => entry.id === id);
-  }
-
-  /** Replaces the entries that have the same id in place, and appends the others. */
-  function upsertEntries(partition: string, changedEntries: Entry[]): void {
-    const entries = [...readEntries(partition)];
-    for (const entry of changedEntries) {
-      const index = entries.findIndex(({ id }) => id === entry.id);
-      entries[index === -1 ? entries.length : index] = entry;
-    }
-    writeEntries(partition, entries);
-    onChange();
-  }
-
-  function createRecord(draft: Draft<T>, partition: string): T {
-    const previousEntry = draft.id === undefined ? undefined : findEntry(draft.id, partition);
+  function createRecord(draft: Draft<T>, previousEntry: SyncedRecord | undefined): T {
     const updatedAt = getNextUpdatedAt(context.clock.getNow(), previousEntry?.updatedAt);
     return schema.parse({ ...draft, id: draft.id ?? context.createId(), updatedAt });
   }
 
-  // A move takes two partition writes, the target first. The pending move marks the source copy as
-  // stale between them, so that a read of the source partition alone does not return it.
-
-  function readPendingMove(): PendingMove | undefined {
-    return readJson(context.getStore(), pendingMoveKey, pendingMoveSchema);
-  }
-
-  function listCurrentEntries(partition: string): Entry[] {
-    const move = readPendingMove();
-    const entries = readEntries(partition);
-    return move?.sourcePartition === partition && findEntry(move.id, move.targetPartition)
-      ? entries.filter(({ id }) => id !== move.id)
-      : entries;
-  }
-
-  function completePendingMove(): void {
-    const move = readPendingMove();
-    if (!move) return;
-    writeEntries(move.sourcePartition, listCurrentEntries(move.sourcePartition));
-    context.getStore().remove(pendingMoveKey);
-  }
-
   return {
-    listPartitions() {
-      partitionNames ??= context
-        .getStore()
-        .getAllKeys()
-        .filter((key) => key.startsWith(keyPrefix))
-        .map((key) => key.slice(keyPrefix.length))
-        .sort();
-      return partitionNames;
-    },
+    listPartitions: store.listPartitions,
 
     listRecords(partition) {
-      return listCurrentEntries(partition).filter((entry): entry is T => !isTombstone(entry));
+      return store.listEntries(partition).filter((entry): entry is T => !isTombstone(entry));
+    },
+
+    findRecord(id, partition) {
+      const entry = store.locateEntry(id, partition)?.entry;
+      return entry === undefined || isTombstone(entry) ? undefined : entry;
     },
 
     saveRecord(draft, partition, sourcePartition = partition) {
-      completePendingMove();
-      const record = createRecord(draft, sourcePartition);
-      if (sourcePartition !== partition) {
-        const move: PendingMove = { id: record.id, sourcePartition, targetPartition: partition };
-        context.getStore().set(pendingMoveKey, JSON.stringify(move));
+      const previous =
+        draft.id === undefined ? undefined : store.locateEntry(draft.id, sourcePartition);
+      const record = createRecord(draft, previous?.entry);
+      try {
+        if (previous && previous.partition !== partition) {
+          store.moveEntry(record, previous.partition, partition);
+        } else {
+          store.upsertEntries(partition, [record]);
+        }
+      } finally {
+        // A move that fails after its first partition write has already taken effect.
+        onChange();
       }
-      upsertEntries(partition, [record]);
-      completePendingMove();
       return record;
     },
 
     saveRecords(drafts, partition) {
-      completePendingMove();
-      upsertEntries(
-        partition,
-        drafts.map((draft) => createRecord(draft, partition)),
+      const entriesById = new Map(store.listEntries(partition).map((entry) => [entry.id, entry]));
+      const records = drafts.map((draft) =>
+        createRecord(draft, draft.id === undefined ? undefined : entriesById.get(draft.id)),
       );
+      store.upsertEntries(partition, records);
+      onChange();
     },
 
     removeRecord(id, partition) {
-      completePendingMove();
-      const entry = findEntry(id, partition);
-      if (!entry || isTombstone(entry)) return;
-      const updatedAt = getNextUpdatedAt(context.clock.getNow(), entry.updatedAt);
-      upsertEntries(partition, [{ id, updatedAt, isDeleted: true }]);
+      const current = store.locateEntry(id, partition);
+      if (!current || isTombstone(current.entry)) return;
+      const updatedAt = getNextUpdatedAt(context.clock.getNow(), current.entry.updatedAt);
+      store.upsertEntries(current.partition, [{ id, updatedAt, isDeleted: true }]);
+      onChange();
     },
   };
 }

@@ -3,11 +3,16 @@ import type { z } from 'zod';
 import type { Clock } from '@/platform/clock';
 import type { KeyValueStore } from '@/platform/keyValueStore';
 
+import type { ChangeTracker } from './changeTracker';
 import { StorageError } from './storageError';
+import type { SyncedTable } from './syncedTable';
 
 /** What collections and local values need from the database that holds them. */
 export interface StorageContext {
+  changeTracker: ChangeTracker;
   clock: Clock;
+  /** Every collection adds itself, by name. */
+  syncedTables: Map<string, SyncedTable>;
   createId(): string;
   /** Throws if the database is not open. */
   getStore(): KeyValueStore;

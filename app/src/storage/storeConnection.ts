@@ -1,6 +1,7 @@
 import type { Adapters } from '@/platform/adapters';
 import type { KeyValueStore } from '@/platform/keyValueStore';
 
+import { createChangeTracker } from './changeTracker';
 import {
   deleteErasedStores,
   eraseEncryptedStore,
@@ -40,16 +41,19 @@ export function createStoreConnection(adapters: StorageAdapters): StoreConnectio
     return openPromise;
   }
 
+  function getStore(): KeyValueStore {
+    if (!store) throw new Error('The store is not open: await open() first');
+    return store;
+  }
+
   return {
+    changeTracker: createChangeTracker(getStore),
     clock: adapters.clock,
+    syncedTables: new Map(),
     createId: adapters.cryptography.createUuid,
     addResetListener: (listener) => resetListeners.push(listener),
+    getStore,
     open,
-
-    getStore() {
-      if (!store) throw new Error('The store is not open: await open() first');
-      return store;
-    },
 
     async erase() {
       await eraseEncryptedStore(adapters);

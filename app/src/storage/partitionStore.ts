@@ -1,0 +1,124 @@
+import { z } from 'zod';
+
+import type { SyncedRecord } from '@/domain/records/record';
+import type { LocatedEntry } from '@/domain/records/recordSet';
+
+import { readJson, type StorageContext } from './storageContext';
+
+const pendingMoveSchema = z.object({
+  id: z.string(),
+  sourcePartition: z.string(),
+  targetPartition: z.string(),
+});
+type PendingMove = z.infer<typeof pendingMoveSchema>;
+
+/** The records and tombstones of one collection, stored as one JSON array per partition. */
+export interface PartitionStore<Entry extends SyncedRecord> {
+  /** Returns the partition names in ascending order. */
+  listPartitions(): string[];
+  /** No write mutates the returned array. */
+  listEntries(partition: string): readonly Entry[];
+  /** Finds an entry that was in `lastKnownPartition` at any time during this process. */
+  locateEntry(id: string, lastKnownPartition: string): LocatedEntry<Entry> | undefined;
+  /** Replaces the entries that have the same id in place and appends the others, in one write. */
+  upsertEntries(partition: string, entries: Entry[]): void;
+  /** Writes `entry` to `targetPartition`, and removes its id from `sourcePartition`. */
+  moveEntry(entry: Entry, sourcePartition: string, targetPartition: string): void;
+}
+
+export function createPartitionStore<Entry extends SyncedRecord>(
+  context: StorageContext,
+  { name, entrySchema }: { name: string; entrySchema: z.ZodType<Entry> },
+): PartitionStore<Entry> {
+  const partitionSchema = z.array(entrySchema);
+  const keyPrefix = `records/${name}/`;
+  const pendingMoveKey = `pendingMoves/${name}`;
+  const entriesByPartition = new Map<string, readonly Entry[]>();
+  /** An open form or an undo action can hold the key that a record had before a merge moved it. */
+  const movedPartitionsById = new Map<string, string>();
+  let partitionNames: string[] | undefined;
+
+  context.addResetListener(() => {
+    entriesByPartition.clear();
+    movedPartitionsById.clear();
+    partitionNames = undefined;
+  });
+
+  function readEntries(partition: string): readonly Entry[] {
+    const entries =
+      entriesByPartition.get(partition) ??
+      readJson(context.getStore(), keyPrefix + partition, partitionSchema) ??
+      [];
+    entriesByPartition.set(partition, entries);
+    return entries;
+  }
+
+  function writeEntries(partition: string, entries: readonly Entry[]): void {
+    context.changeTracker.recordChange();
+    context.getStore().set(keyPrefix + partition, JSON.stringify(entries));
+    entriesByPartition.set(partition, entries);
+    if (!partitionNames?.includes(partition)) partitionNames = undefined;
+  }
+
+  function writeChangedEntries(partition: string, changedEntries: Entry[]): void {
+    const entries = [...readEntries(partition), ...changedEntries];
+    writeEntries(partition, [...new Map(entries.map((entry) => [entry.id, entry])).values()]);
+  }
+
+  // A move takes two partition writes, the target first. The pending move marks the source copy as
+  // stale between them, so that a read of the source partition alone does not return it.
+
+  function readPendingMove(): PendingMove | undefined {
+    return readJson(context.getStore(), pendingMoveKey, pendingMoveSchema);
+  }
+
+  function listEntries(partition: string): readonly Entry[] {
+    const move = readPendingMove();
+    const entries = readEntries(partition);
+    const hasStaleCopy =
+      move?.sourcePartition === partition &&
+      readEntries(move.targetPartition).some(({ id }) => id === move.id);
+    return hasStaleCopy ? entries.filter(({ id }) => id !== move.id) : entries;
+  }
+
+  function completePendingMove(): void {
+    const move = readPendingMove();
+    if (!move) return;
+    writeEntries(move.sourcePartition, listEntries(move.sourcePartition));
+    context.getStore().remove(pendingMoveKey);
+  }
+
+  return {
+    listEntries,
+
+    listPartitions() {
+      partitionNames ??= context
+        .getStore()
+        .getAllKeys()
+        .filter((key) => key.startsWith(keyPrefix))
+        .map((key) => key.slice(keyPrefix.length))
+        .sort();
+      return partitionNames;
+    },
+
+    locateEntry(id, lastKnownPartition) {
+      const partition = movedPartitionsById.get(id) ?? lastKnownPartition;
+      const entry = listEntries(partition).find((candidate) => candidate.id === id);
+      return entry && { entry, partition };
+    },
+
+    upsertEntries(partition, entries) {
+      completePendingMove();
+      writeChangedEntries(partition, entries);
+    },
+
+    moveEntry(entry, sourcePartition, targetPartition) {
+      completePendingMove();
+      const move: PendingMove = { id: entry.id, sourcePartition, targetPartition };
+      context.getStore().set(pendingMoveKey, JSON.stringify(move));
+      writeChangedEntries(targetPartition, [entry]);
+      movedPartitionsById.set(entry.id, targetPartition);
+      completePendingMove();
+    },
+  };
+}
