@@ -1,4 +1,5 @@
 /* A multiline TextInput grows with its text on a phone. */
 textarea {
   field-sizing: content;
+  resize: none;
 }

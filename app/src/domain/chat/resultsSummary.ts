@@ -40,7 +40,7 @@ function formatAlcoholLine(entries: readonly Measurement[]): string {
     entries.reduce((sum, { value1 }) => sum + value1, 0),
     1,
   );
-  return `Alcohol ${formatCount(unitCount, 'unit')} in the last ${ALCOHOL_SUMMARY_DAY_COUNT} days`;
+  return `Last ${ALCOHOL_SUMMARY_DAY_COUNT} days: Alcohol ${formatCount(unitCount, 'unit')}`;
 }
 
 /** Returns null if there is no result. Notes are never included. */
@@ -50,10 +50,10 @@ export function formatResultsSummary(
   { formatDate }: DateFormatter,
 ): string | null {
   const lines = [
-    ...scores.map((score) => `${formatScoreLine(score)} (${formatDate(score.localDate)})`),
+    ...scores.map((score) => `${formatDate(score.localDate)}: ${formatScoreLine(score)}`),
     ...measurements.map(
       (measurement) =>
-        `${formatMeasurementLine(measurement, units)} (${formatDate(measurement.localDate)})`,
+        `${formatDate(measurement.localDate)}: ${formatMeasurementLine(measurement, units)}`,
     ),
     ...(alcoholEntries.length > 0 ? [formatAlcoholLine(alcoholEntries)] : []),
   ];

@@ -1,16 +1,18 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { RequestFailureNotice } from '@/components/account/RequestFailureNotice';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
 import { useShowToast } from '@/components/feedback/useShowToast';
 import { Field } from '@/components/fields/Field';
 import { Footnote } from '@/components/Footnote';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
-import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { describeLockout, hasErrorCode } from '@/domain/account/requestFailure';
 import { CODE_LENGTH, RESEND_DELAY_SECONDS } from '@/domain/account/signIn';
@@ -66,7 +68,9 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
   }
 
   function changeCode(text: string): void {
-    if (text === code || verification.isPending) return;
+    // `isPending` alone would not do: it stays true for one render after `showError` clears the code.
+    const isBeingVerified = verification.isPending && code.length === CODE_LENGTH;
+    if (text === code || isBeingVerified) return;
     setCode(text);
     clearErrors();
     if (text.length === CODE_LENGTH) verifyCode(text);
@@ -87,7 +91,13 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
   if (lockout.remainingSeconds > 0) {
     return (
       <Screen header={<Header title="Sign in" />}>
-        <Notice {...describeLockout(lockout.remainingSeconds)} />
+        <View role="alert">
+          <EmptyState
+            icon={LockKeyhole}
+            tone="warning"
+            {...describeLockout(lockout.remainingSeconds)}
+          />
+        </View>
         <Footnote>You can still use everything in Sorrel that doesn’t need an account.</Footnote>
       </Screen>
     );

@@ -27,7 +27,7 @@ export function CodeInput({ label, code, isInvalid, onChange }: CodeInputProps):
             key={index}
             className={cn(
               getInputBoxClass({ isFocused: isFocused && index === code.length, isInvalid }),
-              'min-h-15 flex-1 justify-center px-0',
+              'min-h-15 flex-1 justify-center rounded-xl px-0',
             )}
           >
             <Text variant="title">{code[index]}</Text>

@@ -46,13 +46,10 @@ function EmergencyLink(): ReactElement {
   );
 }
 
-export function ChatHeader({
-  status = 'Replies Monday to Friday',
-}: {
-  status?: string;
-}): ReactElement {
+export function ChatHeader({ status }: { status?: string }): ReactElement {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const caption = status ?? (isLargeText ? undefined : 'Replies Monday to Friday');
   return (
     <View className="rounded-b-3xl bg-danger/8">
       <HeaderSurface>
@@ -68,14 +65,16 @@ export function ChatHeader({
           >
             Clinical team
           </Text>
-          <Text
-            variant="caption"
-            aria-live="polite"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {status}
-          </Text>
+          {caption !== undefined && (
+            <Text
+              variant="caption"
+              aria-live="polite"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {caption}
+            </Text>
+          )}
         </View>
       </HeaderSurface>
       <EmergencyLink />

@@ -9,6 +9,7 @@ export function ChatIllustration(): ReactElement {
   const accent = useColor('accent');
   const onAccent = useColor('accent-foreground');
   const surface = useColor('surface');
+  const outline = useColor('separator');
   const line = useColor('border');
   return (
     <View aria-hidden className="items-center">
@@ -23,6 +24,8 @@ export function ChatIllustration(): ReactElement {
         <Path
           d="M34 78h106a18 18 0 0 1 18 18v16a18 18 0 0 1-18 18H21a5 5 0 0 1-5-5V96a18 18 0 0 1 18-18z"
           fill={surface}
+          stroke={outline}
+          strokeWidth={1.5}
         />
         <Circle cx={43} cy={104} r={15} fill={accent} opacity={0.16} />
         <Path d="M43 97v14M36 104h14" stroke={accent} strokeWidth={4} strokeLinecap="round" />

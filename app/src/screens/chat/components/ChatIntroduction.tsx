@@ -33,7 +33,7 @@ export function ChatIntroduction(): ReactElement {
           icon={EyeOff}
           tone="violet"
           title="No name needed"
-          description="Sign in with an email code. The team sees only a nickname."
+          description="Sign in with an email code. The team sees only a patient number."
         />
       </ListGroup>
     </Screen>

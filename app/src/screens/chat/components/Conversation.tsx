@@ -49,7 +49,7 @@ export function Conversation({ account }: { account: Account }): ReactElement {
         )}
         {mentionsWarningSign(draft.text) && (
           <ScrollView
-            className="shrink grow-0"
+            style={{ flexGrow: 0 }}
             contentContainerClassName="px-4 py-2"
             keyboardShouldPersistTaps="handled"
           >

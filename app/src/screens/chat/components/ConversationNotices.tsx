@@ -56,7 +56,7 @@ export function ConversationNotices({ lastItem }: { lastItem?: TimelineItem }): 
     <View className="gap-2 pt-4 pb-3">
       {isAwaitingReply && mentionsWarningSign(lastItem.body) && <EmergencyAdvice />}
       {isSessionExpired && <SessionExpiredNotice />}
-      {isOffline && !isSessionExpired && (
+      {isOffline && !isSessionExpired && lastItem?.state === 'pending' && (
         <StatusLine icon={WifiOff}>Messages will send when you’re back online.</StatusLine>
       )}
       {isClosed && (
@@ -65,7 +65,7 @@ export function ConversationNotices({ lastItem }: { lastItem?: TimelineItem }): 
       {thread?.status === 'open' && thread.isPriority && (
         <StatusLine icon={Sparkles}>You’re in the priority queue.</StatusLine>
       )}
-      <WeekdayNotice isAwaitingReply={isAwaitingReply} />
+      {lastItem?.state !== 'failed' && <WeekdayNotice isAwaitingReply={isAwaitingReply} />}
     </View>
   );
 }

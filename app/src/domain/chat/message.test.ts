@@ -1,0 +1,14 @@
+import { isSendable, toMessageBody } from './message';
+
+test.each([
+  ['4,000 letters', true, 'a'.repeat(4000)],
+  ['4,000 emoji', true, '🙂'.repeat(4000)],
+  ['4,001 letters', false, 'a'.repeat(4001)],
+  ['white space', false, ' \n '],
+])('isSendable of %s is %s', (_, expected, draft) => {
+  expect(isSendable(draft)).toBe(expected);
+});
+
+test('toMessageBody removes NUL and lone surrogates', () => {
+  expect(toMessageBody(' a\0b\ud83d 🙂 ')).toBe('ab 🙂');
+});

@@ -1,0 +1,23 @@
+import { mentionsWarningSign } from './warningSigns';
+
+test.each([
+  'I vomited blood this morning',
+  'threw up something like coffee grounds',
+  'My poo is BLACK',
+  'Dad seems confused today',
+  'the whites of my eyes are yellow',
+  'I took too many paracetamol',
+  'I think I overdosed',
+  'I want to kill myself',
+])('"%s" mentions a warning sign', (text) => {
+  expect(mentionsWarningSign(text)).toBe(true);
+});
+
+test.each([
+  'Is black coffee all right?',
+  'I was sick before my blood test',
+  'I’m confused about my FIB-4',
+  'Do I need the yellow fever vaccine?',
+])('"%s" mentions no warning sign', (text) => {
+  expect(mentionsWarningSign(text)).toBe(false);
+});
