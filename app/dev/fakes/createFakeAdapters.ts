@@ -17,6 +17,7 @@ import { createFakeNotifications, type FakeNotifications } from './fakeNotificat
 import { createFakePrinting, type FakePrinting } from './fakePrinting';
 import { createFakeSecureStore, type FakeSecureStore } from './fakeSecureStore';
 import { createFakeSpeech, type FakeSpeech } from './fakeSpeech';
+import { fakeUploadFiles } from './fakeUploadFiles';
 import type { StringStorage } from './stringStorage';
 
 export interface FakeAdapters extends Adapters {
@@ -40,7 +41,7 @@ export interface FakeAdapters extends Adapters {
 /** The adapters that differ between the preview and tests. */
 type HostAdapters = Pick<
   FakeAdapters,
-  'clock' | 'cryptography' | 'DateTimePicker' | 'locale' | 'server' | 'storage'
+  'cipher' | 'clock' | 'cryptography' | 'DateTimePicker' | 'locale' | 'server' | 'storage'
 > &
   Partial<Pick<FakeAdapters, 'bundledFiles' | 'filePicker' | 'printing' | 'speech'>> & {
     onShareFile?(file: SharedFile): void;
@@ -64,5 +65,6 @@ export function createFakeAdapters({ onShareFile, ...host }: HostAdapters): Fake
     notifications: createFakeNotifications(host),
     secureStore: createFakeSecureStore(host.storage),
     server: routeThroughNetwork(host.server, network),
+    uploadFiles: fakeUploadFiles,
   };
 }

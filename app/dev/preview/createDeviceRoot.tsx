@@ -12,6 +12,7 @@ import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { createFakeClock } from '../fakes/fakeClock';
 import { browserCryptography, getBrowserLocale } from './browserAdapters';
 import { createBrowserBundledFiles } from './browserBundledFiles';
+import { browserCipher } from './browserCipher';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserFilePicker } from './browserFilePicker';
 import { createBrowserPrinting } from './browserPrinting';
@@ -38,6 +39,7 @@ export function createDeviceRoot(): ComponentType {
 
   const adapters = createFakeAdapters({
     storage,
+    cipher: browserCipher,
     clock: createFakeClock(storage),
     cryptography: browserCryptography,
     DateTimePicker: BrowserDateTimePicker,

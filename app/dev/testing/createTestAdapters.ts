@@ -6,6 +6,7 @@ import type { Server } from '@/platform/server';
 import { createFakeAdapters, type FakeAdapters } from '../fakes/createFakeAdapters';
 import { createFakeServer } from '../fakes/fakeServer';
 import type { StringStorage } from '../fakes/stringStorage';
+import { testCipher } from './testCipher';
 
 export const DEFAULT_TEST_TIME = '2027-01-15T09:00';
 
@@ -27,6 +28,7 @@ export function createTestAdapters({
   return createFakeAdapters({
     server,
     storage,
+    cipher: testCipher,
     clock: {
       getNow: () => new Date(currentTime),
       setNow(value) {

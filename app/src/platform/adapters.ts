@@ -2,6 +2,7 @@ import type { AppLifecycle } from './appLifecycle';
 import type { BackgroundCheck } from './backgroundCheck';
 import type { Billing } from './billing';
 import type { BundledFiles } from './bundledFiles';
+import type { Cipher } from './cipher';
 import type { Clock } from './clock';
 import type { Cryptography } from './cryptography';
 import type { DateTimePicker } from './dateTimePicker';
@@ -16,6 +17,7 @@ import type { Printing } from './printing';
 import type { SecureStore } from './secureStore';
 import type { Server } from './server';
 import type { Speech } from './speech';
+import type { UploadFiles } from './uploadFiles';
 
 /** Every device capability that the app uses. An entry point supplies the implementations. */
 export interface Adapters {
@@ -23,6 +25,7 @@ export interface Adapters {
   backgroundCheck: BackgroundCheck;
   billing: Billing;
   bundledFiles: BundledFiles;
+  cipher: Cipher;
   clock: Clock;
   cryptography: Cryptography;
   DateTimePicker: DateTimePicker;
@@ -37,4 +40,5 @@ export interface Adapters {
   secureStore: SecureStore;
   server: Server;
   speech: Speech;
+  uploadFiles: UploadFiles;
 }

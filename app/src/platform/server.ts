@@ -9,7 +9,17 @@ import {
 /** The routes that the app calls. */
 export type PatientApi = Pick<
   ApiClient,
-  'deleteAccount' | 'exportAccount' | 'getHistory' | 'requestCode' | 'signOut' | 'verifyCode'
+  | 'deleteAccount'
+  | 'deleteBackup'
+  | 'downloadBackup'
+  | 'exportAccount'
+  | 'getBackupStatus'
+  | 'getHistory'
+  | 'getTopics'
+  | 'requestCode'
+  | 'signOut'
+  | 'uploadBackup'
+  | 'verifyCode'
 >;
 
 export interface Server {

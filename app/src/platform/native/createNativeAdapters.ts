@@ -5,6 +5,7 @@ import { createNativeAppLifecycle } from './appLifecycle';
 import { nativeBackgroundCheck } from './backgroundCheck';
 import { createNativeBilling } from './billing';
 import { nativeBundledFiles } from './bundledFiles';
+import { nativeCipher } from './cipher';
 import { nativeCryptography } from './cryptography';
 import { NativeDateTimePicker } from './DateTimePicker';
 import { getNativeLocale } from './deviceLocale';
@@ -17,6 +18,7 @@ import { createNativeNotifications } from './notifications';
 import { nativePrinting } from './printing';
 import { nativeSecureStore } from './secureStore';
 import { nativeSpeech } from './speech';
+import { nativeUploadFiles } from './uploadFiles';
 
 export function createNativeAdapters({ serverUrl }: { serverUrl: string }): Adapters {
   return {
@@ -24,6 +26,7 @@ export function createNativeAdapters({ serverUrl }: { serverUrl: string }): Adap
     backgroundCheck: nativeBackgroundCheck,
     billing: createNativeBilling(),
     bundledFiles: nativeBundledFiles,
+    cipher: nativeCipher,
     clock: { getNow: () => new Date() },
     cryptography: nativeCryptography,
     DateTimePicker: NativeDateTimePicker,
@@ -38,5 +41,6 @@ export function createNativeAdapters({ serverUrl }: { serverUrl: string }): Adap
     secureStore: nativeSecureStore,
     server: createRemoteServer(serverUrl),
     speech: nativeSpeech,
+    uploadFiles: nativeUploadFiles,
   };
 }
