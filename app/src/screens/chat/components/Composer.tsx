@@ -19,6 +19,7 @@ import type { Draft } from '../hooks/useDraft';
 const COUNTER_THRESHOLD = 200;
 /** Of the window's height. On a small phone, the header, the box and the keyboard then still fit. */
 const MAX_HEIGHT_RATIO = 0.22;
+const COMPACT_MAX_HEIGHT_RATIO = 0.12;
 
 function LengthNotice({ text }: { text: string }): ReactElement | null {
   const remainingCount = countRemainingCharacters(text);
@@ -37,7 +38,13 @@ function LengthNotice({ text }: { text: string }): ReactElement | null {
   );
 }
 
-export function Composer({ draft }: { draft: Draft }): ReactElement {
+interface ComposerProps {
+  draft: Draft;
+  /** Leaves room above the keyboard for the emergency advice. */
+  isCompact: boolean;
+}
+
+export function Composer({ draft, isCompact }: ComposerProps): ReactElement {
   const bottomInset = useBottomInset();
   const { height } = useWindowDimensions();
   const canSend = isSendable(draft.text);
@@ -60,7 +67,7 @@ export function Composer({ draft }: { draft: Draft }): ReactElement {
           multiline
           value={draft.text}
           className="min-h-11 min-w-0 flex-1 rounded-[22px] bg-surface-secondary px-4 py-3 font-normal text-base leading-tight text-foreground outline-none"
-          style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
+          style={{ maxHeight: height * (isCompact ? COMPACT_MAX_HEIGHT_RATIO : MAX_HEIGHT_RATIO) }}
           placeholderTextColor={useColor('muted')}
           cursorColor={useColor('accent')}
           onChangeText={draft.setText}

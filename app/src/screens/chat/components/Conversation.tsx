@@ -31,6 +31,7 @@ export function Conversation({ account }: { account: Account }): ReactElement {
   const listRef = useRef<FlatList<TimelineItem>>(null);
   const timeline = useTimeline();
   const draft = useDraft({ onSent: () => listRef.current?.scrollToOffset({ offset: 0 }) });
+  const showsEmergencyAdvice = mentionsWarningSign(draft.text);
   useMarkRepliesRead();
 
   return (
@@ -47,7 +48,7 @@ export function Conversation({ account }: { account: Account }): ReactElement {
         ) : (
           <MessageList listRef={listRef} timeline={timeline} />
         )}
-        {mentionsWarningSign(draft.text) && (
+        {showsEmergencyAdvice && (
           <ScrollView
             style={{ flexGrow: 0 }}
             contentContainerClassName="px-4 py-2"
@@ -56,7 +57,7 @@ export function Conversation({ account }: { account: Account }): ReactElement {
             <EmergencyAdvice />
           </ScrollView>
         )}
-        <Composer draft={draft} />
+        <Composer draft={draft} isCompact={showsEmergencyAdvice} />
       </KeyboardAvoidingView>
     </View>
   );
