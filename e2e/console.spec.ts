@@ -36,7 +36,7 @@ interface Fixtures {
 
 /* eslint-disable no-empty-pattern -- Playwright requires a pattern as a fixture's first parameter. */
 const test = base.extend<Fixtures>({
-  clinician: async ({}, provide) => provide(await addClinician('Dr Priya Raman')),
+  clinician: async ({}, provide) => provide(await addClinician('Dr Test Clinician')),
   patient: async ({}, provide) => {
     const patient = await signInPatient();
     await patient.sendMessage(QUESTION);
@@ -108,9 +108,9 @@ test('a close is refused until the latest message is loaded, and a colleague see
   patient,
   socket,
 }) => {
-  const colleaguePage = await openConsole(browser, await addClinician('Dr Tom Ellis'));
+  const colleaguePage = await openConsole(browser, await addClinician('Dr Test Colleague'));
   await openThread(colleaguePage, patient.name);
-  await expect(colleaguePage.getByText('Assigned to Dr Priya Raman')).toBeVisible();
+  await expect(colleaguePage.getByText('Assigned to Dr Test Clinician')).toBeVisible();
 
   socket.dropServerFrames('events');
   await patient.sendMessage('My eyes look yellow today.');
@@ -144,11 +144,11 @@ test('a colleague takes over a thread and releases it', async ({
   browser,
   patient,
 }) => {
-  const colleaguePage = await openConsole(browser, await addClinician('Dr Tom Ellis'));
+  const colleaguePage = await openConsole(browser, await addClinician('Dr Test Colleague'));
   await openThread(colleaguePage, patient.name);
 
   await getButton(colleaguePage, 'Take over').click();
-  await expect(threadPage.getByText('Assigned to Dr Tom Ellis')).toBeVisible();
+  await expect(threadPage.getByText('Assigned to Dr Test Colleague')).toBeVisible();
   await getButton(colleaguePage, 'Release').click();
   await expect(getButton(threadPage, 'Assign to me')).toBeVisible();
   await colleaguePage.close();
@@ -200,7 +200,7 @@ test('messages missed while offline load on reconnection', async ({
   await expect(getConsoleMessages(threadPage)).toContainText('Sent during the outage.');
 });
 
-test('a queued reply that follows an unseen message is reported', async ({
+test('a queued reply that follows an unseen message is reported and leaves the thread open', async ({
   threadPage,
   patient,
   socket,
@@ -212,6 +212,8 @@ test('a queued reply that follows an unseen message is reported', async ({
   socket.restore();
 
   await expect(threadPage.getByText(/arrived just before your reply/)).toBeVisible();
+  expect((await patient.api.getHistory()).thread?.status).toBe('open');
+  await expect(getQueueRow(threadPage, patient.name)).toContainText('1 unanswered');
 });
 
 test('a draft survives a revoked session', async ({ threadPage, clinician }) => {

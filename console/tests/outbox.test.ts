@@ -89,6 +89,17 @@ test('a reply stored after an unloaded message is reported as outdated', async (
   ]);
 });
 
+test('each queued reply carries the sequence that was loaded when it was written', async () => {
+  socket.sendMessage.mockResolvedValueOnce(buildMessage(3));
+  await submitRepliesOffline('First', 'Second');
+  await outbox.sendPendingReplies();
+
+  expect(socket.sendMessage.mock.calls).toMatchObject([
+    [{ body: 'First', lastLoadedSequence: 1 }],
+    [{ body: 'Second', lastLoadedSequence: 1 }],
+  ]);
+});
+
 test('consecutive replies are not reported as outdated', async () => {
   await submitRepliesOffline('First', 'Second');
   await outbox.sendPendingReplies();

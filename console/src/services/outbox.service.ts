@@ -51,12 +51,14 @@ export function createOutboxService(dependencies: OutboxDependencies): OutboxSer
     if (!isReplySendable(draft)) {
       return false;
     }
+    const lastLoadedSequence = getLastLoadedSequence(conversation);
     const reply: OutboxReply = {
       clientMessageId: crypto.randomUUID(),
       threadId,
       body: normalizeReplyBody(draft),
+      lastLoadedSequence,
       patientName,
-      precedingSequence: getLastLoadedSequence(conversation),
+      precedingSequence: lastLoadedSequence,
       errorCode: null,
     };
     store.setState(({ outbox }) => ({ outbox: [...outbox, reply] }));
@@ -88,7 +90,7 @@ export function createOutboxService(dependencies: OutboxDependencies): OutboxSer
     const { threadId, patientName } = sentReply;
     onSent(message);
     discardReply(sentReply.clientMessageId);
-    // A reply takes the thread out of the open queue, which would hide a message sent meanwhile.
+    // A message that arrived meanwhile is displayed above the reply, where it looks answered.
     if (message.sequence > sentReply.precedingSequence + 1) {
       dismissOutdatedReply(store, threadId);
       store.setState(({ outdatedReplies }) => ({
@@ -106,9 +108,10 @@ export function createOutboxService(dependencies: OutboxDependencies): OutboxSer
 
   /** Returns whether the next reply may be sent. */
   async function sendReply(reply: OutboxReply): Promise<boolean> {
-    const { clientMessageId, threadId, body } = reply;
+    const { clientMessageId, threadId, body, lastLoadedSequence } = reply;
+    const request = { clientMessageId, threadId, body, lastLoadedSequence };
     try {
-      completeReply(reply, await socket.sendMessage({ clientMessageId, threadId, body }));
+      completeReply(reply, await socket.sendMessage(request));
       return true;
     } catch (error) {
       const errorCode = getErrorCode(error);

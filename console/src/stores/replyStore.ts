@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 export interface OutboxReply extends ClinicianMessageRequest {
   patientName: string;
-  /** The sequence of the last message that was loaded when the reply was written. */
+  /** Starts as `lastLoadedSequence`, and advances past the author's own earlier replies. */
   precedingSequence: number;
   /** Null while the reply is retried automatically. */
   errorCode: ApiErrorCode | null;

@@ -3,7 +3,7 @@
 import asyncio
 import time
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 from sqlmodel import SQLModel
 
 from sorrel.context import Context
@@ -30,3 +30,17 @@ async def dump_database(context: Context) -> str:
     async with context.database.connect_autocommit() as connection:
         results = [await connection.execute(select(t)) for t in SQLModel.metadata.sorted_tables]
     return "\n".join(repr(value) for result in results for row in result for value in row)
+
+
+async def wait_for_blocked_statements(context: Context, statement_count: int) -> None:
+    """Return once `statement_count` statements on this database are waiting for a lock."""
+    count_blocked = text(
+        "SELECT count(*) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    async with (
+        asyncio.timeout(WAIT_TIMEOUT_SECONDS),
+        context.database.connect_autocommit() as connection,
+    ):
+        while await connection.scalar(count_blocked) < statement_count:  # noqa: ASYNC110
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)

@@ -139,6 +139,11 @@ class ClinicianMessageRequest(OutgoingMessage):
     """The payload of `message:send` from a clinician."""
 
     thread_id: UUID
+    last_loaded_sequence: SequenceNumber | None = Field(
+        default=None,
+        strict=True,
+        description="The reply answers no later message. When absent, it answers all of them.",
+    )
 
 
 class MessageAcknowledgement(ApiModel):

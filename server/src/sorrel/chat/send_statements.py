@@ -14,12 +14,14 @@ from sqlalchemy import (
     Boolean,
     ColumnElement,
     DateTime,
+    Integer,
     LargeBinary,
     Select,
     String,
     Uuid,
     and_,
     bindparam,
+    case,
     exists,
     false,
     func,
@@ -41,6 +43,7 @@ SENDER_ID = bindparam("message_sender_id", type_=Uuid)
 MESSAGE_ID = bindparam("message_id", type_=Uuid)
 THREAD_ID = bindparam("message_thread_id", type_=Uuid)
 IS_PRO = bindparam("is_pro", type_=Boolean)
+LAST_LOADED_SEQUENCE = bindparam("last_loaded_sequence", type_=Integer)
 
 IS_SEND_ALLOWED = and_(SELECT_ACTIVE_SESSION.exists(), exists(CONSUME_QUOTA.cte("quota").select()))
 IS_THREAD_ACTIVE = col(ChatThread.closed_at).is_(None)
@@ -115,6 +118,39 @@ def build_patient_statement() -> Select[*tuple[Any, ...]]:
     return select_thread_details(thread).add_cte(build_message_insert(thread))
 
 
+def build_reply_changes() -> dict[str, ColumnElement[Any]]:
+    """Keep the thread open for the patient's unanswered messages after LAST_LOADED_SEQUENCE.
+
+    An UPDATE that waited for the row lock sees the newest thread row, but its subqueries don't see
+    the message that the lock's holder inserted. Such a message must still count as unloaded, so
+    the count is derived from `last_sequence`, and its time from `updated_at`.
+    """
+    is_unloaded = and_(
+        col(ChatMessage.thread_id) == THREAD_ID, col(ChatMessage.sequence) > LAST_LOADED_SEQUENCE
+    )
+    is_from_patient = col(ChatMessage.sender_id) == col(ChatMessage.patient_id)
+    unloaded_reply_count = (
+        select(func.count()).where(is_unloaded, ~is_from_patient).scalar_subquery()
+    )
+    first_unloaded_at = (
+        select(func.min(ChatMessage.sent_at)).where(is_unloaded, is_from_patient).scalar_subquery()
+    )
+    # GREATEST ignores NULL, so the count is 0 without LAST_LOADED_SEQUENCE.
+    unloaded_count = func.greatest(
+        col(ChatThread.last_sequence) - LAST_LOADED_SEQUENCE - unloaded_reply_count, 0
+    )
+    unanswered_count = func.least(ChatThread.unanswered_count, unloaded_count)
+    waiting_since = func.greatest(
+        ChatThread.waiting_since, func.coalesce(first_unloaded_at, ChatThread.updated_at)
+    )
+    stays_open = unanswered_count > 0
+    return {
+        "status": case((stays_open, ThreadStatus.OPEN.value), else_=ThreadStatus.ANSWERED.value),
+        "waiting_since": case((stays_open, waiting_since)),
+        "unanswered_count": unanswered_count,
+    }
+
+
 def build_clinician_statement() -> Select[*tuple[Any, ...]]:
     """Answer the active thread THREAD_ID, and record the reply in the audit log."""
     thread = (
@@ -122,9 +158,7 @@ def build_clinician_statement() -> Select[*tuple[Any, ...]]:
         .where(col(ChatThread.id) == THREAD_ID, IS_THREAD_ACTIVE, IS_SEND_ALLOWED)
         .values(
             **NEW_MESSAGE_CHANGES,
-            status=ThreadStatus.ANSWERED,
-            waiting_since=None,
-            unanswered_count=0,
+            **build_reply_changes(),
             assignee_id=func.coalesce(ChatThread.assignee_id, SENDER_ID),
         )
         .returning(ChatThread)

@@ -79,7 +79,10 @@ async def insert_message(
         parameters |= {"message_thread_id": uuid4(), "is_pro": request.is_pro}
     else:
         statement = SEND_CLINICIAN_MESSAGE
-        parameters |= {"message_thread_id": request.thread_id}
+        parameters |= {
+            "message_thread_id": request.thread_id,
+            "last_loaded_sequence": request.last_loaded_sequence,
+        }
     async with context.database.connect_autocommit() as connection:
         result = await connection.execute(statement, parameters)
     return result.mappings().first()
