@@ -7,7 +7,7 @@ from functools import cache
 from pathlib import Path
 
 import yaml
-from pydantic import ConfigDict, Field, ValidationError
+from pydantic import ConfigDict, Field
 
 from sorrel.api_model import ApiModel
 from sorrel.topics.schemas import TopicCode, TopicPage, TopicSource
@@ -37,7 +37,7 @@ def parse_page(path: Path) -> tuple[FrontMatter, str]:
         raise InvalidPageError(f"{path.name}: expected YAML between two --- lines, then a body")
     try:
         front_matter = FrontMatter.model_validate(yaml.safe_load(match["front_matter"]))
-    except (yaml.YAMLError, ValidationError) as error:
+    except (yaml.YAMLError, ValueError) as error:
         raise InvalidPageError(f"{path.name}: {error}") from error
     return front_matter, match["body"].strip()
 
