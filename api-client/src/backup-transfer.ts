@@ -56,7 +56,8 @@ export function createBackupTransfers(
   ): Promise<AxiosResponse<unknown>> {
     const headers = { ...config.headers, ...(await getAuthHeaders()) };
     const controller = new AbortController();
-    const startStallTimer = () => setTimeout(() => controller.abort(), TRANSFER_STALL_TIMEOUT_MS);
+    const startStallTimer = (): ReturnType<typeof setTimeout> =>
+      setTimeout(() => controller.abort(), TRANSFER_STALL_TIMEOUT_MS);
     let stallTimer = startStallTimer();
     let isSettled = false;
 

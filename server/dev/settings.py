@@ -38,6 +38,6 @@ def get_backup_directory(database_url: str) -> Path:
 
 def create_development_settings(database_url: str, **overrides: object) -> Settings:
     """Settings that are neither development values nor `overrides` come from the environment."""
-    values = DEVELOPMENT_VALUES | {"backup_directory": get_backup_directory(database_url)}
-    values.update(overrides)
+    database_values = {"backup_directory": get_backup_directory(database_url)}
+    values: dict[str, Any] = DEVELOPMENT_VALUES | database_values | overrides
     return Settings(database_url=database_url, **values)

@@ -1,4 +1,5 @@
 import secrets
+import shutil
 from collections.abc import AsyncIterator, Awaitable, Callable, Iterator
 from contextlib import AsyncExitStack
 
@@ -6,7 +7,7 @@ import pytest
 from sqlmodel import SQLModel
 
 from dev.databases import create_database_if_missing, drop_database, get_database_url
-from dev.settings import create_development_settings
+from dev.settings import create_development_settings, get_backup_directory
 from sorrel.app import create_app
 from sorrel.context import Context, create_context
 from sorrel.migration import migrate_database
@@ -26,6 +27,7 @@ def create_test_settings(database_url: str, **overrides: object) -> Settings:
         # Background work runs only in the tests that shorten these intervals.
         "session_check_interval_seconds": 3600,
         "job_interval_seconds": 3600,
+        "backup_cleanup_interval_seconds": 3600,
     }
     return create_development_settings(database_url, **(values | overrides))
 
@@ -41,6 +43,7 @@ def database_url() -> Iterator[str]:
     migrate_database(url)
     yield url
     drop_database(url)
+    shutil.rmtree(get_backup_directory(url), ignore_errors=True)
 
 
 @pytest.fixture
@@ -73,6 +76,7 @@ async def context(database_url: str, clock: FakeClock) -> AsyncIterator[Context]
 async def reset_state(context: Context, clock: FakeClock, mail_sender: FakeMailSender) -> None:
     clock.reset()
     mail_sender.reset()
+    shutil.rmtree(context.settings.backup_directory, ignore_errors=True)
     async with context.database.begin_transaction() as session:
         for table in reversed(SQLModel.metadata.sorted_tables):
             await session.exec(table.delete())

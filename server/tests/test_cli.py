@@ -78,6 +78,15 @@ def test_server_refuses_to_start_without_a_secret(
         run_command(create_parser("sorrel").parse_args(["serve"]), Settings)
 
 
+def test_server_refuses_to_start_without_a_backup_directory(
+    monkeypatch: pytest.MonkeyPatch,
+) -> None:
+    monkeypatch.delenv("BACKUP_DIRECTORY", raising=False)
+
+    with pytest.raises(SystemExit, match="BACKUP_DIRECTORY: Field required"):
+        run_command(create_parser("sorrel").parse_args(["serve"]), Settings)
+
+
 def test_server_refuses_a_short_secret(monkeypatch: pytest.MonkeyPatch) -> None:
     monkeypatch.setenv("TOKEN_SECRET", "x" * 31)
 

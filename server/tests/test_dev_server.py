@@ -11,8 +11,8 @@ from tests.support.servers import run_server_process
 async def test_dev_server_creates_its_database_and_answers(
     unused_database_url: str, driver: Driver
 ) -> None:
-    async with run_server_process({"DATABASE_URL": unused_database_url}) as url:
-        response = await driver.http.get(f"{url}/health")
+    async with run_server_process({"DATABASE_URL": unused_database_url}) as server:
+        response = await driver.http.get(f"{server.url}/health")
 
     assert response.json() == {"status": "ok"}
 

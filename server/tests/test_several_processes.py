@@ -25,12 +25,12 @@ async def test_messages_cross_between_two_processes(
     clinician: Clinician,
 ) -> None:
     environment = {"DATABASE_URL": context.settings.database_url}
-    first_url, second_url = await asyncio.gather(
+    first_server, second_server = await asyncio.gather(
         exit_stack.enter_async_context(run_server_process(environment)),
         exit_stack.enter_async_context(run_server_process(environment)),
     )
-    first_driver = Driver(first_url, context, mail_sender, exit_stack)
-    second_driver = Driver(second_url, context, mail_sender, exit_stack)
+    first_driver = Driver(first_server.url, context, mail_sender, exit_stack)
+    second_driver = Driver(second_server.url, context, mail_sender, exit_stack)
     patient = await first_driver.connect_client(Patient, patient.token, patient.account)
     clinician = await second_driver.connect_client(Clinician, clinician.token, clinician.account)
 

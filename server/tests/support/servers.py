@@ -6,6 +6,7 @@ import socket
 import sys
 from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
+from dataclasses import dataclass
 from threading import Thread
 
 from fastapi import FastAPI
@@ -31,8 +32,16 @@ async def run_server_thread(app: FastAPI) -> AsyncIterator[str]:
         await asyncio.to_thread(thread.join)
 
 
+@dataclass(frozen=True)
+class ServerProcess:
+    url: str
+    pid: int
+
+
 @asynccontextmanager
-async def run_server_process(environment: Mapping[str, str], *options: str) -> AsyncIterator[str]:
+async def run_server_process(
+    environment: Mapping[str, str], *options: str
+) -> AsyncIterator[ServerProcess]:
     """Run `python -m dev`, which prints its URL first, once its socket is listening."""
     process = await asyncio.create_subprocess_exec(
         *(sys.executable, "-m", "dev", "--port", "0", *options),
@@ -43,7 +52,7 @@ async def run_server_process(environment: Mapping[str, str], *options: str) -> A
     try:
         assert process.stdout is not None
         first_line = await asyncio.wait_for(process.stdout.readline(), PROCESS_TIMEOUT_SECONDS)
-        yield first_line.decode().split()[-1]
+        yield ServerProcess(first_line.decode().split()[-1], process.pid)
     finally:
         if process.returncode is None:
             process.terminate()

@@ -11,9 +11,6 @@ from starlette.requests import ClientDisconnect, Request
 from sorrel.errors import ApiError, ErrorCode
 
 ARCHIVE_FIELD_NAME = "archive"
-# axios removes the Content-Type of a FormData body, and React Native on Android then sends
-# multipart/mixed with the same parts.
-MULTIPART_MEDIA_TYPES = (b"multipart/form-data", b"multipart/mixed")
 MAX_ARCHIVE_BYTES = 64 * 1024 * 1024
 # The allowance for boundaries and part headers.
 MAX_FRAMING_BYTES = 16 * 1024
@@ -33,7 +30,7 @@ class ArchiveParser:
 
     def __init__(self, content_type: str | None) -> None:
         media_type, options = parse_options_header(content_type)
-        if media_type not in MULTIPART_MEDIA_TYPES or not options.get(b"boundary"):
+        if media_type != b"multipart/form-data" or not options.get(b"boundary"):
             raise build_invalid_body_error("expected multipart/form-data with a boundary")
         self._body_byte_count = 0
         self._archive_byte_count = 0
