@@ -1,1 +1,12 @@
-export interface FilePicker {}
+export interface PickedFile {
+  byteCount: number;
+  /** Decodes the file as UTF-8. */
+  readText(): Promise<string>;
+  /** Deletes the unencrypted copy that the picker made, if any. The original is not touched. */
+  deleteCopy(): void;
+}
+
+export interface FilePicker {
+  /** Opens the system's file picker. Resolves to null on a cancellation. */
+  pickFile(): Promise<PickedFile | null>;
+}

@@ -2,10 +2,9 @@ import { useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Polygon, Stop } from 'react-native-svg';
 
+import { getPlotOffset, type Plot } from '@/domain/charts/plot';
 import type { ChartPoint } from '@/domain/charts/timeSeries';
 import { useColor, type Tone } from '@/theme/colors';
-
-import { getPlotOffset, type Plot } from './plot';
 
 /** Shades the area under each run. gifted-charts' own area assumes evenly spaced points. */
 export function AreaLayer({

@@ -2,17 +2,12 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Text as SvgText } from 'react-native-svg';
 
+import type { AxisMark } from '@/domain/charts/chartLayout';
+import { getPlotOffset, PLOT_MARGIN, type Plot } from '@/domain/charts/plot';
 import { useColor } from '@/theme/colors';
-
-import { getPlotOffset, PLOT_MARGIN, type Plot } from './plot';
 
 export const DATE_AXIS_HEIGHT = 18;
 const DATE_LABEL_ANCHORS = ['start', 'middle', 'end'] as const;
-
-export interface AxisMark {
-  value: number;
-  label: string;
-}
 
 interface AxisLayerProps {
   plot: Plot;

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getPlotHeight, getPlotOffset, PLOT_MARGIN, type Plot } from '@/domain/charts/plot';
 import type { ChartPoint } from '@/domain/charts/timeSeries';
 import { TONE_CLASSES, type Tone } from '@/theme/colors';
-
-import { getPlotHeight, getPlotOffset, PLOT_MARGIN, type Plot } from './plot';
 
 const BAR_FILL_RATIO = 0.66;
 /** A period with nothing logged keeps a grey mark of this height. */

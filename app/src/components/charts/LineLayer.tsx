@@ -2,10 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
+import { getPlotHeight, PLOT_MARGIN, type Plot } from '@/domain/charts/plot';
 import type { ChartPoint } from '@/domain/charts/timeSeries';
 import { useColor, type Tone } from '@/theme/colors';
-
-import { getPlotHeight, PLOT_MARGIN, type Plot } from './plot';
 
 /** Above this count, dots would merge into the line. */
 const MAX_DOT_COUNT = 16;

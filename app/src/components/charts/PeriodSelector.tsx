@@ -32,15 +32,18 @@ interface PeriodSelectorProps {
   range: DateRange;
   /** The date of the earliest record, before which there is nothing to look back at. */
   firstDate: LocalDate | undefined;
+  /** The preset that needs no Pro. */
+  freeDayCount?: number;
   onChange(period: ChartPeriod): void;
 }
 
-/** Chooses a chart's dates. Without Pro, every preset but the free one opens the Pro screen. */
+/** Chooses the dates of a chart or a report. Without Pro, every preset but the free one opens the Pro screen. */
 export function PeriodSelector({
   presets,
   period,
   range,
   firstDate,
+  freeDayCount = FREE_CHART_DAY_COUNT,
   onChange,
 }: PeriodSelectorProps): ReactElement {
   const navigation = useNavigation();
@@ -51,7 +54,7 @@ export function PeriodSelector({
   const rangeText = dateFormatter.formatRange(range);
 
   function isLocked(value: PeriodPreset['value']): boolean {
-    return !isPro && value !== FREE_CHART_DAY_COUNT;
+    return !isPro && value !== freeDayCount;
   }
 
   function selectPreset(value: PeriodPreset['value']): void {

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 
+import { getPlotOffset, PLOT_MARGIN, type Plot } from '@/domain/charts/plot';
 import { findNearestIndex, type ChartPoint } from '@/domain/charts/timeSeries';
 import { clampValue } from '@/domain/numbers/precision';
 
 import { Text } from '../Text';
-import { getPlotOffset, PLOT_MARGIN, type Plot } from './plot';
 
 const TOOLTIP_WIDTH = 164;
 const MARKER_SIZE = 14;

@@ -1,13 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getPlotOffset, PLOT_MARGIN } from '@/domain/charts/plot';
 import { downsamplePoints, splitAtGaps } from '@/domain/charts/timeSeries';
 import { TONE_CLASSES } from '@/theme/colors';
 
 import { BarLayer } from './BarLayer';
 import type { ChartModel } from './chartModel';
 import { LineLayer } from './LineLayer';
-import { getPlotOffset, PLOT_MARGIN } from './plot';
 
 const WIDTH = 104;
 const HEIGHT = 36;

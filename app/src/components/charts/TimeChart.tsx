@@ -1,26 +1,19 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { countRangeDays } from '@/domain/charts/chartPeriod';
-import { downsamplePoints, splitAtGaps } from '@/domain/charts/timeSeries';
-import { createValueAxis } from '@/domain/charts/valueAxis';
-import { addDays, getMonth } from '@/domain/dates/localDate';
+import { createChartLayout } from '@/domain/charts/chartLayout';
+import { PLOT_MARGIN } from '@/domain/charts/plot';
 import { useServices } from '@/stores/useServices';
 
 import { Text } from '../Text';
 import { AreaLayer } from './AreaLayer';
-import { AxisLayer, DATE_AXIS_HEIGHT, type AxisMark } from './AxisLayer';
+import { AxisLayer, DATE_AXIS_HEIGHT } from './AxisLayer';
 import { BarLayer } from './BarLayer';
 import type { ChartModel } from './chartModel';
 import { LineLayer } from './LineLayer';
-import { getPlotHeight, PLOT_MARGIN } from './plot';
 import { SelectionLayer } from './SelectionLayer';
 
-const BUCKET_COUNT = 90;
 const VALUE_AXIS_WIDTH = 44;
-const MIN_LABEL_DISTANCE = 13;
-/** A longer range labels its dates by month and year. */
-const MAX_DAY_LABEL_DAY_COUNT = 200;
 
 interface TimeChartProps {
   model: ChartModel;
@@ -36,43 +29,15 @@ export function TimeChart({
 }: TimeChartProps): ReactElement {
   const { dateFormatter } = useServices();
   const [width, setWidth] = useState(0);
-  const { range, series, shape, tone } = model;
-  const isEmpty = series.every((points) => points.length === 0);
-
-  const { plot, runsBySeries } = useMemo(() => {
-    const drawnSeries = model.series.map((points) => downsamplePoints(points, BUCKET_COUNT));
-    const values = [...drawnSeries.flat().map(({ value }) => value), ...model.thresholds];
-    const axis = createValueAxis(
-      model.shape === 'bars' || values.length === 0 ? [0, ...values] : values,
-      model.minAxisSpan,
-    );
-    return {
-      plot: { width: width - VALUE_AXIS_WIDTH - 2 * PLOT_MARGIN, height, axis },
-      runsBySeries: drawnSeries.map(splitAtGaps),
-    };
-  }, [height, model, width]);
-
-  const thresholds = isEmpty ? [] : model.thresholds;
-  function createMark(value: number): AxisMark {
-    return { value, label: isEmpty ? '' : model.formatAxisValue(value) };
-  }
-  function createTick(value: number): AxisMark {
-    const isCovered = thresholds.some(
-      (threshold) =>
-        Math.abs(getPlotHeight(plot, threshold) - getPlotHeight(plot, value)) < MIN_LABEL_DISTANCE,
-    );
-    return isCovered ? { value, label: '' } : createMark(value);
-  }
-
-  const dayCount = countRangeDays(range);
-  const dateLabels = [
-    range.startDate,
-    addDays(range.startDate, Math.floor(dayCount / 2)),
-    range.endDate,
-  ].map((date) =>
-    dayCount > MAX_DAY_LABEL_DAY_COUNT
-      ? dateFormatter.formatShortMonth(getMonth(date))
-      : dateFormatter.formatShortDay(date),
+  const { series, shape, tone } = model;
+  const { plot, isEmpty, runsBySeries, ticks, thresholds, dateLabels } = useMemo(
+    () =>
+      createChartLayout(
+        model,
+        { width: width - VALUE_AXIS_WIDTH - 2 * PLOT_MARGIN, height },
+        dateFormatter,
+      ),
+    [dateFormatter, height, model, width],
   );
 
   return (
@@ -88,8 +53,8 @@ export function TimeChart({
         <>
           <AxisLayer
             plot={plot}
-            ticks={plot.axis.ticks.map(createTick)}
-            thresholds={thresholds.map(createMark)}
+            ticks={ticks}
+            thresholds={thresholds}
             dateLabels={hasDateAxis ? dateLabels : []}
           />
           {shape === 'line' && series.length === 1 && (

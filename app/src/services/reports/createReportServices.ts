@@ -1,5 +1,14 @@
-export interface ReportServices {}
+import { createExportService, type ExportService } from './export.service';
+import { createImportService, type ImportService } from './import.service';
+import { createReportService, type ReportService } from './report.service';
+import type { ReportDependencies } from './reportDependencies';
 
-export function createReportServices(_: unknown): ReportServices {
-  return {};
+export interface ReportServices extends ReportService, ExportService, ImportService {}
+
+export function createReportServices(dependencies: ReportDependencies): ReportServices {
+  return {
+    ...createReportService(dependencies),
+    ...createExportService(dependencies),
+    ...createImportService(dependencies),
+  };
 }

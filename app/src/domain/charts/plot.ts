@@ -1,5 +1,5 @@
-import type { ChartPoint } from '@/domain/charts/timeSeries';
-import type { ValueAxis } from '@/domain/charts/valueAxis';
+import type { ChartPoint } from './timeSeries';
+import type { ValueAxis } from './valueAxis';
 
 /** The space around the plot area, in which a point on its edge still fits. gifted-charts fixes it above. */
 export const PLOT_MARGIN = 10;

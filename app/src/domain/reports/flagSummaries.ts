@@ -1,0 +1,64 @@
+import { hasVeryHighEnzyme } from '../calculators/cautions';
+import { groupItems } from '../lists/groupItems';
+import type { FlagId } from '../measurements/flags';
+import { MEASUREMENT_KINDS, type MeasurementKind } from '../measurements/measurement';
+import { formatMeasurement } from '../measurements/measurementDisplay';
+import { formatCount } from '../text/formatCount';
+import type { FlagSummary } from './report';
+import { listMeasurements, type ReportContext } from './reportRecords';
+
+/** Each title states the flag's rule, which a clinician cannot look up in the app. */
+const FLAG_TITLES: Record<FlagId, string> = {
+  bpElevated: 'Blood pressure from 140/90 mmHg',
+  bpVeryHigh: 'Blood pressure from 180/120 mmHg',
+  glucoseHigh: 'Glucose above 11.1 mmol/L (200 mg/dL)',
+  glucoseLow: 'Glucose below 3.9 mmol/L (70 mg/dL)',
+  glucoseVeryLow: 'Glucose below 3.0 mmol/L (54 mg/dL)',
+  weightLoss: 'Weight down over 5% within 30 days',
+  weightGain: 'Weight up over 5% within 30 days',
+  weightRapidGain: 'Weight up 2.3 kg (5 lb) within 7 days',
+  alcoholHigh: 'Alcohol above 14 units in 7 days',
+};
+
+function listMeasurementFlags(context: ReportContext, kind: MeasurementKind): FlagSummary[] {
+  const entries = listMeasurements(context, kind);
+  const occurrences = entries.flatMap((entry) => entry.flags.map((flag) => ({ entry, flag })));
+  return [...groupItems(occurrences, ({ flag }) => flag.id).values()].map((group) => {
+    const { entry, flag } = group.at(-1)!;
+    const date = context.dateFormatter.formatDate(entry.localDate);
+    return {
+      title: FLAG_TITLES[flag.id],
+      detail:
+        kind === 'alcohol'
+          ? `Last in the 7 days to ${date}`
+          : `${group.length} of ${formatCount(entries.length, 'reading')}, last on ${date} (${formatMeasurement(entry, context.profile.units)})`,
+      isUrgent: flag.severity === 'urgent',
+    };
+  });
+}
+
+function listEnzymeFlags({ records, range, dateFormatter }: ReportContext): FlagSummary[] {
+  const test = records.bloodTests
+    .listRange(range)
+    .findLast(({ values }) => hasVeryHighEnzyme([values.ast ?? 0, values.alt ?? 0]));
+  if (!test) return [];
+  const detail = `Last in the blood test of ${dateFormatter.formatDate(test.localDate)}`;
+  return [{ title: 'AST or ALT above 400 U/L', detail, isUrgent: true }];
+}
+
+/** Returns the period's flags, the urgent ones first, or null if no chosen section can have one. */
+export function listFlagSummaries(context: ReportContext): FlagSummary[] | null {
+  const { sectionIds } = context;
+  const kinds = MEASUREMENT_KINDS.filter((kind) => kind !== 'hr' && sectionIds.includes(kind));
+  const includesBloodTests = sectionIds.includes('bloodTests');
+  if (kinds.length === 0 && !includesBloodTests) return null;
+
+  const flags = [
+    ...(includesBloodTests ? listEnzymeFlags(context) : []),
+    ...kinds.flatMap((kind) => listMeasurementFlags(context, kind)),
+  ];
+  return [
+    ...flags.filter(({ isUrgent }) => isUrgent),
+    ...flags.filter(({ isUrgent }) => !isUrgent),
+  ];
+}

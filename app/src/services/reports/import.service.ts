@@ -1,0 +1,98 @@
+import {
+  ImportError,
+  MAX_IMPORT_BYTE_COUNT,
+  parseExportFile,
+  removeTombstones,
+  type ExportFile,
+} from '@/domain/export/exportFile';
+import { PROFILE_ID, profileSchema, type Profile } from '@/domain/profile/profile';
+import { RecordSetError, type RecordSet } from '@/domain/records/recordSet';
+import { findFirstRecordDate } from '@/domain/reports/reportRecords';
+import type { PickedFile } from '@/platform/filePicker';
+import type { ProgressOptions } from '@/storage/recordSetStore';
+import type { MergeCounts } from '@/storage/syncedTable';
+
+import type { ReportDependencies } from './reportDependencies';
+
+export interface ValidatedExport extends ExportFile {
+  records: RecordSet;
+}
+
+export interface ImportService {
+  /** Writes nothing. Resolves to null on a cancellation, and rejects with an ImportError. */
+  pickExport(options?: ProgressOptions): Promise<ValidatedExport | null>;
+  /** Adds the file's records. Of two versions of one record, the later edit stays. */
+  mergeExport(file: ValidatedExport, options?: ProgressOptions): Promise<MergeCounts>;
+}
+
+const OPTIONAL_PROFILE_FIELDS = ['birthYear', 'sex', 'heightCm'] as const;
+
+function checkSize(byteCount: number): void {
+  if (byteCount <= MAX_IMPORT_BYTE_COUNT) return;
+  throw new ImportError('tooLarge', `byteCount ${byteCount} exceeds ${MAX_IMPORT_BYTE_COUNT}`);
+}
+
+async function readPickedFile(file: PickedFile): Promise<string> {
+  try {
+    checkSize(file.byteCount);
+    const text = await file.readText().catch((cause: unknown) => {
+      throw new ImportError('unreadable', 'readText failed', { cause });
+    });
+    // A storage provider can report no size.
+    checkSize(text.length);
+    return text;
+  } finally {
+    file.deleteCopy();
+  }
+}
+
+function findProfile({ collections }: RecordSet): Profile | undefined {
+  const entries = Object.values(collections.profiles ?? {}).flat();
+  return profileSchema.safeParse(entries.find(({ id }) => id === PROFILE_ID)).data;
+}
+
+export function createImportService({ database, filePicker }: ReportDependencies): ImportService {
+  async function parseRecords(value: unknown, options?: ProgressOptions): Promise<RecordSet> {
+    try {
+      return removeTombstones(await database.records.parse(value, options));
+    } catch (cause) {
+      if (!(cause instanceof RecordSetError)) throw cause;
+      throw new ImportError(cause.code === 'invalid' ? 'damaged' : cause.code, cause.message, {
+        cause,
+      });
+    }
+  }
+
+  /** A merge keeps one whole profile, which can lack a value that the other had. */
+  function fillProfile(otherProfiles: (Profile | undefined)[]): void {
+    for (const field of OPTIONAL_PROFILE_FIELDS) {
+      const profile = database.profiles.findById(PROFILE_ID);
+      const value = otherProfiles.find((other) => other && other[field] !== null)?.[field];
+      if (profile?.[field] === null && value !== undefined)
+        database.profiles.save({ ...profile, [field]: value });
+    }
+  }
+
+  return {
+    async pickExport(options) {
+      const pickedFile = await filePicker.pickFile();
+      if (!pickedFile) return null;
+      const file = parseExportFile(await readPickedFile(pickedFile));
+      return { ...file, records: await parseRecords(file.records, options) };
+    },
+
+    async mergeExport({ records, visitDetails }, options) {
+      const localProfile = database.profiles.findById(PROFILE_ID);
+      const prefersIncomingProfile = findFirstRecordDate(database) === undefined;
+      const counts = await database.records.merge(records, { ...options, prefersIncomingProfile });
+      fillProfile([localProfile, findProfile(records)]);
+
+      const { name, questions } = database.visitDetails.getSnapshot();
+      database.visitDetails.setValue({
+        name: name || visitDetails.name,
+        questions: questions || visitDetails.questions,
+      });
+      return counts;
+    },
+  };
+}
