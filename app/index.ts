@@ -14,7 +14,7 @@ const services = createServices(createNativeAdapters({ serverUrl }));
 
 // The system runs background tasks without a React tree, so they are defined at module scope.
 defineNotificationTask(services.handleNotificationResponse);
-defineBackgroundCheck(services.chat.replyCheck.runCheck);
+defineBackgroundCheck(services.runBackgroundCheck);
 
 registerRootComponent(() =>
   createElement(SafeAreaProvider, null, createElement(App, { services })),

@@ -66,7 +66,7 @@ export function createDeviceRoot(): ComponentType {
       adapters.appLifecycle.emitForeground();
     },
     setOffline: (isOffline) => adapters.network.setOnline(!isOffline),
-    runBackgroundCheck: services.chat.replyCheck.runCheck,
+    runBackgroundCheck: services.runBackgroundCheck,
     restart: () => location.reload(),
   };
 

@@ -9,11 +9,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
 import { ACCOUNT_ROUTES, SIGN_IN_ROUTES } from '@/screens/account/routes';
+import { BackupInterruptionPrompt } from '@/screens/backup/BackupInterruptionPrompt';
+import { BACKUP_ONBOARDING_ROUTES, BACKUP_ROUTES } from '@/screens/backup/routes';
 import { ReplyNotificationRouter } from '@/screens/chat/ReplyNotificationRouter';
 import { CHAT_ROUTES } from '@/screens/chat/routes';
 import { LearnScreen } from '@/screens/learn/Learn.screen';
 import { LEARN_ROUTES } from '@/screens/learn/routes';
 import { ONBOARDING_ROUTES } from '@/screens/onboarding/routes';
+import { PRIVACY_ROUTES } from '@/screens/privacy/routes';
 import { PRO_ROUTES } from '@/screens/pro/routes';
 import { RECIPE_ROUTES } from '@/screens/recipes/routes';
 import { ReminderNotificationRouter } from '@/screens/reminders/ReminderNotificationRouter';
@@ -39,6 +42,7 @@ const Tabs = createBottomTabNavigator({
   layout: ({ children }) => (
     <>
       {children}
+      <BackupInterruptionPrompt />
       <ReminderNotificationRouter />
       <ReplyNotificationRouter />
     </>
@@ -63,14 +67,19 @@ const RootStack = createNativeStackNavigator({
   layout: ({ children }) => <BottomSheetModalProvider>{children}</BottomSheetModalProvider>,
   screenOptions: { headerShown: false },
   groups: {
-    Onboarding: { if: useNeedsOnboarding, screens: ONBOARDING_ROUTES },
+    Onboarding: {
+      if: useNeedsOnboarding,
+      screens: { ...ONBOARDING_ROUTES, ...BACKUP_ONBOARDING_ROUTES },
+    },
     Main: {
       if: useIsOnboarded,
       screens: {
         Tabs,
         ...ACCOUNT_ROUTES,
+        ...BACKUP_ROUTES,
         ...CHAT_ROUTES,
         ...LEARN_ROUTES,
+        ...PRIVACY_ROUTES,
         ...PRO_ROUTES,
         ...RECIPE_ROUTES,
         ...REMINDER_ROUTES,

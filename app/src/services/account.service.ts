@@ -39,7 +39,7 @@ export interface AccountService {
   signOut(): Promise<void>;
   /** Opens the share sheet on everything that the server holds about the account, as JSON. */
   exportData(): Promise<void>;
-  /** Deletes the account on the server, then signs out. */
+  /** Deletes the account, its chat and its backup on the server, then signs out. */
   deleteAccount(): Promise<void>;
 }
 
@@ -120,6 +120,7 @@ export function createAccountService({
       await secureStore.setItem(TOKEN_ENTRY_NAME, token);
       if (getAccount()?.id !== account.id) clearChat(database);
       const { id, displayName } = account;
+      database.lastAccountEmail.setValue(email);
       database.account.setValue({ id, displayName, email, isSessionExpired: false });
     },
 
@@ -142,6 +143,7 @@ export function createAccountService({
     async deleteAccount() {
       // The deletion closes the socket, which can expire the session before the response arrives.
       await callApi((api) => api.deleteAccount());
+      database.lastAccountEmail.setValue(null);
       await clearAccount();
     },
   };

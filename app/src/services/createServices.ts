@@ -5,6 +5,9 @@ import { createDatabase, type Database } from '@/storage/database';
 import { createStoreConnection, type StoreConnection } from '@/storage/storeConnection';
 
 import { createAccountService, type AccountService } from './account.service';
+import { createAutoSyncService } from './backup/autoSync.service';
+import { createBackupService, type BackupService } from './backup/backup.service';
+import { createDeletionService, type DeletionService } from './backup/deletion.service';
 import { createChatServices, type ChatServices } from './chat/createChatServices';
 import { hideReplyNotification, interceptReplyResponses } from './chat/replyNotificationRouting';
 import { createHabitService, type HabitService } from './habit.service';
@@ -23,11 +26,13 @@ type UiAdapters = Pick<
 
 export interface Services extends UiAdapters {
   account: AccountService;
+  backup: BackupService;
   chat: ChatServices;
   connection: StoreConnection;
   /** Readable once `connection.open()` has resolved. */
   database: Database;
   dateFormatter: DateFormatter;
+  deletion: DeletionService;
   habits: HabitService;
   learn: LearnServices;
   pro: ProService;
@@ -37,6 +42,8 @@ export interface Services extends UiAdapters {
   reports: ReportServices;
   /** For Android's notification task, which can run before `start`. */
   handleNotificationResponse: NotificationResponseListener;
+  /** For the system's periodic task, which can run before `start`: fetches replies, then syncs. */
+  runBackgroundCheck(): Promise<void>;
   /** Starts the work that continues while the app is open. Needs an open store. Returns the stop function. */
   start(): () => void;
 }
@@ -56,6 +63,9 @@ export function createServices(adapters: Adapters): Services {
     database,
     notifications: hideReplyNotification(adapters.notifications, chat.replyCheck),
   });
+  const backupDependencies = { ...adapters, account, connection, database, pro, reminders };
+  const backup = createBackupService(backupDependencies);
+  const autoSync = createAutoSyncService(backupDependencies, backup);
 
   return {
     appLifecycle,
@@ -64,10 +74,12 @@ export function createServices(adapters: Adapters): Services {
     haptics,
     locale,
     account,
+    backup,
     chat,
     connection,
     database,
     dateFormatter,
+    deletion: createDeletionService(backupDependencies, backup),
     habits: createHabitService({ clock, database }),
     learn: createLearnServices({ ...adapters, database, pro }),
     pro,
@@ -80,12 +92,18 @@ export function createServices(adapters: Adapters): Services {
       chat.replyCheck,
     ),
 
+    async runBackgroundCheck() {
+      await chat.replyCheck.runCheck();
+      await autoSync.syncIfEnabled();
+    },
+
     start() {
       reminders.start().catch((error: unknown) => console.warn('Starting reminders failed', error));
       adapters.fileSharing
         .deleteTemporaryFiles()
         .catch((error: unknown) => console.warn('Deleting temporary files failed', error));
-      const stopFunctions = [account.start(), chat.start(), pro.start()];
+      void backup.deleteOrphanedKey();
+      const stopFunctions = [account.start(), chat.start(), pro.start(), autoSync.start()];
       return () => stopFunctions.forEach((stop) => stop());
     },
   };

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { accountSchema, type Account } from '@/domain/account/account';
 import { calculationSchema, type Calculation } from '@/domain/calculators/calculation';
 import { actionLogSchema, type ActionLog } from '@/domain/habits/actionLog';
@@ -21,6 +23,7 @@ import {
   type ScreenerResult,
 } from '@/domain/screener/screenerResult';
 
+import { createBackupValues, type BackupValues } from './backupValues';
 import { createChatValues, type ChatValues } from './chatValues';
 import { createCollection, type Collection } from './collection';
 import { createDatedCollection, type DatedCollection } from './datedCollection';
@@ -37,12 +40,14 @@ const PROFILE_COLLECTION_NAME = 'profiles';
 
 /** Everything that the app stores. A collection's `name` is part of the stored format. */
 export interface Database
-  extends ChatValues, LearnValues, ProValues, ReminderCollections, ReportValues {
+  extends BackupValues, ChatValues, LearnValues, ProValues, ReminderCollections, ReportValues {
   /** Null when signed out. Only the account service writes it. */
   account: LocalValue<Account | null>;
   actionLogs: DatedCollection<ActionLog>;
   bloodTests: DatedCollection<BloodTest>;
   calculations: DatedCollection<Calculation>;
+  /** The last account that signed in here, unless it was deleted here. It outlasts a sign-out. */
+  lastAccountEmail: LocalValue<string | null>;
   /** One collection per kind, so that a chart reads only its own records. */
   measurements: Record<MeasurementKind, DatedCollection<Measurement>>;
   preferences: LocalValue<Preferences>;
@@ -64,6 +69,7 @@ export function createDatabase(context: StorageContext): Database {
   }
 
   const database: Database = {
+    ...createBackupValues(context),
     ...createChatValues(context),
     ...createLearnValues(context),
     ...createProValues(context),
@@ -84,6 +90,11 @@ export function createDatabase(context: StorageContext): Database {
       name: 'calculations',
       schema: calculationSchema,
       compareWithinDay: (first, second) => compareIsoStrings(first.createdAt, second.createdAt),
+    }),
+    lastAccountEmail: createLocalValue(context, {
+      name: 'lastAccountEmail',
+      schema: z.string().nullable(),
+      defaultValue: null,
     }),
     measurements: {
       weight: createMeasurementCollection('weight'),

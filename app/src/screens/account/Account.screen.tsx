@@ -24,7 +24,7 @@ export function AccountScreen(): ReactElement {
         <EmptyState
           icon={CircleUserRound}
           title="You’re not signed in"
-          body="An account lets you message the clinical team. Your health record works without one."
+          body="An account lets you message the clinical team and back up your record. Everything else works without one."
         >
           <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
         </EmptyState>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
@@ -8,7 +8,9 @@ import { useServices } from '@/stores/useServices';
 
 import { StepLayout } from './components/StepLayout';
 
-export function AcceptDisclaimerScreen(): ReactElement {
+export function AcceptDisclaimerScreen({
+  route,
+}: StaticScreenProps<{ isRestoring: boolean }>): ReactElement {
   const navigation = useNavigation();
   const { profile } = useServices();
   const runWrite = useRunWrite();
@@ -16,7 +18,7 @@ export function AcceptDisclaimerScreen(): ReactElement {
   function acceptDisclaimer(): void {
     runWrite(() => {
       profile.acceptDisclaimer();
-      navigation.navigate('ChooseUnits');
+      navigation.navigate(route.params.isRestoring ? 'OnboardingRestore' : 'ChooseUnits');
     });
   }
 

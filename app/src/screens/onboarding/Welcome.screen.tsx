@@ -18,7 +18,18 @@ export function WelcomeScreen(): ReactElement {
   return (
     <Screen
       footer={
-        <Button label="Get started" onPress={() => navigation.navigate('AcceptDisclaimer')} />
+        <>
+          <Button
+            label="Get started"
+            onPress={() => navigation.navigate('AcceptDisclaimer', { isRestoring: false })}
+          />
+          <Button
+            isCompact
+            variant="text"
+            label="Restore a backup"
+            onPress={() => navigation.navigate('AcceptDisclaimer', { isRestoring: true })}
+          />
+        </>
       }
     >
       <WelcomeIllustration />

@@ -1,6 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FileText from 'lucide-react-native/icons/file-text';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -29,10 +33,34 @@ export const PRO_BENEFITS: readonly ProBenefit[] = [
     description: 'Habits, weight and FIB-4 side by side',
   },
   {
+    icon: CloudUpload,
+    tone: 'blue',
+    title: 'Backup and sync',
+    description: 'Encrypted, and on all your phones',
+  },
+  {
+    icon: FileText,
+    tone: 'brown',
+    title: 'Custom reports',
+    description: 'Choose the dates and sections',
+  },
+  {
     icon: CalendarClock,
     tone: 'pink',
     title: 'Flexible reminders',
     description: 'Weekly, every few days or just once',
+  },
+  {
+    icon: ChefHat,
+    tone: 'success',
+    title: '100 liver-friendly recipes',
+    description: 'A meal guide to keep, as a PDF',
+  },
+  {
+    icon: AudioLines,
+    tone: 'violet',
+    title: 'Unlimited voice answers',
+    description: 'Listen to as many as you like',
   },
   {
     icon: MessageCircle,
@@ -54,4 +82,6 @@ export const FREE_FEATURES: readonly string[] = [
   'The calculators and the risk screener',
   'Daily and appointment reminders',
   'Chat with the clinical team',
+  'The library, and 3 voice answers a day',
+  'A 90-day report, and export of all your data',
 ];

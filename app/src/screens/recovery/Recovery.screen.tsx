@@ -54,7 +54,7 @@ const EXPLANATIONS: Record<StorageErrorCode | 'unexpected', Explanation> = {
 
 /** The fallback of the error boundary, for a store that cannot be read and for render errors. */
 export function RecoveryScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {
-  const { appLifecycle, connection } = useServices();
+  const { appLifecycle, deletion } = useServices();
   const confirm = useConfirm();
   const { canErase, ...explanation } =
     EXPLANATIONS[error instanceof StorageError ? error.code : 'unexpected'];
@@ -64,14 +64,14 @@ export function RecoveryScreen({ error, resetErrorBoundary }: FallbackProps): Re
   async function eraseRecord(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Erase your record?',
-      body: 'Everything Sorrel has stored on this phone will be gone for good.',
+      body: 'Everything Sorrel has stored on this phone will be gone for good. If you have a backup, you can restore it afterwards.',
       confirmLabel: 'Erase everything',
       isDestructive: true,
     });
     if (!isConfirmed) return;
     // If the erase fails, the next open fails too and reports the current cause.
-    await connection
-      .erase()
+    await deletion
+      .erasePhone()
       .catch((cause: unknown) => console.warn('Erasing the store failed', cause));
     resetErrorBoundary();
   }

@@ -1,9 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import AtSign from 'lucide-react-native/icons/at-sign';
+import Bell from 'lucide-react-native/icons/bell';
+import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Siren from 'lucide-react-native/icons/siren';
+import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
@@ -12,6 +16,7 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { ProSettingsRow } from '@/components/pro/ProSettingsRow';
 import { SEX_LABELS } from '@/components/profile/ProfileFormCard';
 import { SectionHeading } from '@/components/SectionHeading';
 import type { Account } from '@/domain/account/account';
@@ -21,6 +26,7 @@ import { formatQuantity, getUnit } from '@/domain/units/quantity';
 import { useAccount } from '@/stores/useAccount';
 import { useProfile } from '@/stores/useProfile';
 
+import { BackupSettingsRow } from './components/BackupSettingsRow';
 import { ThemeSetting } from './components/ThemeSetting';
 import { UnitSettings } from './components/UnitSettings';
 
@@ -34,7 +40,7 @@ function formatProfile({ birthYear, sex, heightCm, units }: ProfileFields): stri
 }
 
 function formatAccount(account: Account | null): string {
-  if (!account) return 'Sign in to message the clinical team';
+  if (!account) return 'Sign in for chat and backup';
   return account.isSessionExpired ? 'Your sign-in has expired' : account.email;
 }
 
@@ -57,12 +63,39 @@ export function SettingsScreen(): ReactElement {
           description={formatAccount(account)}
           onPress={() => navigation.navigate('Account')}
         />
+        <ProSettingsRow />
+      </ListGroup>
+      <ListGroup>
         <ListRow
           icon={LayoutGrid}
           tone="violet"
           title="Habits"
           description="Choose the tiles on Today"
           onPress={() => navigation.navigate('ChooseHabits')}
+        />
+        <ListRow
+          icon={Bell}
+          tone="pink"
+          title="Notifications"
+          description="How your reminders appear"
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+      </ListGroup>
+      <SectionHeading>Your data</SectionHeading>
+      <ListGroup>
+        <BackupSettingsRow />
+        <ListRow
+          icon={Download}
+          title="Export and import"
+          description="Your whole record as a file"
+          onPress={() => navigation.navigate('ExportData')}
+        />
+        <ListRow
+          icon={ShieldCheck}
+          tone="success"
+          title="Privacy"
+          description="What is stored, and where"
+          onPress={() => navigation.navigate('Privacy')}
         />
       </ListGroup>
       <SectionHeading>Units</SectionHeading>
@@ -84,8 +117,16 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('Disclaimer')}
         />
       </ListGroup>
+      <ListGroup>
+        <ListRow
+          icon={Trash}
+          tone="danger"
+          title="Delete all data"
+          onPress={() => navigation.navigate('DeleteData')}
+        />
+      </ListGroup>
       <Footnote icon={LockKeyhole}>
-        Your health record is encrypted and stays on this phone.
+        Your health record is encrypted, on this phone and in any backup.
       </Footnote>
     </Screen>
   );

@@ -35,7 +35,7 @@ export function AccountDataCards(): ReactElement {
   async function deleteAccount(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Delete your account?',
-      body: 'Your account and all your messages will be deleted for good. Your health record stays on this phone.',
+      body: 'Your account, your backup and all your messages will be deleted for good. Your health record stays on this phone.',
       confirmLabel: 'Delete for good',
       isDestructive: true,
     });
@@ -57,7 +57,9 @@ export function AccountDataCards(): ReactElement {
         />
       </DetailCard>
       <DetailCard icon={Trash} tone="danger" title="Close your account">
-        <Text className="text-muted">Removes your account and messages from our server.</Text>
+        <Text className="text-muted">
+          Removes your account, backup and messages from our server.
+        </Text>
         <Button
           isCompact
           variant="dangerText"

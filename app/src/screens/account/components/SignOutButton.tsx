@@ -7,10 +7,12 @@ import { useConfirm } from '@/components/feedback/DialogProvider';
 import { useShowToast } from '@/components/feedback/useShowToast';
 import { describeRequestFailure } from '@/domain/account/requestFailure';
 import { formatCount } from '@/domain/text/formatCount';
+import { useBackupLink } from '@/stores/useBackupLink';
 import { useServices } from '@/stores/useServices';
 
 export function SignOutButton(): ReactElement {
   const { account, database } = useServices();
+  const { activeLink } = useBackupLink();
   const confirm = useConfirm();
   const showToast = useShowToast();
   const signOut = useMutation({
@@ -26,7 +28,7 @@ export function SignOutButton(): ReactElement {
       unsentCount > 0 ? `${formatCount(unsentCount, 'unsent message')} will be lost. ` : '';
     const isConfirmed = await confirm({
       title: 'Sign out?',
-      body: `${warning}Your chat is removed from this phone until you sign in again. Your health record stays.`,
+      body: `${warning}Your chat is removed from this phone until you sign in again. Your health record stays${activeLink ? ', but isn’t backed up meanwhile' : ''}.`,
       confirmLabel: 'Yes, sign out',
       isDestructive: unsentCount > 0,
     });

@@ -1,0 +1,147 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { useConfirm } from '@/components/feedback/DialogProvider';
+import { useShowToast } from '@/components/feedback/useShowToast';
+import { Footnote } from '@/components/Footnote';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { MIN_PASSPHRASE_LENGTH, newPassphraseFormSchema } from '@/domain/backup/passphrase';
+import { useServices } from '@/stores/useServices';
+import { useSnapshot } from '@/stores/useSnapshot';
+
+import { BackupFailureNotice } from './components/BackupFailureNotice';
+import { PassphraseField } from './components/PassphraseField';
+import { StatusCard } from './components/StatusCard';
+import { useConfirmAccountChange } from './hooks/useConfirmAccountChange';
+
+/** By the name of the backup service's method. */
+const MODE_TEXTS = {
+  create: {
+    header: 'Set up backup',
+    introduction:
+      'It locks your backup. Three or four unrelated words are strong and easy to remember.',
+    submitLabel: 'Turn on backup',
+    toast: 'Backup is on',
+  },
+  replace: {
+    header: 'Start a new backup',
+    introduction: 'The new backup holds what’s on this phone, and replaces the old one.',
+    submitLabel: 'Replace backup',
+    toast: 'New backup made',
+  },
+  changePassphrase: {
+    header: 'Change passphrase',
+    introduction:
+      'Your backup keeps everything. Your other phones will ask for the new passphrase.',
+    submitLabel: 'Save passphrase',
+    toast: 'Passphrase changed',
+  },
+};
+
+export function BackupPassphraseScreen({
+  route,
+}: StaticScreenProps<{ mode: keyof typeof MODE_TEXTS }>): ReactElement {
+  const { mode } = route.params;
+  const texts = MODE_TEXTS[mode];
+  const navigation = useNavigation();
+  const { backup } = useServices();
+  const { progress } = useSnapshot(backup.activity);
+  const confirm = useConfirm();
+  const confirmAccountChange = useConfirmAccountChange();
+  const showToast = useShowToast();
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(newPassphraseFormSchema),
+    defaultValues: { passphrase: '', confirmation: '' },
+  });
+  const upload = useMutation({
+    mutationFn: backup[mode],
+    // The cache would otherwise keep the passphrase.
+    gcTime: 0,
+    onSuccess: () => showToast(texts.toast),
+  });
+
+  async function confirmReplacement(): Promise<boolean> {
+    if (mode !== 'replace') return true;
+    return confirm({
+      title: 'Replace your old backup?',
+      body: 'Anything that’s only in the old backup will be gone for good. Your other phones will ask for the new passphrase.',
+      confirmLabel: 'Replace for good',
+      isDestructive: true,
+    });
+  }
+
+  const submit = handleSubmit(async ({ passphrase }) => {
+    if (!(await confirmAccountChange()) || !(await confirmReplacement())) return;
+    Keyboard.dismiss();
+    upload.mutate(passphrase, {
+      onSuccess: () => navigation.navigate('Backup', undefined, { pop: true }),
+    });
+  });
+
+  const header = <Header title={texts.header} />;
+  if (upload.isPending) {
+    return (
+      // The key resets the scroll position, because progress and failures are shown at the top.
+      <Screen key="progress" header={header}>
+        <StatusCard
+          icon={CloudUpload}
+          title="Backing up"
+          caption="Finishing…"
+          progress={progress}
+        />
+        <Footnote>Keep Sorrel open until it finishes.</Footnote>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={<Button label={upload.isError ? 'Try again' : texts.submitLabel} onPress={submit} />}
+    >
+      {upload.isError && <BackupFailureNotice error={upload.error} />}
+      <View className="gap-1 px-1 py-2">
+        <Text variant="title" role="heading">
+          Choose a passphrase
+        </Text>
+        <Text className="text-muted">{texts.introduction}</Text>
+      </View>
+      <Notice
+        icon={KeyRound}
+        title="Nobody can recover it, not even us"
+        body="Without it, your backup can’t be opened on a new phone. Write it down and keep it somewhere safe."
+      />
+      <Card className="gap-4">
+        <PassphraseField
+          control={control}
+          name="passphrase"
+          label="Passphrase"
+          hint={`${MIN_PASSPHRASE_LENGTH} characters or more`}
+          autoComplete="new-password"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('confirmation')}
+        />
+        <PassphraseField
+          control={control}
+          name="confirmation"
+          label="Passphrase again"
+          autoComplete="new-password"
+          returnKeyType="done"
+          onSubmitEditing={() => submit()}
+        />
+      </Card>
+    </Screen>
+  );
+}

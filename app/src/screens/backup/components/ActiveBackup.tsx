@@ -1,0 +1,162 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { LucideIcon } from 'lucide-react-native';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { useConfirm } from '@/components/feedback/DialogProvider';
+import { useShowToast } from '@/components/feedback/useShowToast';
+import { Footnote } from '@/components/Footnote';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { ProLockCard } from '@/components/pro/ProLockCard';
+import { isBackupError } from '@/domain/backup/backupError';
+import { getSyncState, type BackupLink, type SyncState } from '@/domain/backup/backupLink';
+import { formatByteCount } from '@/domain/backup/bytes';
+import { useFormatBackupTime } from '@/stores/useFormatBackupTime';
+import { useIsPro } from '@/stores/useIsPro';
+import { useServices } from '@/stores/useServices';
+import { useSnapshot } from '@/stores/useSnapshot';
+
+import { useDeleteBackup } from '../hooks/useDeleteBackup';
+import { BackupFailureNotice } from './BackupFailureNotice';
+import { BACKUP_TITLE } from './InactiveBackup';
+import { StatusCard } from './StatusCard';
+
+const STATE_APPEARANCES: Record<SyncState, { icon: LucideIcon; title: string; caption: string }> = {
+  restoreUnfinished: {
+    icon: CloudDownload,
+    title: 'Restore not finished',
+    caption: 'It carries on where it stopped',
+  },
+  failed: {
+    icon: CloudAlert,
+    title: 'Couldn’t sync',
+    caption: 'Your record is safe on this phone',
+  },
+  needsPro: {
+    icon: CloudOff,
+    title: 'Backup is paused',
+    caption: 'New entries stay on this phone',
+  },
+  pending: {
+    icon: CloudUpload,
+    title: 'Changes waiting',
+    caption: 'They’ll be backed up automatically',
+  },
+  synced: {
+    icon: CloudCheck,
+    title: 'All backed up',
+    caption: 'Everything on this phone is in your backup',
+  },
+};
+
+export function ActiveBackup({ link }: { link: BackupLink }): ReactElement {
+  const navigation = useNavigation();
+  const { backup } = useServices();
+  const { progress, syncError } = useSnapshot(backup.activity);
+  const hasPendingChanges = useSnapshot(backup.hasPendingChanges);
+  const isPro = useIsPro();
+  const confirm = useConfirm();
+  const deleteBackup = useDeleteBackup();
+  const formatBackupTime = useFormatBackupTime();
+  const showToast = useShowToast();
+  const sync = useMutation({
+    mutationFn: backup.sync,
+    onSuccess: () => showToast(isPro ? 'Your backup is up to date' : 'Your record is restored'),
+  });
+  const turnOff = useMutation({ mutationFn: backup.turnOff });
+
+  const state = getSyncState(link, { hasFailed: syncError !== null, hasPendingChanges, isPro });
+  const appearance = STATE_APPEARANCES[state];
+  const syncLabel = isPro && link.archive ? 'Backup now' : 'Restore again';
+
+  async function confirmTurnOff(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Turn off on this phone?',
+      body: 'Your record and your backup both stay as they are. You’ll need your passphrase to turn it on again.',
+      confirmLabel: 'Turn off',
+    });
+    if (isConfirmed) turnOff.mutate();
+  }
+
+  return (
+    <Screen
+      header={<Header title={BACKUP_TITLE} />}
+      footer={
+        <Button
+          label={syncError ? 'Try again' : syncLabel}
+          isLoading={progress !== null}
+          onPress={sync.mutate}
+        />
+      }
+    >
+      <StatusCard
+        {...appearance}
+        title={progress ? 'Syncing' : appearance.title}
+        isComplete={state === 'synced'}
+        progress={progress}
+      />
+      {syncError && (
+        <BackupFailureNotice error={syncError}>
+          {isPro && isBackupError(syncError, 'damagedArchive') && (
+            <Button
+              isCompact
+              variant="secondary"
+              label="Start a new backup"
+              onPress={() => navigation.navigate('BackupPassphrase', { mode: 'replace' })}
+            />
+          )}
+        </BackupFailureNotice>
+      )}
+      {!isPro && (
+        <ProLockCard
+          title="Backing up needs Pro"
+          body="Your backup is kept, and you can always restore it."
+        />
+      )}
+      <ListGroup>
+        {link.archive && (
+          <ListRow
+            icon={Clock}
+            title="Last backup"
+            description={`${formatBackupTime(link.archive)} · ${formatByteCount(link.archive.sizeBytes)}`}
+          />
+        )}
+        <ListRow icon={AtSign} tone="blue" title="Account" description={link.email} />
+      </ListGroup>
+      <ListGroup>
+        {isPro && (
+          <ListRow
+            icon={KeyRound}
+            tone="violet"
+            title="Change passphrase"
+            onPress={() => navigation.navigate('BackupPassphrase', { mode: 'changePassphrase' })}
+          />
+        )}
+        <ListRow
+          icon={CloudOff}
+          tone="warning"
+          title="Turn off on this phone"
+          onPress={confirmTurnOff}
+        />
+        <ListRow icon={Trash} tone="danger" title="Delete backup" onPress={deleteBackup} />
+      </ListGroup>
+      <Footnote icon={LockKeyhole}>
+        Your backup is encrypted before it leaves this phone. We can’t read it.
+      </Footnote>
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import Combine from 'lucide-react-native/icons/combine';
+import type { ReactElement, ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { useShowToast } from '@/components/feedback/useShowToast';
+import { Footnote } from '@/components/Footnote';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { isBackupError } from '@/domain/backup/backupError';
+import { BACKUP_PROBLEM_TEXTS } from '@/domain/backup/backupFailure';
+import type { ArchiveInfo } from '@/domain/backup/backupLink';
+import { passphraseFormSchema } from '@/domain/backup/passphrase';
+import { useServices } from '@/stores/useServices';
+import { useSnapshot } from '@/stores/useSnapshot';
+
+import { useConfirmAccountChange } from '../hooks/useConfirmAccountChange';
+import { BackupFailureNotice } from './BackupFailureNotice';
+import { FoundBackupCard } from './FoundBackupCard';
+import { PassphraseField } from './PassphraseField';
+
+export const RESTORE_TITLE = 'Restore your backup';
+
+interface RestoreFormProps {
+  archive: ArchiveInfo;
+  footnote: string;
+  /** The way forward without the passphrase. */
+  children: ReactNode;
+  onRestored?(): void;
+}
+
+export function RestoreForm({
+  archive,
+  footnote,
+  children,
+  onRestored,
+}: RestoreFormProps): ReactElement {
+  const { backup } = useServices();
+  const { progress } = useSnapshot(backup.activity);
+  const confirmAccountChange = useConfirmAccountChange();
+  const showToast = useShowToast();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(passphraseFormSchema),
+    defaultValues: { passphrase: '' },
+  });
+  const restore = useMutation({
+    mutationFn: backup.restore,
+    // The cache would otherwise keep the passphrase.
+    gcTime: 0,
+    onSuccess: () => showToast('Your record is restored'),
+    onError(error) {
+      if (!isBackupError(error, 'wrongPassphrase')) return;
+      const { title, body } = BACKUP_PROBLEM_TEXTS.wrongPassphrase;
+      setError('passphrase', { message: `${title}. ${body}` });
+    },
+  });
+  const hasFailed = restore.isError && !isBackupError(restore.error, 'wrongPassphrase');
+
+  const submit = handleSubmit(async ({ passphrase }) => {
+    if (restore.isPending || !(await confirmAccountChange())) return;
+    Keyboard.dismiss();
+    restore.mutate(passphrase, { onSuccess: onRestored });
+  });
+
+  return (
+    <Screen
+      header={<Header title={RESTORE_TITLE} />}
+      footer={
+        <Button
+          label={hasFailed ? 'Try again' : 'Restore'}
+          isLoading={restore.isPending}
+          onPress={submit}
+        />
+      }
+    >
+      {hasFailed ? (
+        <BackupFailureNotice error={restore.error} />
+      ) : (
+        <FoundBackupCard archive={archive} progress={restore.isPending ? progress : null} />
+      )}
+      <Card>
+        <PassphraseField
+          control={control}
+          name="passphrase"
+          label="Passphrase"
+          autoComplete="current-password"
+          returnKeyType="go"
+          readOnly={restore.isPending}
+          onSubmitEditing={() => submit()}
+        />
+      </Card>
+      <Footnote icon={Combine}>{footnote}</Footnote>
+      {!restore.isPending && children}
+    </Screen>
+  );
+}

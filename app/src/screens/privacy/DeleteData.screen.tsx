@@ -1,0 +1,148 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
+import Server from 'lucide-react-native/icons/server';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BulletList } from '@/components/BulletList';
+import { Button } from '@/components/Button';
+import { DetailCard } from '@/components/DetailCard';
+import { useConfirm } from '@/components/feedback/DialogProvider';
+import { useShowToast } from '@/components/feedback/useShowToast';
+import { Footnote } from '@/components/Footnote';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { hasActiveSession } from '@/domain/account/account';
+import { describeRequestFailure } from '@/domain/account/requestFailure';
+import { useAccount } from '@/stores/useAccount';
+import { useServices } from '@/stores/useServices';
+import { useSnapshot } from '@/stores/useSnapshot';
+import { useIsLargeText } from '@/theme/useIsLargeText';
+
+const PHONE_ITEMS = [
+  'Your habits, measurements and results',
+  'Your reminders and their notifications',
+  'Your profile, settings and encryption keys',
+];
+const SERVER_ITEMS = ['Your backup', 'Your messages with the clinical team', 'Your account'];
+
+export function DeleteDataScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { database, deletion } = useServices();
+  const account = useAccount();
+  const lastAccountEmail = useSnapshot(database.lastAccountEmail);
+  const confirm = useConfirm();
+  const isLargeText = useIsLargeText();
+  const showToast = useShowToast();
+  const isSignedIn = hasActiveSession(account);
+  const email = account?.email ?? lastAccountEmail;
+
+  const erasure = useMutation({
+    mutationFn: (includesServer: boolean) =>
+      includesServer ? deletion.deleteEverything() : deletion.signOutAndErase(),
+    onSuccess: (_, includesServer) =>
+      showToast(includesServer || !email ? 'All your data is deleted' : 'This phone is erased'),
+  });
+  // The session ends partway through a deletion, which must not change the screen.
+  const needsSignIn = email !== null && !isSignedIn && !erasure.isPending;
+  const failure = erasure.isError && describeRequestFailure(erasure.error);
+
+  async function deleteAllData(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Delete all your data?',
+      body: isSignedIn
+        ? 'Your record, backup, messages and account will be gone for good. This can’t be undone.'
+        : 'Your whole record will be gone for good. This can’t be undone.',
+      confirmLabel: 'Delete for good',
+      isDestructive: true,
+    });
+    if (isConfirmed) erasure.mutate(isSignedIn);
+  }
+
+  async function erasePhoneOnly(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Erase this phone only?',
+      body: `Your record will be gone from this phone. The account for ${email}, with any backup and messages, stays on our server until you sign in and delete it.`,
+      confirmLabel: 'Erase this phone',
+      isDestructive: true,
+    });
+    if (isConfirmed) erasure.mutate(false);
+  }
+
+  const phoneOnlyButton = email !== null && (needsSignIn || failure) && (
+    <Button isCompact variant="dangerText" label="Erase this phone only" onPress={erasePhoneOnly} />
+  );
+  const footer = (
+    <>
+      {needsSignIn ? (
+        <Button
+          label="Sign in to delete everything"
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      ) : (
+        <Button
+          variant="danger"
+          label={failure ? 'Try again' : 'Delete everything'}
+          isLoading={erasure.isPending}
+          onPress={failure && isSignedIn ? () => erasure.mutate(true) : deleteAllData}
+        />
+      )}
+      {!isLargeText && phoneOnlyButton}
+    </>
+  );
+
+  return (
+    // The key resets the scroll position, because a failure is shown at the top.
+    <Screen key={erasure.failureCount} header={<Header title="Delete all data" />} footer={footer}>
+      {needsSignIn && (
+        <Notice
+          title="You’re not signed in"
+          body={`We may still hold a backup and messages for ${email}. Sign in to delete them too.`}
+        />
+      )}
+      {failure && !needsSignIn && (
+        <View role="alert">
+          <Notice
+            title={failure.title}
+            body={`The deletion didn’t finish, and your record is still on this phone. ${failure.body}`}
+          />
+        </View>
+      )}
+      {isLargeText && phoneOnlyButton}
+      <View className="gap-1 px-1 py-2">
+        <Text variant="title" role="heading">
+          What gets deleted
+        </Text>
+        <Text className="text-muted">
+          This can’t be undone. Sorrel starts again as if it were new.
+        </Text>
+      </View>
+      <DetailCard icon={Smartphone} tone="danger" title="From this phone">
+        <BulletList items={PHONE_ITEMS} />
+      </DetailCard>
+      {email !== null && (
+        <DetailCard icon={Server} tone="danger" title="From our server">
+          <BulletList items={SERVER_ITEMS} />
+        </DetailCard>
+      )}
+      <ListGroup>
+        <ListRow
+          icon={Download}
+          title="Keep a copy first"
+          description="Export your record as a file"
+          onPress={() => navigation.navigate('ExportData')}
+        />
+      </ListGroup>
+      <Footnote>
+        Your other phones, and files you’ve shared, keep their own copies. A Pro purchase stays with
+        your store account.
+      </Footnote>
+    </Screen>
+  );
+}
