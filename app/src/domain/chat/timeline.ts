@@ -86,3 +86,9 @@ export function buildTimeline(
     endsGroup: !isSameGroup(message, messages[index + 1]),
   }));
 }
+
+/** Returns the patient's messages since the last reply. `items` must be newest first. */
+export function listUnansweredItems(items: readonly TimelineItem[]): readonly TimelineItem[] {
+  const replyIndex = items.findIndex(({ clinicianName }) => clinicianName !== null);
+  return replyIndex === -1 ? items : items.slice(0, replyIndex);
+}

@@ -9,12 +9,16 @@ test.each([
   'I took too many paracetamol',
   'I think I overdosed',
   'I want to kill myself',
+  'I want to  kill  myself',
+  'I threw up this morning. There was blood in it.',
+  'Just had a poo. It’s black!',
 ])('"%s" mentions a warning sign', (text) => {
   expect(mentionsWarningSign(text)).toBe(true);
 });
 
 test.each([
   'Is black coffee all right?',
+  'My stools are normal. Is black coffee all right?',
   'I was sick before my blood test',
   'I’m confused about my FIB-4',
   'Do I need the yellow fever vaccine?',

@@ -3,6 +3,7 @@ import { advanceTimers, fillField, pressControl, renderApp } from '@dev/testing/
 import { signInTestUser, TEST_EMAIL } from '@dev/testing/signInTestUser';
 import { ApiError } from '@sorrel/api-client';
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 async function renderSignedInApp() {
   const server = createFakeServer({ getNow: () => new Date('2027-01-15T09:00') });
@@ -33,6 +34,55 @@ test('a draft with a warning sign shows emergency advice and can be sent', async
 
   expect(screen.getByText('This may need help now')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
+});
+
+test('the emergency advice stays after a follow-up message', async () => {
+  await writeDraft('I vomited blood');
+  await pressControl('Send');
+
+  await fillField('Message', 'What should I do?');
+  await pressControl('Send');
+
+  expect(screen.getByText('This may need help now')).toBeOnTheScreen();
+});
+
+test('a reply removes the emergency advice', async () => {
+  const { server } = await writeDraft('I vomited blood');
+  await pressControl('Send');
+
+  act(() => server.addReply(TEST_EMAIL, 'Please call an ambulance.'));
+
+  expect(screen.queryByText('This may need help now')).not.toBeOnTheScreen();
+});
+
+test('the emergency advice appears once when a message and the draft both match', async () => {
+  await writeDraft('I vomited blood');
+  await pressControl('Send');
+
+  await fillField('Message', 'And my poo is black');
+
+  expect(screen.getAllByText('This may need help now')).toHaveLength(1);
+});
+
+test('a new reply is announced to screen readers', async () => {
+  const { server } = await writeDraft('Hello');
+  await pressControl('Send');
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  act(() => server.addReply(TEST_EMAIL, 'Hello'));
+
+  expect(announce.mock.calls).toEqual([['New reply from Dr Priya Raman']]);
+});
+
+test('a failed message is announced to screen readers', async () => {
+  const { server } = await writeDraft('Hello');
+  server.failCalls('sendMessage', new ApiError('internal_error', 'Simulated'), 4);
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await pressControl('Send');
+  await advanceTimers(14_000);
+
+  expect(announce.mock.calls).toEqual([['Your message wasn’t sent']]);
 });
 
 test('a draft survives leaving Chat', async () => {

@@ -44,7 +44,12 @@ export function createConversationService({
         failedAttemptCount: 0,
       };
       chatOutbox.setValue([...chatOutbox.getSnapshot(), message]);
-      chatDraft.setValue('');
+      try {
+        chatDraft.setValue('');
+      } catch (error) {
+        // The message is already in the outbox: a reported failure would make the user send it twice.
+        console.warn('Clearing the draft failed', error);
+      }
     },
 
     retryMessage(clientMessageId) {

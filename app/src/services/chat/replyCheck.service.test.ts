@@ -56,6 +56,26 @@ test('the check sends pending messages', async () => {
   expect(server.listBodies(TEST_EMAIL)).toContain('one');
 });
 
+test('the check sends pending messages when the notification fails', async () => {
+  const { adapters, chat, server } = await openPhoneAfterReply();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  adapters.notifications.setSchedulingAvailable(false);
+  chat.conversation.sendMessage('one');
+
+  await chat.replyCheck.runCheck();
+
+  expect(server.listBodies(TEST_EMAIL)).toContain('one');
+});
+
+test('a reply is notified when only the Reminders channel is blocked', async () => {
+  const { adapters, chat } = await openPhoneAfterReply();
+  jest.spyOn(adapters.notifications, 'getPermission').mockResolvedValue('denied');
+
+  await chat.replyCheck.runCheck();
+
+  expect(adapters.notifications.deliverDue()).toHaveLength(1);
+});
+
 test('sign-out unregisters the check', async () => {
   const { account, adapters } = await startSignedInPhone();
   expect(adapters.backgroundCheck.isEnabled()).toBe(true);

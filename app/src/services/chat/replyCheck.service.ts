@@ -40,9 +40,15 @@ export function createReplyCheckService(
     const reply = chatMessages
       .listAfter(Math.max(readSequence, notifiedSequence))
       .findLast(isReply);
-    if (!reply || (await notifications.getPermission()) !== 'granted') return;
-    await notifications.schedule(REPLY_NOTIFICATION);
-    updateChatState(database, { notifiedSequence: reply.sequence });
+    if (!reply) return;
+    try {
+      // The system enforces the permission. `getPermission` would also report "denied" when only
+      // Android's Reminders channel is blocked.
+      await notifications.schedule(REPLY_NOTIFICATION);
+      updateChatState(database, { notifiedSequence: reply.sequence });
+    } catch (error) {
+      console.warn('Scheduling the reply notification failed', error);
+    }
   }
 
   function waitUntilOutboxIsSent(): Promise<void> {

@@ -10,6 +10,7 @@ import type { ConnectionStatus } from '@/services/chat/socketSession.service';
 import { useServices } from '@/stores/useServices';
 import { useSnapshot } from '@/stores/useSnapshot';
 
+import { useAnnounceChanges } from '../hooks/useAnnounceChanges';
 import { useDraft } from '../hooks/useDraft';
 import { useMarkRepliesRead } from '../hooks/useMarkRepliesRead';
 import { useTimeline } from '../hooks/useTimeline';
@@ -31,8 +32,9 @@ export function Conversation({ account }: { account: Account }): ReactElement {
   const listRef = useRef<FlatList<TimelineItem>>(null);
   const timeline = useTimeline();
   const draft = useDraft({ onSent: () => listRef.current?.scrollToOffset({ offset: 0 }) });
-  const showsEmergencyAdvice = mentionsWarningSign(draft.text);
+  const hasDraftWarning = mentionsWarningSign(draft.text);
   useMarkRepliesRead();
+  useAnnounceChanges(timeline.items);
 
   return (
     <View className="flex-1 bg-background">
@@ -46,9 +48,9 @@ export function Conversation({ account }: { account: Account }): ReactElement {
         {timeline.items.length === 0 ? (
           <EmptyConversation onShareResults={draft.addLatestResults} />
         ) : (
-          <MessageList listRef={listRef} timeline={timeline} />
+          <MessageList listRef={listRef} timeline={timeline} hasDraftWarning={hasDraftWarning} />
         )}
-        {showsEmergencyAdvice && (
+        {hasDraftWarning && (
           <ScrollView
             style={{ flexGrow: 0 }}
             contentContainerClassName="px-4 py-2"
@@ -57,7 +59,7 @@ export function Conversation({ account }: { account: Account }): ReactElement {
             <EmergencyAdvice />
           </ScrollView>
         )}
-        <Composer draft={draft} isCompact={showsEmergencyAdvice} />
+        <Composer draft={draft} isCompact={hasDraftWarning} />
       </KeyboardAvoidingView>
     </View>
   );

@@ -10,7 +10,7 @@ import { SessionExpiredNotice } from '@/components/account/SessionExpiredNotice'
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { getReplyWeekday, isWeekend } from '@/domain/chat/replyDay';
-import type { TimelineItem } from '@/domain/chat/timeline';
+import { listUnansweredItems, type TimelineItem } from '@/domain/chat/timeline';
 import { mentionsWarningSign } from '@/domain/chat/warningSigns';
 import { useToday } from '@/stores/clock';
 import { useAccount } from '@/stores/useAccount';
@@ -43,18 +43,32 @@ function WeekdayNotice({ isAwaitingReply }: { isAwaitingReply: boolean }): React
   );
 }
 
+interface ConversationNoticesProps {
+  /** Newest first. */
+  items: readonly TimelineItem[];
+  /** True while the send box shows the emergency advice, which then isn't repeated here. */
+  hasDraftWarning?: boolean;
+}
+
 /** What follows the last message: the state of the thread and of the connection. */
-export function ConversationNotices({ lastItem }: { lastItem?: TimelineItem }): ReactElement {
+export function ConversationNotices({
+  items,
+  hasDraftWarning = false,
+}: ConversationNoticesProps): ReactElement {
   const { chat, database } = useServices();
   const isSessionExpired = useAccount()?.isSessionExpired;
   const isOffline = useSnapshot(chat.connection.status) === 'offline';
   const thread = useSnapshot(database.chatThread);
+  const lastItem = items[0];
   const isClosed = thread?.status === 'closed' && lastItem?.state === 'sent';
-  const isAwaitingReply = lastItem?.clinicianName === null && !isClosed;
+  const unansweredItems = isClosed ? [] : listUnansweredItems(items);
+  const isAwaitingReply = unansweredItems.length > 0;
+  const showsEmergencyAdvice =
+    !hasDraftWarning && unansweredItems.some(({ body }) => mentionsWarningSign(body));
 
   return (
     <View className="gap-2 pt-4 pb-3">
-      {isAwaitingReply && mentionsWarningSign(lastItem.body) && <EmergencyAdvice />}
+      {showsEmergencyAdvice && <EmergencyAdvice />}
       {isSessionExpired && <SessionExpiredNotice />}
       {isOffline && !isSessionExpired && lastItem?.state === 'pending' && (
         <StatusLine icon={WifiOff}>Messages will send when you’re back online.</StatusLine>

@@ -52,7 +52,7 @@ export function EmptyConversation({ onShareResults }: { onShareResults(): void }
           onPress={onShareResults}
         />
       </View>
-      <ConversationNotices />
+      <ConversationNotices items={[]} />
     </ScrollView>
   );
 }

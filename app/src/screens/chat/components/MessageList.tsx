@@ -48,10 +48,15 @@ function OlderMessagesStatus({ timeline }: { timeline: Timeline }): ReactElement
 interface MessageListProps {
   listRef: RefObject<FlatList<TimelineItem> | null>;
   timeline: Timeline;
+  hasDraftWarning: boolean;
 }
 
 /** Inverted, so that the newest message stays in view when the keyboard or the send box grows. */
-export function MessageList({ listRef, timeline }: MessageListProps): ReactElement {
+export function MessageList({
+  listRef,
+  timeline,
+  hasDraftWarning,
+}: MessageListProps): ReactElement {
   const [isScrolledAway, setIsScrolledAway] = useState(false);
   return (
     <View className="flex-1">
@@ -61,7 +66,9 @@ export function MessageList({ listRef, timeline }: MessageListProps): ReactEleme
         testID="message-list"
         data={timeline.items}
         renderItem={renderItem}
-        ListHeaderComponent={<ConversationNotices lastItem={timeline.items[0]} />}
+        ListHeaderComponent={
+          <ConversationNotices items={timeline.items} hasDraftWarning={hasDraftWarning} />
+        }
         ListFooterComponent={<OlderMessagesStatus timeline={timeline} />}
         contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING }}
         keyboardShouldPersistTaps="handled"
