@@ -2,6 +2,10 @@ import type { BmiBand } from '@/domain/calculators/bmi';
 import type { CalculatorKind, Score } from '@/domain/calculators/calculation';
 import type { CautionId } from '@/domain/calculators/cautions';
 import type { FibrosisBand } from '@/domain/calculators/fibrosisBand';
+import type { LocalDate } from '@/domain/dates/localDate';
+
+/** The date of a clinician's sign-off on this file, or null if there is none. */
+export const CALCULATOR_TEXTS_REVIEWED_ON: LocalDate | null = null;
 
 export const CALCULATOR_TEXTS: Record<
   CalculatorKind,

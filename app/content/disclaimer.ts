@@ -1,3 +1,8 @@
+import type { LocalDate } from '@/domain/dates/localDate';
+
+/** The date of a clinician's sign-off on this file, or null if there is none. */
+export const DISCLAIMER_REVIEWED_ON: LocalDate | null = null;
+
 export const DISCLAIMER_LINE =
   'For education and self-management. Not a replacement for medical advice, diagnosis or treatment.';
 

@@ -63,8 +63,8 @@ export function createLibrarySearch<A extends Article, F extends FaqItem>(
     articles.map((article, id) => ({
       id,
       title: article.title,
-      keywords: [article.summary, ...article.keywords].join(' '),
-      text: getFullText(article),
+      keywords: article.keywords.join(' '),
+      text: `${article.summary} ${getFullText(article)}`,
     })),
   );
   const faqIndex = createIndex(

@@ -11,6 +11,7 @@ import { IconButton } from '@/components/IconButton';
 import { VeryHighEnzymeNotice } from '@/components/labs/VeryHighEnzymeNotice';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
+import { ArticleRow } from '@/components/learn/ArticleRow';
 import { ListGroup } from '@/components/ListGroup';
 import { SectionHeading } from '@/components/SectionHeading';
 import { hasVeryHighEnzyme } from '@/domain/calculators/cautions';
@@ -79,6 +80,9 @@ export function BloodTestScreen({ route }: StaticScreenProps<{ id: string }>): R
         })}
       </ListGroup>
       <Footnote>{`Normal ranges differ between labs, so use the ones on your report. ${DISCLAIMER_LINE}`}</Footnote>
+      <ListGroup>
+        <ArticleRow articleId="liver-blood-tests" />
+      </ListGroup>
       <Button label="Delete blood test" variant="dangerText" onPress={() => deleteTest(test)} />
     </Screen>
   );

@@ -11,6 +11,8 @@ import { DetailCard } from '@/components/DetailCard';
 import { Footnote } from '@/components/Footnote';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
+import { ArticleRow } from '@/components/learn/ArticleRow';
+import { ListGroup } from '@/components/ListGroup';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import type { Draft } from '@/domain/records/record';
@@ -66,6 +68,9 @@ export function ScreenerResultLayout({
         <Text variant="caption">Already had a blood test?</Text>
         {calculatorButton}
       </DetailCard>
+      <ListGroup>
+        <ArticleRow articleId="fatty-liver" />
+      </ListGroup>
       <AnswersCard questionnaire={questionnaire} answers={result.answers} />
       <DetailCard icon={Lightbulb} tone="warning" title={limitations.title}>
         <BulletList items={limitations.items} />
@@ -74,6 +79,9 @@ export function ScreenerResultLayout({
         </Text>
       </DetailCard>
       <HepatitisTestingCard {...hepatitisTesting} />
+      <ListGroup>
+        <ArticleRow articleId="hepatitis-tests-and-vaccines" />
+      </ListGroup>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { CALCULATOR_ARTICLE_IDS } from '@content/articleLinks';
 import { CALCULATOR_TEXTS, CAUTION_TEXTS, getBandText } from '@content/calculatorTexts';
 import { DISCLAIMER_LINE } from '@content/disclaimer';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
@@ -11,6 +12,8 @@ import { Footnote } from '@/components/Footnote';
 import { VeryHighEnzymeNotice } from '@/components/labs/VeryHighEnzymeNotice';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
+import { ArticleRow } from '@/components/learn/ArticleRow';
+import { ListGroup } from '@/components/ListGroup';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { listCautions, type CautionId } from '@/domain/calculators/cautions';
@@ -51,6 +54,9 @@ export function ResultLayout({
       <DetailCard icon={Stethoscope} title="What to ask your doctor">
         <BulletList items={getBandText(score).questions} />
       </DetailCard>
+      <ListGroup>
+        <ArticleRow articleId={CALCULATOR_ARTICLE_IDS[score.kind]} />
+      </ListGroup>
       <DetailCard icon={Lightbulb} tone="warning" title="Good to know">
         {cautionIds
           .filter((id) => !LEADING_CAUTION_IDS.includes(id))

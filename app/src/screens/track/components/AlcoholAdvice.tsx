@@ -5,6 +5,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 
 import { Footnote } from '@/components/Footnote';
+import { ArticleRow } from '@/components/learn/ArticleRow';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 
@@ -22,6 +23,7 @@ export function AlcoholAdvice(): ReactElement {
           description="Don’t stop suddenly. See the warning signs."
           onPress={() => navigation.navigate('WarningSigns')}
         />
+        <ArticleRow articleId="alcohol-units" />
       </ListGroup>
     </>
   );

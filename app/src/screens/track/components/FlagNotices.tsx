@@ -1,3 +1,4 @@
+import { FLAG_ARTICLE_IDS } from '@content/articleLinks';
 import { FLAG_TEXTS } from '@content/flagTexts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -40,6 +41,14 @@ export function FlagNotices({
             onPress={() => navigation.navigate('WarningSigns')}
           />
         )}
+        <Button
+          label="Learn more"
+          accessibleLabel={`Learn more: ${title}`}
+          variant="secondary"
+          className="max-w-full bg-surface"
+          isCompact
+          onPress={() => navigation.navigate('Article', { articleId: FLAG_ARTICLE_IDS[id] })}
+        />
       </Notice>
     );
   });

@@ -1,0 +1,29 @@
+import { ARTICLES, FAQ_ITEMS } from '@content/library';
+
+import { createLibrarySearch } from './librarySearch';
+
+const searchLibrary = createLibrarySearch(ARTICLES, FAQ_ITEMS);
+
+test.each([
+  ['fatty liver', 'fatty-liver'],
+  ['FIB-4', 'fib-4'],
+  ['fib4', 'fib-4'],
+  ['hep b', 'hepatitis-b'],
+  ['Hepatitis A', 'hepatitis-a'],
+  ['SGPT', 'liver-blood-tests'],
+  ['ALT', 'liver-blood-tests'],
+  ['tylenol', 'painkillers'],
+  ['parac', 'painkillers'],
+  ['asites', 'fluid-build-up'],
+  ['coffee xylophone', 'coffee-and-drinks'],
+])('the first article for "%s" is %s', (query, expectedId) => {
+  expect(searchLibrary(query).articles[0]?.id).toBe(expectedId);
+});
+
+test('a typed question finds its answer', () => {
+  expect(searchLibrary('can I take ibuprofen?').faqItems[0]?.id).toBe('can-i-take-ibuprofen');
+});
+
+test.each(['', '   ', '(*?', 'xylophone'])('"%s" finds nothing', (query) => {
+  expect(searchLibrary(query)).toEqual({ articles: [], faqItems: [] });
+});

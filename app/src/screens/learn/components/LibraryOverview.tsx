@@ -1,0 +1,61 @@
+import { FAQ_ITEMS } from '@content/library';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { HeroButton, HeroCard } from '@/components/HeroCard';
+import { ListGroup } from '@/components/ListGroup';
+import { Logo } from '@/components/Logo';
+import { HouseAdCard } from '@/components/pro/HouseAdCard';
+import { SectionHeading } from '@/components/SectionHeading';
+import { Text } from '@/components/Text';
+
+import { CategoryGrid } from './CategoryGrid';
+import { IllustratedCard } from './IllustratedCard';
+import { CookingPotDrawing, VoiceDrawing } from './illustrations/lifestyleDrawings';
+import { WarningSignsRow } from './WarningSignsRow';
+
+export function LibraryOverview(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <>
+      <HeroCard className="gap-4 p-5">
+        <View className="absolute -top-5 -right-7 rotate-12 opacity-10">
+          <Logo size={170} color="hero-accent" />
+        </View>
+        <View className="gap-1">
+          <Text variant="heading" className="text-2xl text-hero-foreground">
+            Worried about a result?
+          </Text>
+          <Text className="text-hero-muted">
+            One number is not a diagnosis. See what yours can mean, and what to ask.
+          </Text>
+        </View>
+        <HeroButton
+          label="Start here"
+          onPress={() => navigation.navigate('Article', { articleId: 'liver-blood-tests' })}
+        />
+      </HeroCard>
+      <IllustratedCard
+        drawing={VoiceDrawing}
+        tone="blue"
+        title="Common questions"
+        description={`${FAQ_ITEMS.length} short answers to read or listen to`}
+        onPress={() => navigation.navigate('Faq', {})}
+      />
+      <ListGroup>
+        <WarningSignsRow />
+      </ListGroup>
+      <SectionHeading>Topics</SectionHeading>
+      <CategoryGrid />
+      <IllustratedCard
+        drawing={CookingPotDrawing}
+        tone="orange"
+        title="Recipes"
+        description="Liver-friendly meals for every day"
+        onPress={() => navigation.navigate('Recipes')}
+      />
+      <HouseAdCard />
+    </>
+  );
+}
