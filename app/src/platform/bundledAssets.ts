@@ -7,4 +7,5 @@ import type { BundledFileName } from './bundledFiles';
 export const BUNDLED_ASSETS: Record<BundledFileName, number> = {
   regularFont: Figtree_400Regular,
   boldFont: Figtree_700Bold,
+  recipeGuide: require('../../assets/recipe-guide.pdf'),
 };

@@ -1,5 +1,5 @@
 /** The fonts are Figtree 400 and 700, as TrueType. */
-export type BundledFileName = 'regularFont' | 'boldFont';
+export type BundledFileName = 'regularFont' | 'boldFont' | 'recipeGuide';
 
 /** Reads files that ship inside the app, without a network. */
 export interface BundledFiles {
