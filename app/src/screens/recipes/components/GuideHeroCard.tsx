@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { HeroButton, HeroCard } from '@/components/HeroCard';
+import { Text } from '@/components/Text';
+import { getRecipe, listRecipes } from '@/domain/recipes/recipeQueries';
+import { useIsPro } from '@/stores/useIsPro';
+import { useServices } from '@/stores/useServices';
+import { useIsLargeText } from '@/theme/useIsLargeText';
+
+import { useSharePdf } from '../hooks/useSharePdf';
+import { DishPicture } from './DishPicture';
+
+const HERO_RECIPE_ID = 'banana-and-oat-pancakes';
+
+function ShareGuideButton(): ReactElement {
+  const { recipes } = useServices();
+  const { startSharing, isSharing } = useSharePdf(recipes.shareGuide);
+  return (
+    <HeroButton
+      label={isSharing ? 'Opening…' : 'Save or share the PDF'}
+      onPress={() => {
+        if (!isSharing) startSharing();
+      }}
+    />
+  );
+}
+
+export function GuideHeroCard(): ReactElement {
+  const navigation = useNavigation();
+  const isPro = useIsPro();
+  const isLargeText = useIsLargeText();
+
+  return (
+    <HeroCard className="gap-4 p-5">
+      <View className="flex-row gap-2">
+        <View className="flex-1 gap-1">
+          <Text variant="heading" className="text-2xl text-hero-foreground">
+            {listRecipes().length} recipes
+          </Text>
+          <Text className="text-hero-muted">
+            {isPro
+              ? 'Liver-friendly cooking for every day. Browse here, or keep the PDF.'
+              : 'Liver-friendly cooking for every day. Pro opens them all, with a PDF to keep.'}
+          </Text>
+        </View>
+        {!isLargeText && (
+          <View className="-mt-2 -mr-14">
+            <DishPicture picture={getRecipe(HERO_RECIPE_ID).picture} size={132} />
+          </View>
+        )}
+      </View>
+      {isPro ? (
+        <ShareGuideButton />
+      ) : (
+        <HeroButton label="See Sorrel Pro" onPress={() => navigation.navigate('Pro')} />
+      )}
+    </HeroCard>
+  );
+}
