@@ -120,7 +120,7 @@ export function createAccountService({
       await secureStore.setItem(TOKEN_ENTRY_NAME, token);
       if (getAccount()?.id !== account.id) clearChat(database);
       const { id, displayName } = account;
-      database.lastAccountEmail.setValue(email);
+      database.hasUsedAccount.setValue(true);
       database.account.setValue({ id, displayName, email, isSessionExpired: false });
     },
 
@@ -143,7 +143,7 @@ export function createAccountService({
     async deleteAccount() {
       // The deletion closes the socket, which can expire the session before the response arrives.
       await callApi((api) => api.deleteAccount());
-      database.lastAccountEmail.setValue(null);
+      database.hasUsedAccount.setValue(false);
       await clearAccount();
     },
   };

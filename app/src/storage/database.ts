@@ -46,8 +46,8 @@ export interface Database
   actionLogs: DatedCollection<ActionLog>;
   bloodTests: DatedCollection<BloodTest>;
   calculations: DatedCollection<Calculation>;
-  /** The last account that signed in here, unless it was deleted here. It outlasts a sign-out. */
-  lastAccountEmail: LocalValue<string | null>;
+  /** Whether the server may hold data from this device: true from a sign-in until its deletion. */
+  hasUsedAccount: LocalValue<boolean>;
   /** One collection per kind, so that a chart reads only its own records. */
   measurements: Record<MeasurementKind, DatedCollection<Measurement>>;
   preferences: LocalValue<Preferences>;
@@ -91,10 +91,10 @@ export function createDatabase(context: StorageContext): Database {
       schema: calculationSchema,
       compareWithinDay: (first, second) => compareIsoStrings(first.createdAt, second.createdAt),
     }),
-    lastAccountEmail: createLocalValue(context, {
-      name: 'lastAccountEmail',
-      schema: z.string().nullable(),
-      defaultValue: null,
+    hasUsedAccount: createLocalValue(context, {
+      name: 'hasUsedAccount',
+      schema: z.boolean(),
+      defaultValue: false,
     }),
     measurements: {
       weight: createMeasurementCollection('weight'),

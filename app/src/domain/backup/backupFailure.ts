@@ -23,13 +23,17 @@ export const BACKUP_PROBLEM_TEXTS: Record<BackupErrorCode | BackupInterruption, 
     title: 'Your backup needs its passphrase',
     body: 'It may have been changed on another phone. Enter it to carry on syncing.',
   },
+  accountChanged: {
+    title: 'Backup has stopped',
+    body: 'This phone was backing up to another account, or to one that was deleted. Nothing goes to this account until you choose.',
+  },
   sessionExpired: {
     title: 'Your sign-in has expired',
     body: 'Sign in again to carry on backing up. Your record is still on this phone.',
   },
   conflict: {
     title: 'Another phone changed the backup',
-    body: 'Nothing was overwritten. Go back to Backup and sync, and try again.',
+    body: 'Nothing was overwritten. Try again, or restore that backup instead.',
   },
   proRequired: {
     title: 'Backing up needs Sorrel Pro',

@@ -5,7 +5,6 @@ import type { Account } from '../account/account';
 /** Ties this device's records to one account's backup. Its key is in the keychain. */
 export const backupLinkSchema = z.object({
   accountId: z.string(),
-  email: z.string(),
   /** Only an active link syncs. The user chose `off`; the other two states await their decision. */
   state: z.enum(['active', 'off', 'backupMissing', 'passphraseNeeded']),
   /** The last archive that this device merged or uploaded. Null until a first restore completes. */
@@ -14,7 +13,8 @@ export const backupLinkSchema = z.object({
 export type BackupLink = z.infer<typeof backupLinkSchema>;
 export type ArchiveInfo = NonNullable<BackupLink['archive']>;
 
-export type BackupInterruption = 'sessionExpired' | 'backupMissing' | 'passphraseNeeded';
+export type BackupInterruption =
+  'accountChanged' | 'sessionExpired' | 'backupMissing' | 'passphraseNeeded';
 
 export function isLinkActive(link: BackupLink | null, account: Account | null): link is BackupLink {
   return link?.state === 'active' && link.accountId === account?.id;
@@ -26,18 +26,15 @@ export function getInterruption(
   account: Account | null,
 ): BackupInterruption | null {
   if (link === null || link.state === 'off' || account === null) return null;
-  if (link.accountId !== account.id) {
-    // The same address has a new id after its account, and so its backup, was deleted.
-    return link.email === account.email ? 'backupMissing' : null;
-  }
+  // The same address also has a new id after its account, and so its backup, was deleted.
+  if (link.accountId !== account.id) return 'accountChanged';
   if (account.isSessionExpired) return 'sessionExpired';
   return link.state === 'active' ? null : link.state;
 }
 
-/** Returns the address of another account that this device's records were backed up to, or null. */
-export function getOtherAccountEmail(link: BackupLink | null, account: Account): string | null {
-  if (link === null || link.accountId === account.id) return null;
-  return link.email === account.email ? null : link.email;
+/** Returns whether this device's records were backed up to an account other than `account`. */
+export function belongsToOtherAccount(link: BackupLink | null, account: Account): boolean {
+  return link !== null && link.accountId !== account.id;
 }
 
 export type SyncState = 'restoreUnfinished' | 'failed' | 'needsPro' | 'pending' | 'synced';

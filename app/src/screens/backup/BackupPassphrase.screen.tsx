@@ -11,7 +11,6 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useConfirm } from '@/components/feedback/DialogProvider';
 import { useShowToast } from '@/components/feedback/useShowToast';
-import { Footnote } from '@/components/Footnote';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/Notice';
@@ -82,41 +81,43 @@ export function BackupPassphraseScreen({
   }
 
   const submit = handleSubmit(async ({ passphrase }) => {
-    if (!(await confirmAccountChange()) || !(await confirmReplacement())) return;
+    if (upload.isPending || !(await confirmAccountChange()) || !(await confirmReplacement()))
+      return;
     Keyboard.dismiss();
     upload.mutate(passphrase, {
       onSuccess: () => navigation.navigate('Backup', undefined, { pop: true }),
     });
   });
 
-  const header = <Header title={texts.header} />;
-  if (upload.isPending) {
-    return (
+  return (
+    <Screen
       // The key resets the scroll position, because progress and failures are shown at the top.
-      <Screen key="progress" header={header}>
+      key={upload.status}
+      header={<Header title={texts.header} />}
+      footer={
+        <Button
+          label={upload.isError ? 'Try again' : texts.submitLabel}
+          isLoading={upload.isPending}
+          onPress={submit}
+        />
+      }
+    >
+      {upload.isError && <BackupFailureNotice error={upload.error} />}
+      {upload.isPending ? (
         <StatusCard
           icon={CloudUpload}
           title="Backing up"
           caption="Finishing…"
           progress={progress}
         />
-        <Footnote>Keep Sorrel open until it finishes.</Footnote>
-      </Screen>
-    );
-  }
-
-  return (
-    <Screen
-      header={header}
-      footer={<Button label={upload.isError ? 'Try again' : texts.submitLabel} onPress={submit} />}
-    >
-      {upload.isError && <BackupFailureNotice error={upload.error} />}
-      <View className="gap-1 px-1 py-2">
-        <Text variant="title" role="heading">
-          Choose a passphrase
-        </Text>
-        <Text className="text-muted">{texts.introduction}</Text>
-      </View>
+      ) : (
+        <View className="gap-1 px-1 py-2">
+          <Text variant="title" role="heading">
+            Choose a passphrase
+          </Text>
+          <Text className="text-muted">{texts.introduction}</Text>
+        </View>
+      )}
       <Notice
         icon={KeyRound}
         title="Nobody can recover it, not even us"
@@ -129,6 +130,7 @@ export function BackupPassphraseScreen({
           label="Passphrase"
           hint={`${MIN_PASSPHRASE_LENGTH} characters or more`}
           autoComplete="new-password"
+          readOnly={upload.isPending}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('confirmation')}
@@ -138,6 +140,7 @@ export function BackupPassphraseScreen({
           name="confirmation"
           label="Passphrase again"
           autoComplete="new-password"
+          readOnly={upload.isPending}
           returnKeyType="done"
           onSubmitEditing={() => submit()}
         />

@@ -36,21 +36,22 @@ export function DeleteDataScreen(): ReactElement {
   const navigation = useNavigation();
   const { database, deletion } = useServices();
   const account = useAccount();
-  const lastAccountEmail = useSnapshot(database.lastAccountEmail);
+  const hasUsedAccount = useSnapshot(database.hasUsedAccount);
   const confirm = useConfirm();
   const isLargeText = useIsLargeText();
   const showToast = useShowToast();
   const isSignedIn = hasActiveSession(account);
-  const email = account?.email ?? lastAccountEmail;
 
   const erasure = useMutation({
     mutationFn: (includesServer: boolean) =>
       includesServer ? deletion.deleteEverything() : deletion.signOutAndErase(),
     onSuccess: (_, includesServer) =>
-      showToast(includesServer || !email ? 'All your data is deleted' : 'This phone is erased'),
+      showToast(
+        includesServer || !hasUsedAccount ? 'All your data is deleted' : 'This phone is erased',
+      ),
   });
   // The session ends partway through a deletion, which must not change the screen.
-  const needsSignIn = email !== null && !isSignedIn && !erasure.isPending;
+  const needsSignIn = hasUsedAccount && !isSignedIn && !erasure.isPending;
   const failure = erasure.isError && describeRequestFailure(erasure.error);
 
   async function deleteAllData(): Promise<void> {
@@ -68,14 +69,14 @@ export function DeleteDataScreen(): ReactElement {
   async function erasePhoneOnly(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Erase this phone only?',
-      body: `Your record will be gone from this phone. The account for ${email}, with any backup and messages, stays on our server until you sign in and delete it.`,
+      body: 'Your record will be gone from this phone. Your account, with any backup and messages, stays on our server until you sign in and delete it.',
       confirmLabel: 'Erase this phone',
       isDestructive: true,
     });
     if (isConfirmed) erasure.mutate(false);
   }
 
-  const phoneOnlyButton = email !== null && (needsSignIn || failure) && (
+  const phoneOnlyButton = hasUsedAccount && (needsSignIn || failure) && (
     <Button isCompact variant="dangerText" label="Erase this phone only" onPress={erasePhoneOnly} />
   );
   const footer = (
@@ -103,7 +104,7 @@ export function DeleteDataScreen(): ReactElement {
       {needsSignIn && (
         <Notice
           title="You’re not signed in"
-          body={`We may still hold a backup and messages for ${email}. Sign in to delete them too.`}
+          body="This phone has used an account, so we may still hold your backup and messages. Sign in to delete them too."
         />
       )}
       {failure && !needsSignIn && (
@@ -126,7 +127,7 @@ export function DeleteDataScreen(): ReactElement {
       <DetailCard icon={Smartphone} tone="danger" title="From this phone">
         <BulletList items={PHONE_ITEMS} />
       </DetailCard>
-      {email !== null && (
+      {hasUsedAccount && (
         <DetailCard icon={Server} tone="danger" title="From our server">
           <BulletList items={SERVER_ITEMS} />
         </DetailCard>

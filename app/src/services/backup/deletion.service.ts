@@ -3,6 +3,8 @@ import type { BackupService } from './backup.service';
 import type { BackupDependencies } from './backupDependencies';
 
 export interface DeletionService {
+  /** Deletes the backup, the account and its chat. The health record stays on the phone. */
+  deleteAccount(): Promise<void>;
   /**
    * Deletes the backup, the account and its chat, and then erases the phone. If a request fails, it
    * rejects with the health record intact.
@@ -41,12 +43,17 @@ export function createDeletionService(
     ]);
   }
 
+  async function deleteAccount(): Promise<void> {
+    await backup.deleteBackup();
+    await account.deleteAccount();
+  }
+
   return {
+    deleteAccount,
     erasePhone,
 
     async deleteEverything() {
-      await backup.deleteBackup();
-      await account.deleteAccount();
+      await deleteAccount();
       await erasePhone();
     },
 

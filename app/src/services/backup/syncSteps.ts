@@ -54,7 +54,7 @@ export function createSyncSteps(
   if (!initialAccount || !hasActiveSession(initialAccount)) {
     throw new ApiError('unauthorized', 'No session is active.');
   }
-  const { id: accountId, email } = initialAccount;
+  const accountId = initialAccount.id;
 
   function assertSameSession(): void {
     if (database.account.getSnapshot() !== initialAccount) {
@@ -82,7 +82,7 @@ export function createSyncSteps(
 
   function updateLink(changes: Partial<BackupLink>): void {
     assertSameSession();
-    const link = getLink() ?? { accountId, email, state: 'off', archive: null };
+    const link = getLink() ?? { accountId, state: 'off', archive: null };
     database.backupLink.setValue({ ...link, ...changes });
   }
 

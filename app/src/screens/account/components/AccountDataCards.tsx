@@ -12,7 +12,7 @@ import { describeRequestFailure } from '@/domain/account/requestFailure';
 import { useServices } from '@/stores/useServices';
 
 export function AccountDataCards(): ReactElement {
-  const { account } = useServices();
+  const services = useServices();
   const confirm = useConfirm();
   const showToast = useShowToast();
 
@@ -23,11 +23,11 @@ export function AccountDataCards(): ReactElement {
   }
 
   const dataExport = useMutation({
-    mutationFn: account.exportData,
+    mutationFn: services.account.exportData,
     onError: (error) => showFailure('Your data wasn’t exported', error),
   });
   const deletion = useMutation({
-    mutationFn: account.deleteAccount,
+    mutationFn: services.deletion.deleteAccount,
     onSuccess: () => showToast('Account deleted'),
     onError: (error) => showFailure('We couldn’t confirm the deletion', error),
   });

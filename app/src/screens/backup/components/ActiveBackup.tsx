@@ -25,6 +25,7 @@ import { ProLockCard } from '@/components/pro/ProLockCard';
 import { isBackupError } from '@/domain/backup/backupError';
 import { getSyncState, type BackupLink, type SyncState } from '@/domain/backup/backupLink';
 import { formatByteCount } from '@/domain/backup/bytes';
+import { useAccount } from '@/stores/useAccount';
 import { useFormatBackupTime } from '@/stores/useFormatBackupTime';
 import { useIsPro } from '@/stores/useIsPro';
 import { useServices } from '@/stores/useServices';
@@ -59,7 +60,7 @@ const STATE_APPEARANCES: Record<SyncState, { icon: LucideIcon; title: string; ca
   synced: {
     icon: CloudCheck,
     title: 'All backed up',
-    caption: 'Everything on this phone is in your backup',
+    caption: 'Your backup is up to date',
   },
 };
 
@@ -68,6 +69,7 @@ export function ActiveBackup({ link }: { link: BackupLink }): ReactElement {
   const { backup } = useServices();
   const { progress, syncError } = useSnapshot(backup.activity);
   const hasPendingChanges = useSnapshot(backup.hasPendingChanges);
+  const account = useAccount();
   const isPro = useIsPro();
   const confirm = useConfirm();
   const deleteBackup = useDeleteBackup();
@@ -75,7 +77,7 @@ export function ActiveBackup({ link }: { link: BackupLink }): ReactElement {
   const showToast = useShowToast();
   const sync = useMutation({
     mutationFn: backup.sync,
-    onSuccess: () => showToast(isPro ? 'Your backup is up to date' : 'Your record is restored'),
+    onSuccess: () => showToast(isPro ? 'Backed up' : 'Your record is restored'),
   });
   const turnOff = useMutation({ mutationFn: backup.turnOff });
 
@@ -135,7 +137,7 @@ export function ActiveBackup({ link }: { link: BackupLink }): ReactElement {
             description={`${formatBackupTime(link.archive)} · ${formatByteCount(link.archive.sizeBytes)}`}
           />
         )}
-        <ListRow icon={AtSign} tone="blue" title="Account" description={link.email} />
+        <ListRow icon={AtSign} tone="blue" title="Account" description={account?.email} />
       </ListGroup>
       <ListGroup>
         {isPro && (

@@ -28,10 +28,7 @@ export function IllustratedCard({ title, body }: { title: string; body: string }
 export function BackupIntroduction(): ReactElement {
   return (
     <>
-      <IllustratedCard
-        title="Keep your record safe"
-        body="Lose your phone, and not your history."
-      />
+      <IllustratedCard title="Keep your record safe" body="Even if your phone is lost or broken." />
       <ListGroup>
         <ListRow
           icon={KeyRound}

@@ -1,5 +1,5 @@
 import { useConfirm } from '@/components/feedback/DialogProvider';
-import { getOtherAccountEmail } from '@/domain/backup/backupLink';
+import { belongsToOtherAccount } from '@/domain/backup/backupLink';
 import { useServices } from '@/stores/useServices';
 
 /** Returns a function that asks before records backed up to one account go into another. */
@@ -8,11 +8,10 @@ export function useConfirmAccountChange(): () => Promise<boolean> {
   const confirm = useConfirm();
   return async () => {
     const account = database.account.getSnapshot();
-    const otherEmail = account && getOtherAccountEmail(database.backupLink.getSnapshot(), account);
-    if (!account || !otherEmail) return true;
+    if (!account || !belongsToOtherAccount(database.backupLink.getSnapshot(), account)) return true;
     return confirm({
       title: 'Add this record to a different account?',
-      body: `The record on this phone was backed up to ${otherEmail}. If you carry on, all of it also goes into the backup of ${account.email}.`,
+      body: `The record on this phone was backed up to another account. If you carry on, all of it also goes into the backup of ${account.email}.`,
       confirmLabel: 'Add it to this account',
     });
   };

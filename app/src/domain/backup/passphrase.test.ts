@@ -1,0 +1,14 @@
+import { newPassphraseFormSchema } from './passphrase';
+
+test.each([
+  ['green river teapot', 'green river teapot ', true],
+  ['green river teapot', 'Green river teapot', false],
+  ['green river', 'green river', false],
+  ['green       ', 'green       ', false],
+  ['121212121212', '121212121212', false],
+])(
+  'passphrase "%s" with confirmation "%s" is accepted: %s',
+  (passphrase, confirmation, expected) => {
+    expect(newPassphraseFormSchema.safeParse({ passphrase, confirmation }).success).toBe(expected);
+  },
+);

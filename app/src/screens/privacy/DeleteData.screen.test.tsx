@@ -1,0 +1,86 @@
+import { pressControl, renderApp } from '@dev/testing/renderApp';
+import { signInTestUser, TEST_EMAIL } from '@dev/testing/signInTestUser';
+import { ApiError } from '@sorrel/api-client';
+import { screen } from '@testing-library/react-native';
+
+import { createBackedUpDevice } from '@/services/backup/backup.fixture';
+import type { Services } from '@/services/createServices';
+
+/** The server holds a backup for TEST_EMAIL. */
+async function openDeleteData(arrange?: (services: Services) => Promise<void>) {
+  const { server } = await createBackedUpDevice();
+  await renderApp({ server, arrange: ({ services }) => arrange?.(services) });
+  await pressControl('Settings');
+  await pressControl('Delete all data');
+  return server;
+}
+
+async function confirmDeletion() {
+  await pressControl('Delete everything');
+  await pressControl('Delete for good');
+}
+
+test('a phone that never signed in returns to onboarding', async () => {
+  await openDeleteData();
+
+  await confirmDeletion();
+
+  expect(screen.getByText('Welcome to Sorrel')).toBeOnTheScreen();
+});
+
+test('a signed-in user returns to onboarding, and the account is gone', async () => {
+  const server = await openDeleteData(signInTestUser);
+
+  await confirmDeletion();
+
+  expect(screen.getByText('Welcome to Sorrel')).toBeOnTheScreen();
+  expect(server.hasAccount(TEST_EMAIL)).toBe(false);
+});
+
+test('Cancel deletes nothing', async () => {
+  const server = await openDeleteData(signInTestUser);
+  await pressControl('Delete everything');
+
+  await pressControl('Cancel');
+
+  expect(server.countCalls('deleteBackup')).toBe(0);
+});
+
+describe('when the server is unreachable', () => {
+  async function failDeletion() {
+    const server = await openDeleteData(signInTestUser);
+    server.failCalls('deleteBackup', new ApiError('network', 'Offline.'));
+    await confirmDeletion();
+    expect(screen.getByText('Can’t reach Sorrel')).toBeOnTheScreen();
+    return server;
+  }
+
+  test('Try again deletes the account', async () => {
+    const server = await failDeletion();
+
+    await pressControl('Try again');
+
+    expect(server.hasAccount(TEST_EMAIL)).toBe(false);
+  });
+
+  test('the phone alone can be erased', async () => {
+    const server = await failDeletion();
+
+    await pressControl('Erase this phone only');
+    await pressControl('Erase this phone');
+
+    expect(screen.getByText('Welcome to Sorrel')).toBeOnTheScreen();
+    expect(server.getArchive(TEST_EMAIL)).not.toBeNull();
+  });
+});
+
+test('a signed-out phone that used an account offers sign-in', async () => {
+  await openDeleteData(async (services) => {
+    await signInTestUser(services);
+    await services.account.signOut();
+  });
+
+  await pressControl('Sign in to delete everything');
+
+  expect(screen.getByText('What’s your email?')).toBeOnTheScreen();
+});
