@@ -12,3 +12,9 @@
 .pointer-events-box-none > .flex-1 > * {
   pointer-events: auto;
 }
+
+/* A phone draws no focus ring around a text input. */
+input[dir],
+textarea[dir] {
+  outline: none;
+}

@@ -88,6 +88,7 @@ export function MonthCalendar({
       <Pressable
         key={date}
         aria-label={label}
+        accessibilityState={{ selected: date === selectedDate }}
         className={className}
         onPress={() => onSelectDay(date)}
       >

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   createStaticNavigation,
@@ -8,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
+import { SheetProvider } from '@/components/layout/SheetProvider';
 import { ACCOUNT_ROUTES, SIGN_IN_ROUTES } from '@/screens/account/routes';
 import { BackupInterruptionPrompt } from '@/screens/backup/BackupInterruptionPrompt';
 import { BACKUP_ONBOARDING_ROUTES, BACKUP_ROUTES } from '@/screens/backup/routes';
@@ -48,7 +48,7 @@ const Tabs = createBottomTabNavigator({
     </>
   ),
   tabBar: (props) => <TabBar {...props} />,
-  screenOptions: { headerShown: false, freezeOnBlur: true },
+  screenOptions: { headerShown: false },
   screens: {
     Today: TodayScreen,
     Track: TrackScreen,
@@ -64,7 +64,7 @@ function useNeedsOnboarding(): boolean {
 
 const RootStack = createNativeStackNavigator({
   // Sheets render inside this provider, where they can use `useNavigation`.
-  layout: ({ children }) => <BottomSheetModalProvider>{children}</BottomSheetModalProvider>,
+  layout: ({ children }) => <SheetProvider>{children}</SheetProvider>,
   screenOptions: { headerShown: false },
   groups: {
     Onboarding: {

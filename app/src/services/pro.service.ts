@@ -11,7 +11,7 @@ export interface ProServiceDependencies {
   database: ProValues;
 }
 
-/** Keeps `database.proOwnership` in step with the store. The database must be open. */
+/** Keeps `database.proOwnership` synchronized with the store. The database must be open. */
 export interface ProService {
   /** Refreshes now, on each foreground and on each store event. Returns the stop function. */
   start(): () => void;

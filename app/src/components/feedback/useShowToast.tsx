@@ -1,6 +1,6 @@
 import { Toast, useToast } from 'heroui-native/toast';
 import { useCallback } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { Pressable } from '../Pressable';
 import { Text } from '../Text';
@@ -19,6 +19,8 @@ export function useShowToast(): ShowToast {
   return useCallback<ShowToast>(
     (message, { undo } = {}) => {
       AccessibilityInfo.announceForAccessibility(message);
+      // The keyboard would cover the toast.
+      Keyboard.dismiss();
       toast.hide('all');
       toast.show({
         duration: TOAST_DURATION_MILLISECONDS,

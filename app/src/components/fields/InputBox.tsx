@@ -32,7 +32,7 @@ export function InputBox({
   return (
     <View className={cn(getInputBoxClass({ isFocused, isInvalid }), className)}>
       <Input
-        className="min-w-0 flex-1 py-2.5 font-medium text-lg leading-tight text-foreground outline-none"
+        className="min-w-0 flex-1 py-2.5 font-medium text-lg leading-tight text-foreground"
         placeholderTextColor={useColor('muted')}
         cursorColor={useColor('accent')}
         onFocus={(event) => {

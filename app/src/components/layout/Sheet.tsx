@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import {
@@ -21,6 +22,12 @@ import { useColor } from '@/theme/colors';
 import { useConfirmDiscard } from '../feedback/useDiscardGuard';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { useHideScreens } from './SheetProvider';
+
+/** The library's background is a focus stop for screen readers. */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View className="pointer-events-none rounded-t-[28px] bg-surface" style={style} />;
+}
 
 interface SheetProps {
   title: string;
@@ -45,6 +52,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
   const backdropColor = useColor('backdrop');
+  useHideScreens();
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedInput || (await confirmDiscard())) onClose();
@@ -82,12 +90,7 @@ export function Sheet({
       accessible={false}
       accessibilityRole="none"
       backdropComponent={renderBackdrop}
-      backgroundStyle={{
-        backgroundColor: useColor('surface'),
-        borderTopLeftRadius: 28,
-        borderTopRightRadius: 28,
-        borderRadius: 0,
-      }}
+      backgroundComponent={SheetBackground}
       handleComponent={null}
       enablePanDownToClose={!hasUnsavedInput}
       keyboardBlurBehavior="restore"

@@ -40,6 +40,7 @@ export const LAB_FIELDS = {
     hint: 'total',
     minimum: 1,
     maximum: 1000,
+    confirmationThreshold: 3,
     units: [
       { id: 'umol/L', symbol: 'µmol/L', factor: 1, decimalCount: 1 },
       { id: 'mg/dL', symbol: 'mg/dL', factor: 17.1, decimalCount: 2 },
@@ -70,6 +71,11 @@ export type LabFieldId = keyof typeof LAB_FIELDS;
 export const ENZYME_FIELD_IDS: readonly string[] = ['ast', 'alt', 'astUpperLimit', 'ggt'];
 
 export const DEFAULT_AST_UPPER_LIMIT = 40;
+
+/** Labs that report glucose in mg/dL use conventional units for bilirubin and albumin too. */
+export function getDefaultLabUnitIds(glucoseUnitId: string): Record<string, string> {
+  return glucoseUnitId === 'mg/dL' ? { bilirubin: 'mg/dL', albumin: 'g/dL' } : {};
+}
 
 export function isLabFieldId(fieldId: string): fieldId is LabFieldId {
   return fieldId in LAB_FIELDS;

@@ -6,6 +6,7 @@ test.each([
   ['185.6 lb', 84.2, WEIGHT, 'lb'],
   ['72.45 kg', 72.45, WEIGHT, 'kg'],
   ['6 ft 0 in', 182.87, HEIGHT, 'ft'],
+  ['112 mg/dL', 6.2, GLUCOSE, 'mg/dL'],
   ['5.6 mmol/L', 100 / 18, GLUCOSE, 'mmol/L'],
 ])('formatQuantity returns %s', (expectedText, value, quantity, unitId) => {
   expect(formatQuantity(value, getUnit(quantity, unitId))).toBe(expectedText);

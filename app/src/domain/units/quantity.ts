@@ -53,8 +53,12 @@ export interface DisplayPart {
   symbol: string;
 }
 
-/** A value that is exact with one more decimal was typed that way, so it reads back the same. */
+/**
+ * A value that is exact with one more decimal was typed that way, so it reads back the same.
+ * A whole-number unit is exempt: 6.2 mmol/L is exactly 111.6 mg/dL, which nobody typed.
+ */
 function getDisplayDecimalCount(value: number, { decimalCount }: Unit): number {
+  if (decimalCount === 0) return 0;
   const isExact = Math.abs(value - roundToDecimals(value, decimalCount + 1)) < 1e-6;
   return isExact ? decimalCount + 1 : decimalCount;
 }

@@ -39,7 +39,8 @@ export function ScreenerQuestionsScreen(): ReactElement {
   usePreventRemove(steps.hasProgress, async ({ data: { action } }) => {
     const isBack = BACK_ACTION_TYPES.includes(action.type);
     if (isBack && stepIndex > 0) steps.showPreviousStep();
-    else if (!isBack || (await confirmDiscard())) navigation.dispatch(action);
+    // Saving the result resets the stack, and loses nothing.
+    else if (action.type === 'RESET' || (await confirmDiscard())) navigation.dispatch(action);
   });
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(question.prompt), [question.prompt]);

@@ -66,3 +66,11 @@ test('the FIB-4 calculator prefills from the latest test', async () => {
 
   expect(screen.getByLabelText('Platelets')).toHaveDisplayValue('200');
 });
+
+test('a bilirubin of 1.2 µmol/L requires confirmation of its unit', async () => {
+  await openBloodTests();
+
+  await addBloodTest({ Bilirubin: '1.2' });
+
+  expect(screen.getByText('Is the unit right?')).toBeOnTheScreen();
+});

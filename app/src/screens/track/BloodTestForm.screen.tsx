@@ -8,6 +8,7 @@ import { Card } from '@/components/Card';
 import { useDiscardGuard } from '@/components/feedback/useDiscardGuard';
 import { useRunWrite } from '@/components/feedback/useRunWrite';
 import { useShowToast } from '@/components/feedback/useShowToast';
+import { useSinglePress } from '@/components/feedback/useSinglePress';
 import { FieldError } from '@/components/fields/Field';
 import { FieldRow } from '@/components/fields/FieldRow';
 import { TestDateField } from '@/components/labs/TestDateField';
@@ -23,7 +24,7 @@ import {
   hasMeasuredValue,
   type BloodTest,
 } from '@/domain/labs/bloodTest';
-import { DEFAULT_AST_UPPER_LIMIT } from '@/domain/labs/labFields';
+import { DEFAULT_AST_UPPER_LIMIT, getDefaultLabUnitIds } from '@/domain/labs/labFields';
 import {
   createValuesFormInput,
   createValuesFormSchema,
@@ -43,10 +44,11 @@ export function BloodTestFormScreen({
   const navigation = useNavigation();
   const { database, haptics, profile } = useServices();
   const today = useToday();
-  const { birthYear } = useProfile();
+  const { birthYear, units } = useProfile();
   const { labUnitIds } = usePreferences();
   const confirmLabValues = useConfirmLabValues();
   const runWrite = useRunWrite();
+  const guardPress = useSinglePress();
   const showToast = useShowToast();
 
   const form = useForm({
@@ -56,7 +58,7 @@ export function BloodTestFormScreen({
       saved ?? {
         localDate: today,
         values: { ageYears: estimateAge(birthYear, today), astUpperLimit: DEFAULT_AST_UPPER_LIMIT },
-        unitIds: labUnitIds,
+        unitIds: { ...getDefaultLabUnitIds(units.glucose), ...labUnitIds },
       },
     ),
   });
@@ -104,7 +106,7 @@ export function BloodTestFormScreen({
       footer={
         <>
           {formError !== undefined && <FieldError message={formError} />}
-          <Button label="Save" isDisabled={form.formState.isSubmitting} onPress={saveTest} />
+          <Button label="Save" onPress={() => guardPress(saveTest)} />
         </>
       }
     >

@@ -1,11 +1,12 @@
 import {
+  advanceTimers,
   fillField,
   pickDateTime,
   pressControl,
   renderApp,
   type TestApp,
 } from '@dev/testing/renderApp';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 async function openTrack(arrange?: (app: TestApp) => unknown) {
   const app = await renderApp({ arrange });
@@ -149,4 +150,25 @@ test('a failed save keeps the sheet and its values', async () => {
   await pressControl('OK');
 
   expect(screen.getByLabelText('Systolic')).toHaveDisplayValue('120');
+});
+
+test('a double tap on Save stores one entry', async () => {
+  const { services } = await openTrack();
+  await pressControl('Add weight');
+  await fillField('Weight', '80');
+  const saveButton = screen.getByRole('button', { name: 'Save' });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await advanceTimers();
+
+  expect(services.database.measurements.weight.listAll()).toHaveLength(1);
+});
+
+test('an open sheet hides the screen behind it from screen readers', async () => {
+  await openTrack();
+
+  await pressControl('Add weight');
+
+  expect(screen.queryByRole('tab', { name: 'Track' })).toBeNull();
 });

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { useRunWrite } from '@/components/feedback/useRunWrite';
 import { useShowToast } from '@/components/feedback/useShowToast';
+import { useSinglePress } from '@/components/feedback/useSinglePress';
 import { DateField, TimeField } from '@/components/fields/DateTimeField';
 import { FieldRow } from '@/components/fields/FieldRow';
 import { QuantityField } from '@/components/fields/QuantityField';
@@ -21,6 +22,7 @@ import {
   createMeasurementFormSchema,
 } from '@/domain/measurements/measurementForm';
 import { DIASTOLIC, SYSTOLIC } from '@/domain/measurements/quantities';
+import type { Draft } from '@/domain/records/record';
 import { useToday } from '@/stores/clock';
 import { useProfile } from '@/stores/useProfile';
 import { useServices } from '@/stores/useServices';
@@ -40,6 +42,7 @@ export function MeasurementSheet({ kind, saved, onClose }: MeasurementSheetProps
   const { clock, database } = useServices();
   const today = useToday();
   const runWrite = useRunWrite();
+  const guardPress = useSinglePress();
   const showToast = useShowToast();
   const saveMeasurement = useSaveMeasurement();
   const { control, formState, handleSubmit } = useForm({
@@ -53,12 +56,13 @@ export function MeasurementSheet({ kind, saved, onClose }: MeasurementSheetProps
   });
   const { field: timeField, fieldState: timeState } = useController({ control, name: 'localTime' });
 
-  const submitForm = handleSubmit((draft) =>
+  function saveDraft(draft: Draft<Measurement>): void {
     runWrite(() => {
       saveMeasurement(draft, saved);
       onClose();
-    }),
-  );
+    });
+  }
+  const submitForm = handleSubmit((draft) => guardPress(() => saveDraft(draft)));
 
   function deleteMeasurement(measurement: Measurement): void {
     runWrite(() => {

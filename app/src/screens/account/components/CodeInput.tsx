@@ -43,7 +43,7 @@ export function CodeInput({ label, code, isInvalid, onChange }: CodeInputProps):
         caretHidden
         selectionColor="transparent"
         // iOS sends no touches, and so offers no Paste, to a view with an opacity below 0.01.
-        className="absolute inset-0 text-transparent opacity-[0.02] outline-none"
+        className="absolute inset-0 text-transparent opacity-[0.02]"
         onChangeText={(text) => onChange(extractCode(text))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -66,7 +66,7 @@ export function Composer({ draft, isCompact }: ComposerProps): ReactElement {
           placeholder="Message"
           multiline
           value={draft.text}
-          className="min-h-11 min-w-0 flex-1 rounded-[22px] bg-surface-secondary px-4 py-3 font-normal text-base leading-tight text-foreground outline-none"
+          className="min-h-11 min-w-0 flex-1 rounded-[22px] bg-surface-secondary px-4 py-3 font-normal text-base leading-tight text-foreground"
           style={{ maxHeight: height * (isCompact ? COMPACT_MAX_HEIGHT_RATIO : MAX_HEIGHT_RATIO) }}
           placeholderTextColor={useColor('muted')}
           cursorColor={useColor('accent')}

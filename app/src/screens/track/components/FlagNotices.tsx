@@ -5,21 +5,11 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { countDaysBetween } from '@/domain/dates/localDate';
-import type { MeasurementKind } from '@/domain/measurements/measurement';
-import { useToday } from '@/stores/clock';
+import { isAdviceCurrent } from '@/domain/measurements/adviceWindow';
+import { useNow } from '@/stores/clock';
 
 import type { MeasurementStatus } from '../hooks/useMeasurementStatus';
 import { FLAG_TONES } from './FlagChip';
-
-/** Advice such as "have sugar now" is wrong for an older reading, which keeps only its chip. */
-const MAX_ADVICE_AGE_DAYS: Record<MeasurementKind, number> = {
-  weight: 30,
-  bp: 7,
-  glucose: 0,
-  alcohol: 7,
-  hr: 0,
-};
 
 export function FlagNotices({
   status: { latest, flags },
@@ -27,8 +17,7 @@ export function FlagNotices({
   status: MeasurementStatus;
 }): ReactElement[] {
   const navigation = useNavigation();
-  const isCurrent =
-    countDaysBetween(latest.localDate, useToday()) <= MAX_ADVICE_AGE_DAYS[latest.kind];
+  const isCurrent = isAdviceCurrent(latest, useNow());
 
   return (isCurrent ? flags : []).map(({ id, severity, linksToWarningSigns }) => {
     const { title, explanation, advice } = FLAG_TEXTS.byFlagId[id];

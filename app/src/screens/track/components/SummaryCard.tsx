@@ -20,6 +20,7 @@ import { MEASUREMENT_APPEARANCES } from '@/theme/measurementAppearance';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { useMeasurementStatus } from '../hooks/useMeasurementStatus';
+import { useWeightTrend } from '../hooks/useWeightTrend';
 import { MeasurementSheet } from '../Measurement.sheet';
 import { FlagChip } from './FlagChip';
 
@@ -29,10 +30,11 @@ export function SummaryCard({ kind }: { kind: MeasurementKind }): ReactElement {
   const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const status = useMeasurementStatus(kind);
-  const { model } = useMeasurementChart(
+  const { measurements, model } = useMeasurementChart(
     kind,
     kind === 'alcohol' ? getAlcoholWeekRange(today) : getTrailingRange(today, FREE_CHART_DAY_COUNT),
   );
+  const weightTrend = useWeightTrend(measurements);
   const { label, icon, tone } = MEASUREMENT_APPEARANCES[kind];
   const [flag] = status?.flags ?? [];
 
@@ -43,7 +45,7 @@ export function SummaryCard({ kind }: { kind: MeasurementKind }): ReactElement {
           <IconBadge icon={icon} tone={tone} />
           <View className="flex-1">
             <Text variant="label">{label}</Text>
-            <Text variant="caption">{status?.caption ?? 'No entries yet'}</Text>
+            <Text variant="caption">{weightTrend ?? status?.caption ?? 'No entries yet'}</Text>
           </View>
         </View>
         {status && (

@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useConfirm } from '@/components/feedback/DialogProvider';
 import { useShowToast } from '@/components/feedback/useShowToast';
+import { isAdviceImmediate } from '@/domain/measurements/adviceWindow';
 import type { Flag } from '@/domain/measurements/flags';
 import type { Measurement } from '@/domain/measurements/measurement';
 import type { Draft } from '@/domain/records/record';
 import { saveMeasurement } from '@/services/measurement.service';
-import { useToday } from '@/stores/clock';
 import { useServices } from '@/stores/useServices';
 import { MEASUREMENT_APPEARANCES } from '@/theme/measurementAppearance';
 
@@ -15,7 +15,6 @@ import { MEASUREMENT_APPEARANCES } from '@/theme/measurementAppearance';
 export function useSaveMeasurement(): (draft: Draft<Measurement>, previous?: Measurement) => void {
   const navigation = useNavigation();
   const services = useServices();
-  const today = useToday();
   const confirm = useConfirm();
   const showToast = useShowToast();
 
@@ -34,10 +33,8 @@ export function useSaveMeasurement(): (draft: Draft<Measurement>, previous?: Mea
     const { flags, hasRemovedAlcoholFreeLog } = saveMeasurement(services, draft, previous);
     services.haptics.playSuccess();
 
-    // Only a reading of today can need action now. The weekly alcohol flag never does.
-    const isActionable = draft.localDate === today && draft.kind !== 'alcohol';
     const flag = flags.find(({ linksToWarningSigns }) => linksToWarningSigns);
-    if (flag && isActionable) void showAdvice(flag);
+    if (flag && isAdviceImmediate(draft, services.clock.getNow())) void showAdvice(flag);
     else if (hasRemovedAlcoholFreeLog)
       showToast('Saved. That day no longer counts as alcohol-free.');
     else showToast(`${MEASUREMENT_APPEARANCES[draft.kind].label} saved`);
