@@ -44,13 +44,24 @@ function createSection(
   }
 }
 
-export function createReport(context: ReportContext, { name, questions }: VisitDetails): Report {
+/** Awaits `yieldToUi` before each section and before the summary. */
+export async function createReport(
+  context: ReportContext,
+  { name, questions }: VisitDetails,
+  yieldToUi: () => Promise<void>,
+): Promise<Report> {
   const { records, range, now, dateFormatter } = context;
   const sectionIds = SECTION_IDS.filter((id) => context.sectionIds.includes(id));
   const adherence = sectionIds.includes('adherence')
     ? calculateAdherence(records, range, now)
     : null;
-  const sections = sectionIds.flatMap((id) => createSection(context, id, adherence) ?? []);
+  const sections: ReportSection[] = [];
+  for (const id of sectionIds) {
+    await yieldToUi();
+    const section = createSection(context, id, adherence);
+    if (section) sections.push(section);
+  }
+  await yieldToUi();
   return {
     facts: listFacts(context, name),
     period: dateFormatter.formatRange(range),

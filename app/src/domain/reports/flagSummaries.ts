@@ -9,14 +9,14 @@ import { listMeasurements, type ReportContext } from './reportRecords';
 
 /** Each title states the flag's rule, which a clinician cannot look up in the app. */
 const FLAG_TITLES: Record<FlagId, string> = {
-  bpElevated: 'Blood pressure from 140/90 mmHg',
-  bpVeryHigh: 'Blood pressure from 180/120 mmHg',
+  bpElevated: 'Blood pressure 140/90 to 179/119 mmHg',
+  bpVeryHigh: 'Blood pressure 180/120 mmHg or higher',
   glucoseHigh: 'Glucose above 11.1 mmol/L (200 mg/dL)',
-  glucoseLow: 'Glucose below 3.9 mmol/L (70 mg/dL)',
+  glucoseLow: 'Glucose 3.0 to 3.8 mmol/L (54 to 69 mg/dL)',
   glucoseVeryLow: 'Glucose below 3.0 mmol/L (54 mg/dL)',
   weightLoss: 'Weight down over 5% within 30 days',
   weightGain: 'Weight up over 5% within 30 days',
-  weightRapidGain: 'Weight up 2.3 kg (5 lb) within 7 days',
+  weightRapidGain: 'Weight up 2.3 kg (5 lb) or more within 7 days',
   alcoholHigh: 'Alcohol above 14 units in 7 days',
 };
 
@@ -30,7 +30,7 @@ function listMeasurementFlags(context: ReportContext, kind: MeasurementKind): Fl
       title: FLAG_TITLES[flag.id],
       detail:
         kind === 'alcohol'
-          ? `Last in the 7 days to ${date}`
+          ? `Most recently in the 7 days to ${date}`
           : `${group.length} of ${formatCount(entries.length, 'reading')}, last on ${date} (${formatMeasurement(entry, context.profile.units)})`,
       isUrgent: flag.severity === 'urgent',
     };
@@ -42,7 +42,7 @@ function listEnzymeFlags({ records, range, dateFormatter }: ReportContext): Flag
     .listRange(range)
     .findLast(({ values }) => hasVeryHighEnzyme([values.ast ?? 0, values.alt ?? 0]));
   if (!test) return [];
-  const detail = `Last in the blood test of ${dateFormatter.formatDate(test.localDate)}`;
+  const detail = `Most recently in the blood test of ${dateFormatter.formatDate(test.localDate)}`;
   return [{ title: 'AST or ALT above 400 U/L', detail, isUrgent: true }];
 }
 

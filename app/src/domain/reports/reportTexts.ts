@@ -8,7 +8,7 @@ export const REPORT_TEXTS = {
   scores: 'Latest scores',
   noScore: 'Not worked out yet',
   flags: 'Flags in this period',
-  noFlags: 'No flagged readings logged.',
+  noFlags: 'No reading in this report is flagged.',
   latestReadings: 'Latest readings',
   medicines: 'Current medicines',
   noMedicines: 'No medicines listed in Sorrel.',

@@ -37,7 +37,7 @@ export function ExportDataScreen(): ReactElement {
             <ListRow
               icon={Package}
               title="Everything"
-              description="One JSON file that Sorrel can import again"
+              description="A JSON file that Sorrel can import"
               onPress={() => runExport(reports.shareJson)}
             />
             <ListRow

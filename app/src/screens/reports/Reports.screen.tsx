@@ -71,7 +71,7 @@ export function ReportsScreen(): ReactElement {
           icon={Download}
           tone="blue"
           title="Export or import"
-          description="All your records as files, free"
+          description="Your records as files"
           onPress={() => navigation.navigate('ExportData')}
         />
       </ListGroup>

@@ -39,13 +39,17 @@ export function createReportService({
       const options = pro.isPro() ? requestedOptions : getFreeReportOptions(toLocalDate(now));
 
       const yieldIfDue = createTimeSlicer();
+      async function yieldToUi(): Promise<void> {
+        await yieldIfDue();
+        if (signal?.aborted) throw new Error('buildReport was aborted');
+      }
+
       const ranges = listIntervalRanges(options.range);
       const intervals: ReportInterval[] = [];
       for (const range of ranges) {
         intervals.push(readInterval(database, range, now));
         onProgress?.(intervals.length / ranges.length);
-        await yieldIfDue();
-        if (signal?.aborted) throw new Error('buildReport was aborted');
+        await yieldToUi();
       }
 
       const context = {
@@ -57,7 +61,7 @@ export function createReportService({
         dateFormatter,
         firstWeekday: locale.firstWeekday,
       };
-      return createReport(context, database.visitDetails.getSnapshot());
+      return createReport(context, database.visitDetails.getSnapshot(), yieldToUi);
     },
 
     async shareReport(report) {

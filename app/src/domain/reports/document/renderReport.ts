@@ -33,18 +33,20 @@ export function renderReport(
         ${createStyleElement(createReportStyles(fonts))}
       </head>
       <body>
-        <header>
-          <div>
-            <h1>${REPORT_TEXTS.title}</h1>
-            <p class="period">${period}</p>
+        <div class="summary">
+          <header>
+            <div>
+              <h1>${REPORT_TEXTS.title}</h1>
+              <p class="period">${period}</p>
+            </div>
+            <dl class="identity">${identity}</dl>
+          </header>
+          ${renderSummary(summary)}
+          <div class="notice">
+            <p>${emptySections}</p>
+            <p>${REPORT_TEXTS.source}</p>
+            <p>${DISCLAIMER_LINE}</p>
           </div>
-          <dl class="identity">${identity}</dl>
-        </header>
-        ${renderSummary(summary)}
-        <div class="notice">
-          <p>${emptySections}</p>
-          <p>${REPORT_TEXTS.source}</p>
-          <p>${DISCLAIMER_LINE}</p>
         </div>
         ${sections.length > 0 && details}
       </body>

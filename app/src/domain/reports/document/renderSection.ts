@@ -4,7 +4,7 @@ import type { ReportColumn, ReportSection, ReportTable } from '../report';
 import { getSectionTitle } from '../reportTexts';
 import { renderChart } from './renderChart';
 
-const MAX_BLOCK_ROW_COUNT = 15;
+const MAX_BLOCK_ROW_COUNT = 12;
 
 function renderBlock(columns: ReportColumn[], rows: string[][]): Html {
   const totalWidth = columns.reduce((sum, { width }) => sum + width, 0);
@@ -52,7 +52,8 @@ export function renderSection(
 ): Html {
   const title = getSectionTitle(id);
   const [firstBlock, ...otherBlocks] = renderBlocks(table);
-  return html`<section>
+  const isShort = otherBlocks.length === 0;
+  return html`<section class="${isShort && 'unbroken'}">
     <div class="unbroken">
       <h2>${title}</h2>
       <p class="muted">${caption}</p>

@@ -45,7 +45,7 @@ function renderMedicine({ name, schedule, percentage, takenCount }: MedicineSumm
   return html`<li>
     <strong>${name}</strong>
     <span>${schedule}</span>
-    <span><strong>${percentage}</strong> ${takenCount}</span>
+    <span>${percentage !== null && html`<strong>${percentage}</strong> · `}${takenCount}</span>
   </li>`;
 }
 
@@ -105,10 +105,6 @@ export function renderSummary({
       flags && renderRows(flags.map(renderFlag), REPORT_TEXTS.noFlags),
     ),
     renderPart(
-      REPORT_TEXTS.latestReadings,
-      latestReadings.length > 0 && renderTiles(latestReadings),
-    ),
-    renderPart(
       REPORT_TEXTS.medicines,
       medicines && renderRows(medicines.map(renderMedicine), REPORT_TEXTS.noMedicines),
     ),
@@ -119,6 +115,10 @@ export function renderSummary({
         html`<ol class="questions">
           ${questionItems}
         </ol>`,
+    ),
+    renderPart(
+      REPORT_TEXTS.latestReadings,
+      latestReadings.length > 0 && renderTiles(latestReadings),
     ),
   ];
   return html`${parts}`;

@@ -20,9 +20,9 @@ const RULES = `
 :root { --text: #10201c; --muted: #55645f; --accent: #0a6b59; --tint: #f1f5f3; --line: #cfd9d5; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { font: 9pt/1.3 Figtree, sans-serif; color: var(--text); overflow-wrap: anywhere; }
+body { padding: 0 1pt; font: 9pt/1.3 Figtree, sans-serif; color: var(--text); overflow-wrap: anywhere; }
 h1 { font-size: 20pt; line-height: 1.15; letter-spacing: -0.3pt; }
-h2 { margin: 11pt 0 4pt; font-size: 11pt; color: var(--accent); break-after: avoid; }
+h2 { margin: 9pt 0 3pt; font-size: 11pt; color: var(--accent); break-after: avoid; }
 h3 { font-size: 9pt; }
 .muted { color: var(--muted); }
 .small { font-size: 8pt; }
@@ -49,16 +49,17 @@ header > div:first-child { flex: none; }
 .danger { color: #fff; background: #b42318; border-color: #b42318; }
 
 .tiles { display: flex; gap: 6pt; }
-.tiles > div { flex: 1; padding: 5pt 9pt; border-radius: 9pt; background: var(--tint); }
+.tiles > div { flex: 1; padding: 4pt 9pt; border-radius: 9pt; background: var(--tint); }
 .tiles strong { font-size: 12pt; }
 .rows { list-style: none; }
-.rows li { display: flex; gap: 10pt; padding: 2.5pt 0; border-top: 0.5pt solid var(--line); }
+.rows li { display: flex; gap: 10pt; padding: 2pt 0; border-top: 0.5pt solid var(--line); }
 .rows li > * { flex: 1; }
-.rows li > :first-child { flex: 0 0 42%; }
+.rows li > :first-child { flex: 0 0 44%; }
 .questions { padding: 6pt 9pt 6pt 26pt; border: 1pt solid var(--accent); border-radius: 9pt; font-size: 10pt; }
 .notice { margin-top: 11pt; font-size: 8pt; color: var(--muted); }
 
-.details { break-before: page; page-break-before: always; }
+/* Almost a page high, in place of a page break: the sections follow a summary that overflows. */
+.summary:not(:last-child) { min-height: 708pt; padding-bottom: 12pt; }
 .details h2 { margin: 0 0 1pt; font-size: 14pt; }
 section { margin-bottom: 16pt; }
 figure { margin-top: 4pt; }
@@ -69,7 +70,7 @@ svg { display: block; width: 100%; height: auto; font-size: 8px; fill: var(--mut
 .line { fill: none; stroke: var(--accent); stroke-width: 1.25; stroke-linejoin: round; stroke-linecap: round; }
 .mark { fill: var(--accent); }
 table { width: 100%; margin-top: 5pt; border-collapse: collapse; table-layout: fixed; font-size: 8.5pt; font-variant-numeric: tabular-nums; }
-th, td { padding: 1.5pt 5pt; text-align: left; vertical-align: top; }
+th, td { padding: 1pt 5pt; text-align: left; vertical-align: top; }
 th { padding-block: 2.5pt; background: var(--tint); border-bottom: 0.75pt solid var(--muted); font-size: 8pt; }
 th span { display: block; font-weight: 400; }
 td { border-bottom: 0.5pt solid var(--line); white-space: pre-line; }

@@ -25,8 +25,16 @@ function getDailyAverage(logs: ActionLog[], range: DateRange): number {
   return roundToDecimals(logs.length / countRangeDays(range), 1);
 }
 
+/** Alcohol-free days are left out together with the alcohol section. */
 export function createHabitSection(context: ReportContext): ReportSection | null {
-  const logs = context.intervals.flatMap(({ actionLogs }) => actionLogs);
+  const intervals = context.intervals.map((interval) => ({
+    ...interval,
+    actionLogs: interval.actionLogs.filter(
+      ({ actionTypeId }) =>
+        actionTypeId !== 'alcoholFree' || context.sectionIds.includes('alcohol'),
+    ),
+  }));
+  const logs = intervals.flatMap(({ actionLogs }) => actionLogs);
   if (logs.length === 0) return null;
 
   const dayCount = countRangeDays(context.range);
@@ -34,16 +42,19 @@ export function createHabitSection(context: ReportContext): ReportSection | null
   return {
     id: 'habits',
     caption,
-    chart: createIntervalChart(context, {
-      legend: 'Habits logged a day, on average',
-      summary: `Habits chart. ${caption}`,
-      minAxisSpan: 4,
-      formatAxisValue: String,
-      getBar({ actionLogs, range }) {
-        const value = getDailyAverage(actionLogs, range);
-        return { value, label: `${value} a day` };
+    chart: createIntervalChart(
+      { ...context, intervals },
+      {
+        legend: 'Habits logged a day, on average',
+        summary: `Habits chart. ${caption}`,
+        minAxisSpan: 4,
+        formatAxisValue: String,
+        getBar({ actionLogs, range }) {
+          const value = getDailyAverage(actionLogs, range);
+          return { value, label: `${value} a day` };
+        },
       },
-    }),
+    ),
     table: {
       columns: [
         { label: 'Habit', width: 4 },

@@ -15,7 +15,7 @@ function PagesIllustration(): ReactElement {
   const accentColor = useColor('hero-accent');
   return (
     <View aria-hidden>
-      <Svg width={84} height={100} viewBox="0 0 84 100">
+      <Svg width={67} height={80} viewBox="0 0 84 100">
         <Rect
           x={16}
           y={8}
@@ -47,19 +47,21 @@ export function ReportHeroCard({ range }: { range: DateRange }): ReactElement {
   const { dateFormatter } = useServices();
   const isLargeText = useIsLargeText();
   return (
-    <HeroCard className="flex-row items-center">
-      <View className="flex-1 gap-1">
-        <Text variant="heading" role="heading" className="text-hero-foreground">
-          For your doctor
-        </Text>
-        <Text variant="caption" className="text-hero-muted">
-          A one-page summary, then your charts and readings.
-        </Text>
-        <Text variant="caption" className="pt-1 font-semibold text-hero-accent">
-          {dateFormatter.formatRange(range)}
-        </Text>
+    <HeroCard className="gap-1">
+      <View className="flex-row gap-3">
+        <View className="flex-1 gap-1">
+          <Text variant="heading" role="heading" className="text-hero-foreground">
+            For your doctor
+          </Text>
+          <Text variant="caption" className="text-hero-muted">
+            A one-page summary, then your charts and readings.
+          </Text>
+        </View>
+        {!isLargeText && <PagesIllustration />}
       </View>
-      {!isLargeText && <PagesIllustration />}
+      <Text variant="label" className="text-hero-accent">
+        {dateFormatter.formatRange(range)}
+      </Text>
     </HeroCard>
   );
 }

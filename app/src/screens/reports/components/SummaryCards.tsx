@@ -51,11 +51,6 @@ export function SummaryCards({
           {flags.length === 0 && <Text variant="caption">{REPORT_TEXTS.noFlags}</Text>}
         </DetailCard>
       )}
-      {latestReadings.length > 0 && (
-        <DetailCard icon={Activity} tone="blue" title={REPORT_TEXTS.latestReadings}>
-          <FactGrid facts={latestReadings} />
-        </DetailCard>
-      )}
       {medicines && (
         <DetailCard {...SECTION_APPEARANCES.adherence} title={REPORT_TEXTS.medicines}>
           {medicines.map((medicine) => (
@@ -75,6 +70,11 @@ export function SummaryCards({
       {questions.length > 0 && (
         <DetailCard icon={Stethoscope} title={REPORT_TEXTS.questions}>
           <BulletList items={questions} isOrdered />
+        </DetailCard>
+      )}
+      {latestReadings.length > 0 && (
+        <DetailCard icon={Activity} tone="blue" title={REPORT_TEXTS.latestReadings}>
+          <FactGrid facts={latestReadings} />
         </DetailCard>
       )}
     </>

@@ -13,6 +13,8 @@ import type {
 import { REPORT_TEXTS } from '@/domain/reports/reportTexts';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 
+const MAX_HALF_WIDTH_LENGTH = 16;
+
 /** A title with a value at its trailing edge, above captions. */
 function SummaryRow({
   title,
@@ -54,7 +56,13 @@ export function ScoreRow({ score: { name, result } }: { score: ScoreSummary }): 
       <Text variant="caption" className="text-foreground">
         {result.date}
       </Text>
-      <Text variant="caption">{result.inputs.join(' · ')}</Text>
+      <View className="flex-row flex-wrap gap-1 py-1">
+        {result.inputs.map((input) => (
+          <View key={input} className="max-w-full rounded-lg bg-surface-secondary px-2 py-0.5">
+            <Text variant="caption">{input}</Text>
+          </View>
+        ))}
+      </View>
       <Text variant="footnote">{result.notes.join('. ')}</Text>
     </SummaryRow>
   );
@@ -99,7 +107,11 @@ export function FactGrid({
   return (
     <View className="flex-row flex-wrap gap-y-3">
       {facts.map(({ label, value, caption }) => (
-        <View key={label} accessible className={isLargeText ? 'w-full' : 'w-1/2 pr-2'}>
+        <View
+          key={label}
+          accessible
+          className={isLargeText || value.length > MAX_HALF_WIDTH_LENGTH ? 'w-full' : 'w-1/2 pr-2'}
+        >
           <Text variant="caption">{label}</Text>
           <Text variant={valueVariant}>{value}</Text>
           {caption !== undefined && <Text variant="footnote">{caption}</Text>}

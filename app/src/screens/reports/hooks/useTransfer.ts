@@ -65,7 +65,7 @@ export function useTransfer(): Transfer {
     const date = dateFormatter.formatDate(toLocalDate(new Date(file.exportedAt)));
     const isConfirmed = await confirm({
       title: `Import ${formatCount(countRecords(file.records), 'record')}?`,
-      body: `They were exported on ${date}. They’ll be added to the records on this phone, so import only your own.`,
+      body: `This file is from ${date}. It will be added to the records on this phone, so import only your own.`,
       confirmLabel: 'Import',
     });
     if (!isConfirmed) return;
