@@ -47,6 +47,9 @@ export function ListScreen<Item extends { id: string }>({
           paddingBottom: SCREEN_PADDING + (footer ? 0 : bottomInset),
         }}
         maintainVisibleContentPosition={{ disabled: true }}
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
         onEndReached={onEndReached}
       />
       {footer && <ScreenFooter>{footer}</ScreenFooter>}
