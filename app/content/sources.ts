@@ -93,8 +93,9 @@ export const SOURCES = {
     url: 'https://cirrhosiscare.ca/category/patient-caregiver/',
   },
   cirrhosisNutrition: {
-    publisher: 'PubMed Central, PMC11299976',
-    topic: 'Protein, energy and meal timing in cirrhosis',
+    publisher:
+      'European Association for the Study of the Liver and American Association for the Study of Liver Diseases',
+    topic: 'Guidance on nutrition in cirrhosis (2019 and 2021)',
     url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC11299976/table/T10',
   },
   coffeeCancer: {
@@ -188,8 +189,8 @@ export const SOURCES = {
     url: 'https://doi.org/10.1016/j.cgh.2009.05.033',
   },
   supplementInjury: {
-    publisher: 'PubMed Central, PMC9892270',
-    topic: 'Liver injury from supplements',
+    publisher: 'US Drug-Induced Liver Injury Network',
+    topic: 'Liver injury linked to turmeric (2023)',
     url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC9892270/',
   },
   supplementReview: {

@@ -17,7 +17,7 @@ export function ArticleRow({ articleId }: { articleId: ArticleId }): ReactElemen
       icon={BookOpen}
       tone={CATEGORY_TONES[article.category]}
       title={article.title}
-      description={`${article.summary} · ${getReadingMinutes(article)}\u00a0min\u00a0read`}
+      description={`${getReadingMinutes(article)} min read · ${article.summary}`}
       // From another article, `navigate` would replace that screen's parameters.
       onPress={() => navigation.dispatch(StackActions.push('Article', { articleId }))}
     />

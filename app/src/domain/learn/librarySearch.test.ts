@@ -24,6 +24,10 @@ test('a typed question finds its answer', () => {
   expect(searchLibrary('can I take ibuprofen?').faqItems[0]?.id).toBe('can-i-take-ibuprofen');
 });
 
+test('a query in other words finds its answer', () => {
+  expect(searchLibrary('took too much paracetamol').faqItems[0]?.id).toBe('too-much-paracetamol');
+});
+
 test.each(['', '   ', '(*?', 'xylophone'])('"%s" finds nothing', (query) => {
   expect(searchLibrary(query)).toEqual({ articles: [], faqItems: [] });
 });

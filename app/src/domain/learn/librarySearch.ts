@@ -1,10 +1,12 @@
-import MiniSearch, { type SearchOptions } from 'minisearch';
+import MiniSearch, { type SearchOptions, type SearchResult } from 'minisearch';
 
 import { getFullText, type Article } from './article';
 import type { FaqItem } from './faq';
 
 const MAX_RESULT_COUNT = 6;
 const MIN_PREFIX_LENGTH = 3;
+/** A shorter term is one edit away from unrelated words: "alt" and "salt". */
+const MIN_FUZZY_LENGTH = 5;
 const STOP_WORDS = new Set(
   'a an and are can do does for how i if in is it me my of on or should the to what with'.split(
     ' ',
@@ -13,7 +15,7 @@ const STOP_WORDS = new Set(
 /** Tried in order until one matches: every term, every term with typos, any term. */
 const SEARCH_STRATEGIES: SearchOptions[] = [
   { combineWith: 'AND' },
-  { combineWith: 'AND', fuzzy: 0.2 },
+  { combineWith: 'AND', fuzzy: (term) => term.length >= MIN_FUZZY_LENGTH && 0.2 },
   { combineWith: 'OR' },
 ];
 
@@ -54,6 +56,14 @@ function createIndex(documents: SearchDocument[]): MiniSearch<SearchDocument> {
   return index;
 }
 
+function searchIndex(index: MiniSearch<SearchDocument>, query: string): SearchResult[] {
+  for (const strategy of SEARCH_STRATEGIES) {
+    const matches = index.search(query, strategy);
+    if (matches.length > 0) return matches.slice(0, MAX_RESULT_COUNT);
+  }
+  return [];
+}
+
 /** Builds the indexes, and returns a function that lists the best matches of a query first. */
 export function createLibrarySearch<A extends Article, F extends FaqItem>(
   articles: readonly A[],
@@ -76,17 +86,8 @@ export function createLibrarySearch<A extends Article, F extends FaqItem>(
     })),
   );
 
-  return (query) => {
-    for (const strategy of SEARCH_STRATEGIES) {
-      const articleMatches = articleIndex.search(query, strategy).slice(0, MAX_RESULT_COUNT);
-      const faqMatches = faqIndex.search(query, strategy).slice(0, MAX_RESULT_COUNT);
-      if (articleMatches.length + faqMatches.length > 0) {
-        return {
-          articles: articleMatches.flatMap(({ id }) => articles[id] ?? []),
-          faqItems: faqMatches.flatMap(({ id }) => faqItems[id] ?? []),
-        };
-      }
-    }
-    return { articles: [], faqItems: [] };
-  };
+  return (query) => ({
+    articles: searchIndex(articleIndex, query).flatMap(({ id }) => articles[id] ?? []),
+    faqItems: searchIndex(faqIndex, query).flatMap(({ id }) => faqItems[id] ?? []),
+  });
 }

@@ -65,9 +65,7 @@ test('Back from a related article returns to the first article', async () => {
   await pressControl('Start here');
   await pressControl(/^Your FIB-4 score/);
   await pressControl('Back');
-  expect(
-    screen.getByRole('heading', { name: 'Understanding your liver blood test' }),
-  ).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Your liver blood test' })).toBeOnTheScreen();
 });
 
 test('a topic page under two of an article’s codes is listed once', async () => {

@@ -21,7 +21,7 @@ const VOICE_BUTTON_STATES = {
   idle: { icon: Volume2, label: 'Listen', color: 'accent', className: 'bg-accent/12' },
   speaking: { icon: Square, label: 'Stop', color: 'accent-foreground', className: 'bg-accent' },
   locked: {
-    icon: Lock,
+    icon: Volume2,
     label: 'Listen with Pro',
     color: 'muted',
     className: 'bg-surface-secondary',
@@ -63,6 +63,11 @@ export function FaqRow({
           onPress={toggleSpeech}
         >
           <Icon icon={voiceButton.icon} color={voiceButton.color} />
+          {isVoiceLocked && !isSpeaking && (
+            <View className="absolute -right-1 -bottom-1 rounded-full bg-surface p-1">
+              <Icon icon={Lock} color="muted" size={12} />
+            </View>
+          )}
         </Pressable>
         <Pressable
           aria-expanded={isExpanded}

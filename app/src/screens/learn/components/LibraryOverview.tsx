@@ -52,7 +52,7 @@ export function LibraryOverview(): ReactElement {
         drawing={CookingPotDrawing}
         tone="orange"
         title="Recipes"
-        description="Liver-friendly meals for every day"
+        description="Liver-friendly meals to cook at home"
         onPress={() => navigation.navigate('Recipes')}
       />
       <HouseAdCard />
