@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 
+import type { BandTone } from '@/domain/calculators/bandTones';
 import { clampValue } from '@/domain/numbers/precision';
 import { useColor } from '@/theme/colors';
-import type { BandTone } from '@/theme/scoreAppearance';
 
 const WIDTH = 272;
 const HEIGHT = 156;

@@ -1,4 +1,5 @@
 import { BAND_LABELS, CALCULATOR_TEXTS } from '@content/calculatorTexts';
+import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
@@ -7,6 +8,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
+import { BAND_TONES, type BandTone } from '@/domain/calculators/bandTones';
 import type { CalculatorKind, Score } from '@/domain/calculators/calculation';
 
 import type { Appearance } from './actionAppearance';
@@ -17,14 +19,19 @@ export const CALCULATOR_APPEARANCES: Record<CalculatorKind, Appearance> = {
   bmi: { label: CALCULATOR_TEXTS.bmi.name, icon: PersonStanding, tone: 'blue' },
 };
 
-export type BandTone = 'success' | 'warning' | 'danger';
+function createBandAppearance(
+  band: Score['band'],
+  icon: LucideIcon,
+): Appearance & { tone: BandTone } {
+  return { label: BAND_LABELS[band], icon, tone: BAND_TONES[band] };
+}
 
-export const BAND_APPEARANCES: Record<Score['band'], Appearance & { tone: BandTone }> = {
-  low: { label: BAND_LABELS.low, icon: CircleCheck, tone: 'success' },
-  indeterminate: { label: BAND_LABELS.indeterminate, icon: CircleQuestionMark, tone: 'warning' },
-  high: { label: BAND_LABELS.high, icon: TriangleAlert, tone: 'danger' },
-  underweight: { label: BAND_LABELS.underweight, icon: CircleAlert, tone: 'warning' },
-  normal: { label: BAND_LABELS.normal, icon: CircleCheck, tone: 'success' },
-  overweight: { label: BAND_LABELS.overweight, icon: CircleAlert, tone: 'warning' },
-  obese: { label: BAND_LABELS.obese, icon: TriangleAlert, tone: 'danger' },
+export const BAND_APPEARANCES = {
+  low: createBandAppearance('low', CircleCheck),
+  indeterminate: createBandAppearance('indeterminate', CircleQuestionMark),
+  high: createBandAppearance('high', TriangleAlert),
+  underweight: createBandAppearance('underweight', CircleAlert),
+  normal: createBandAppearance('normal', CircleCheck),
+  overweight: createBandAppearance('overweight', CircleAlert),
+  obese: createBandAppearance('obese', TriangleAlert),
 };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { LocalDate } from '../dates/localDate';
-import { LAB_FIELDS } from '../labs/labFields';
+import { LAB_FIELDS, labUnitIdsSchema } from '../labs/labFields';
 import { datedRecordSchema, timestampSchema, type OmitFields } from '../records/record';
 import { AGE, HEIGHT, WEIGHT } from '../units/bodyQuantities';
 import { createValueSchema, type Quantity } from '../units/quantity';
@@ -42,7 +42,7 @@ const INPUTS_SCHEMAS = {
 const baseSchema = datedRecordSchema.extend({
   result: z.number(),
   /** The unit in which each lab input was typed, by field id. */
-  labUnitIds: z.record(z.string(), z.string()),
+  labUnitIds: labUnitIdsSchema,
   createdAt: timestampSchema,
 });
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { datedRecordSchema } from '../records/record';
 import { AGE } from '../units/bodyQuantities';
 import { createValueSchema } from '../units/quantity';
-import { LAB_FIELDS } from './labFields';
+import { LAB_FIELDS, labUnitIdsSchema } from './labFields';
 
 /** The values that a lab or a scan measures, in display order. */
 export const MEASURED_FIELD_IDS = [
@@ -38,6 +38,6 @@ export const bloodTestSchema = datedRecordSchema.extend({
   /** Canonical values. */
   values: bloodTestValuesSchema.refine(hasMeasuredValue, { error: 'values has no measured value' }),
   /** The report's own unit of each lab field, by field id. */
-  unitIds: z.record(z.string(), z.string()),
+  unitIds: labUnitIdsSchema,
 });
 export type BloodTest = z.infer<typeof bloodTestSchema>;

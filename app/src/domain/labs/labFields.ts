@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { formatQuantity, getUnit, type Quantity } from '../units/quantity';
 
 const ENZYME_UNITS = [
@@ -78,8 +80,20 @@ export function getDefaultLabUnitIds(glucoseUnitId: string): Record<string, stri
 }
 
 export function isLabFieldId(fieldId: string): fieldId is LabFieldId {
-  return fieldId in LAB_FIELDS;
+  return Object.hasOwn(LAB_FIELDS, fieldId);
 }
+
+/** A unit id for each of some lab field ids. */
+export const labUnitIdsSchema = z
+  .record(z.string(), z.string())
+  .refine(
+    (unitIds) =>
+      Object.entries(unitIds).every(
+        ([fieldId, unitId]) =>
+          isLabFieldId(fieldId) && LAB_FIELDS[fieldId].units.some(({ id }) => id === unitId),
+      ),
+    { error: 'A key is not a lab field id, or its value is not a unit id of that field' },
+  );
 
 /** Returns "Platelets 2.5 ×10⁹/L" for each canonical value that suggests the wrong unit. */
 export function listImplausibleValues(values: Record<string, number | null>): string[] {

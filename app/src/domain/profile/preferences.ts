@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { labUnitIdsSchema } from '../labs/labFields';
 import { timestampSchema } from '../records/record';
 
 /** Choices and acknowledgements that belong to one device. */
@@ -8,7 +9,7 @@ export const preferencesSchema = z.object({
   disclaimerAcceptedAt: timestampSchema.nullable(),
   hasSeenWithdrawalWarning: z.boolean(),
   /** The unit last used for each lab field, by field id. */
-  labUnitIds: z.record(z.string(), z.string()),
+  labUnitIds: labUnitIdsSchema,
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

@@ -1,6 +1,7 @@
 import { BAND_LABELS, CALCULATOR_TEXTS, CAUTION_TEXTS } from '@content/calculatorTexts';
 import { CURRENT_QUESTIONNAIRE, getQuestionnaire } from '@content/screener/questionnaires';
 
+import { BAND_TONES } from '../calculators/bandTones';
 import {
   CALCULATOR_FIELDS,
   CALCULATOR_KINDS,
@@ -17,18 +18,8 @@ import { formatAnswer, listApplicableQuestions } from '../screener/answers';
 import { listCaveats } from '../screener/scoring';
 import type { ScreenerResult } from '../screener/screenerResult';
 import { formatQuantity, getUnit, type Quantity } from '../units/quantity';
-import type { ReportTone, ScoreSummary } from './report';
+import type { ScoreSummary } from './report';
 import type { ReportContext } from './reportRecords';
-
-const BAND_TONES: Record<Score['band'], ReportTone> = {
-  low: 'success',
-  indeterminate: 'warning',
-  high: 'danger',
-  underweight: 'warning',
-  normal: 'success',
-  overweight: 'warning',
-  obese: 'danger',
-};
 
 /** The cautions that change how a clinician reads the score. The others address the patient. */
 const REPORTED_CAUTION_IDS: CautionId[] = ['under35', 'over65'];

@@ -5,6 +5,7 @@ import {
   REVIEW_NOTE,
 } from '@content/recipes/guide';
 
+import type { EmbeddedFonts } from '../../html/fontFaces';
 import { createStyleElement, html, type Html } from '../../html/html';
 import { calculateNutrition } from '../nutrition';
 import type { Recipe } from '../recipe';
@@ -18,7 +19,7 @@ import {
   type LabelledValue,
 } from '../recipeText';
 import { renderPicture } from './pictureHtml';
-import { createRecipeCss, type EmbeddedFonts } from './recipeStyles';
+import { createRecipeCss } from './recipeStyles';
 
 function renderValues(values: LabelledValue[]): Html[] {
   return values.map(

@@ -1,8 +1,4 @@
-/** Figtree as base64 TrueType. */
-export interface EmbeddedFonts {
-  regular: string;
-  bold: string;
-}
+import { createFontFaces, type EmbeddedFonts } from '../../html/fontFaces';
 
 /** The colors are the light theme's. A `tone-*` class sets the color of a chapter. */
 const RECIPE_CSS = `
@@ -45,10 +41,6 @@ ul, ol { list-style: none; }
 .small-print { margin-top: 8pt; color: #55645f; font-size: 8.5pt; }
 `;
 
-function createFontFace(weight: number, base64: string): string {
-  return `@font-face { font-family: Figtree; font-weight: ${weight}; src: url(data:font/ttf;base64,${base64}); }`;
-}
-
-export function createRecipeCss({ regular, bold }: EmbeddedFonts): string {
-  return createFontFace(400, regular) + createFontFace(700, bold) + RECIPE_CSS;
+export function createRecipeCss(fonts: EmbeddedFonts): string {
+  return createFontFaces(fonts) + RECIPE_CSS;
 }

@@ -1,17 +1,18 @@
 import { DISCLAIMER_LINE } from '@content/disclaimer';
 
 import type { DateFormatter } from '../../dates/dateFormatter';
+import type { EmbeddedFonts } from '../../html/fontFaces';
 import { createStyleElement, html } from '../../html/html';
 import type { Report } from '../report';
 import { formatEmptySections, REPORT_TEXTS } from '../reportTexts';
 import { renderSection } from './renderSection';
 import { renderSummary } from './renderSummary';
-import { createReportStyles, type ReportFonts } from './reportStyles';
+import { createReportStyles } from './reportStyles';
 
 /** Returns a self-contained HTML document: the summary page, then the sections. */
 export function renderReport(
   { facts, period, summary, sections, emptySectionIds }: Report,
-  { fonts, dateFormatter }: { fonts: ReportFonts; dateFormatter: DateFormatter },
+  { fonts, dateFormatter }: { fonts: EmbeddedFonts; dateFormatter: DateFormatter },
 ): string {
   const identity = facts.map(
     ({ label, value }) =>

@@ -1,14 +1,6 @@
 import { DISCLAIMER_LINE } from '@content/disclaimer';
 
-/** Figtree 400 and 700, as base64-encoded TrueType. */
-export interface ReportFonts {
-  regular: string;
-  bold: string;
-}
-
-function createFontFace(weight: number, base64: string): string {
-  return `@font-face { font-family: Figtree; font-weight: ${weight}; src: url(data:font/ttf;base64,${base64}); }`;
-}
+import { createFontFaces, type EmbeddedFonts } from '../../html/fontFaces';
 
 // The colors are the light theme's. No meaning depends on a color or a background, so that the
 // pages survive a grayscale printer. Only Chromium prints the margin boxes of `@page`.
@@ -77,6 +69,6 @@ td { border-bottom: 0.5pt solid var(--line); white-space: pre-line; }
 td.value { font-weight: 700; }
 `;
 
-export function createReportStyles({ regular, bold }: ReportFonts): string {
-  return createFontFace(400, regular) + createFontFace(700, bold) + RULES;
+export function createReportStyles(fonts: EmbeddedFonts): string {
+  return createFontFaces(fonts) + RULES;
 }

@@ -1,0 +1,14 @@
+import type { Score } from './calculation';
+
+export type BandTone = 'success' | 'warning' | 'danger';
+
+/** How much attention each band asks for, on screen and in print. */
+export const BAND_TONES: Record<Score['band'], BandTone> = {
+  low: 'success',
+  indeterminate: 'warning',
+  high: 'danger',
+  underweight: 'warning',
+  normal: 'success',
+  overweight: 'warning',
+  obese: 'danger',
+};
