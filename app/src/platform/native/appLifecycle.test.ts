@@ -1,5 +1,5 @@
 import { reloadAppAsync } from 'expo';
-import { getCalendars } from 'expo-localization';
+import { getCalendars, type Calendar } from 'expo-localization';
 import { AppState } from 'react-native';
 
 import { createNativeAppLifecycle } from './appLifecycle';
@@ -9,7 +9,7 @@ jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn() }));
 
 function setDeviceTimeZone(timeZone: string) {
-  jest.mocked(getCalendars).mockReturnValue([{ timeZone }] as ReturnType<typeof getCalendars>);
+  jest.mocked(getCalendars).mockReturnValue([{ timeZone } as Calendar]);
 }
 
 test.each([
