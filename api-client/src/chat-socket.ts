@@ -93,12 +93,18 @@ function createSocket({ baseUrl, getToken }: ClientOptions): Socket {
     forceNew: true,
     timeout: REQUEST_TIMEOUT_MS,
     auth: (sendAuth) => {
+      const { engine } = socket.io;
       Promise.resolve()
         .then(getToken)
         .then(
-          (token) => sendAuth({ token: token ?? '' } satisfies SocketAuth),
+          (token) => {
+            // After a reconnection, this would be the new engine's second CONNECT, which is refused.
+            if (socket.io.engine === engine) {
+              sendAuth({ token: token ?? '' } satisfies SocketAuth);
+            }
+          },
           // An unreadable token is not a refused one: closing the transport schedules a retry.
-          () => socket.io.engine.close(),
+          () => engine.close(),
         );
     },
   });
