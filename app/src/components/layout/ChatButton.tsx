@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { isPending } from '@/domain/chat/outbox';
 import { formatCount } from '@/domain/text/formatCount';
+import { useAccount } from '@/stores/useAccount';
 import { useServices } from '@/stores/useServices';
 import { useSnapshot } from '@/stores/useSnapshot';
 import { useUnreadReplyCount } from '@/stores/useUnreadReplyCount';
@@ -31,15 +32,18 @@ function Badge({ text, className }: { text: string; className: string }): ReactE
   );
 }
 
-/** Opens Chat. Its badge shows a failed message, or else the count of unread replies. */
+/** Opens Chat. Its badge shows a failed message or an expired session, or else the unread count. */
 export function ChatButton(): ReactElement {
   const navigation = useNavigation();
   const unreadCount = useUnreadReplyCount();
   const hasFailedMessage = !useSnapshot(useServices().database.chatOutbox).every(isPending);
+  const isSessionExpired = useAccount()?.isSessionExpired ?? false;
+  const needsAttention = hasFailedMessage || isSessionExpired;
   const labelParts = [
     'Chat',
     unreadCount > 0 && formatCount(unreadCount, 'unread reply', 'unread replies'),
     hasFailedMessage && 'a message wasn’t sent',
+    isSessionExpired && 'your sign-in has expired',
   ];
 
   return (
@@ -49,8 +53,10 @@ export function ChatButton(): ReactElement {
         accessibleLabel={labelParts.filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('Chat')}
       />
-      {hasFailedMessage && <Badge text="!" className="bg-danger" />}
-      {!hasFailedMessage && unreadCount > 0 && (
+      {needsAttention && (
+        <Badge text="!" className={hasFailedMessage ? 'bg-danger' : 'bg-warning'} />
+      )}
+      {!needsAttention && unreadCount > 0 && (
         <Badge
           text={unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(unreadCount)}
           className="bg-accent"

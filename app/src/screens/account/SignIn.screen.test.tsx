@@ -37,6 +37,24 @@ test('a timeout offers to try again', async () => {
   expect(screen.getByText('Check your email')).toBeOnTheScreen();
 });
 
+test.each(['rate_limited', 'timeout'] as const)(
+  'a code that has already arrived signs in after %s',
+  async (errorCode) => {
+    await submitEmail('ada@example.com', new ApiError(errorCode, 'Simulated'));
+
+    await pressControl('I already have a code');
+    await fillField('Sign-in code', '123456');
+
+    expect(await screen.findByText('Before you write')).toBeOnTheScreen();
+  },
+);
+
+test('"I already have a code" is not offered when the email could not be sent', async () => {
+  await submitEmail('ada@example.com', new ApiError('mail_unavailable', 'Simulated'));
+
+  expect(screen.queryByText('I already have a code')).not.toBeOnTheScreen();
+});
+
 test('a new code can be requested after 30 seconds', async () => {
   const { adapters, server } = await submitEmail('ada@example.com');
   adapters.clock.setNow(new Date('2027-01-15T09:00:30'));

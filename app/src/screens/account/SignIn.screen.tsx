@@ -31,6 +31,8 @@ export function SignInScreen(): ReactElement {
   });
   const codeRequest = useMutation({ mutationFn: services.account.requestCode });
   const hasFailed = codeRequest.isError && !hasErrorCode(codeRequest.error, 'invalid_request');
+  // An earlier request, or the one that timed out, may have sent a code that is still valid.
+  const mayHaveCode = hasErrorCode(codeRequest.error, 'rate_limited', 'timeout');
 
   async function confirmAddress(email: string): Promise<boolean> {
     const hasUnsentMessages = services.database.chatOutbox.getSnapshot().length > 0;
@@ -53,6 +55,10 @@ export function SignInScreen(): ReactElement {
         }
       },
     });
+  });
+
+  const openCodeScreen = handleSubmit(async ({ email }) => {
+    if (await confirmAddress(email)) navigation.navigate('SignInCode', { email });
   });
 
   return (
@@ -85,6 +91,9 @@ export function SignInScreen(): ReactElement {
           onSubmitEditing={() => requestCode()}
         />
       </Card>
+      {mayHaveCode && (
+        <Button variant="text" label="I already have a code" onPress={openCodeScreen} />
+      )}
       <Footnote icon={LockKeyhole}>
         We use your address only to send the code. The clinical team never sees it.
       </Footnote>

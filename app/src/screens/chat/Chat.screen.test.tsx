@@ -127,6 +127,16 @@ test('reading a reply clears the unread badge', async () => {
   expect(screen.getByRole('button', { name: 'Chat' })).toBeOnTheScreen();
 });
 
+test('an expired session marks the chat button and its accessible name', async () => {
+  const { server } = await renderSignedInApp();
+
+  act(() => server.expireSessions());
+  await advanceTimers();
+
+  expect(screen.getByRole('button', { name: 'Chat, your sign-in has expired' })).toBeOnTheScreen();
+  expect(screen.getByText('!', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 test('a press on the reply notification opens the reply', async () => {
   const { adapters, server, services } = await renderSignedInApp();
   await act(async () => {
