@@ -139,6 +139,22 @@ test('a close is refused when a message arrives behind the dialog', async ({
   await expect(threadPage.getByText('Not closed: a new message arrived.')).toBeVisible();
 });
 
+test('a new thread shows the patient’s previous thread on request', async ({
+  threadPage,
+  patient,
+}) => {
+  await closeThread(threadPage);
+  await expect(getQueueRow(threadPage, patient.name)).toBeHidden();
+  await patient.sendMessage('And ibuprofen?');
+  await openThread(threadPage, patient.name);
+  await expect(getConsoleMessages(threadPage)).not.toContainText(QUESTION);
+
+  await getButton(threadPage, 'Show previous thread').click();
+
+  await expect(getConsoleMessages(threadPage)).toContainText(QUESTION);
+  await expect(getConsoleMessages(threadPage)).toContainText('And ibuprofen?');
+});
+
 test('a colleague takes over a thread and releases it', async ({
   threadPage,
   browser,

@@ -6,7 +6,7 @@ import {
   mergeThread,
   prependPage,
 } from '../src/domain/conversation';
-import { buildConversation, buildMessage, buildThread } from './support/records';
+import { buildConversation, buildHistory, buildMessage, buildThread } from './support/records';
 
 test.each([
   { name: 'appends the next message', sequence: 3, expected: [1, 2, 3] },
@@ -28,11 +28,7 @@ test('mergeThread ignores an older version', () => {
 });
 
 test('prependPage skips messages that are already loaded', () => {
-  const page = {
-    thread: buildThread(),
-    messages: [buildMessage(1), buildMessage(2)],
-    hasMore: false,
-  };
+  const page = buildHistory({ messages: [buildMessage(1), buildMessage(2)] });
 
   expect(
     prependPage(buildConversation([2, 3]), page).messages.map(({ sequence }) => sequence),

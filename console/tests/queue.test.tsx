@@ -7,6 +7,8 @@ import { findNextThread } from '../src/domain/queue';
 import { buildThread } from './support/records';
 import { createFakes, renderSignedIn } from './support/renderConsole';
 
+const NOW = new Date('2027-01-15T10:00:00Z');
+
 test('findNextThread skips excluded threads and those of a colleague', () => {
   const threads = [
     buildThread({ id: 'a' }),
@@ -14,7 +16,39 @@ test('findNextThread skips excluded threads and those of a colleague', () => {
     buildThread({ id: 'c' }),
   ];
 
-  expect(findNextThread(threads, 'clinician-1', ['a'])?.id).toBe('c');
+  expect(findNextThread(threads, 'clinician-1', ['a'], NOW)?.id).toBe('c');
+});
+
+test.each([
+  { name: 'is urgent', overrides: { isUrgent: true }, expectedId: 'a' },
+  { name: 'has waited 24 h', overrides: { waitingSince: '2027-01-14T10:00:00Z' }, expectedId: 'a' },
+  {
+    name: 'has waited 23 h 59 min',
+    overrides: { waitingSince: '2027-01-14T10:01:00Z' },
+    expectedId: undefined,
+  },
+])(
+  'findNextThread returns $expectedId when a colleague’s thread $name',
+  ({ overrides, expectedId }) => {
+    const threads = [buildThread({ id: 'a', assigneeId: 'clinician-2', ...overrides })];
+
+    expect(findNextThread(threads, 'clinician-1', [], NOW)?.id).toBe(expectedId);
+  },
+);
+
+test('findNextThread prefers an unassigned thread to a colleague’s urgent thread', () => {
+  const threads = [
+    buildThread({ id: 'a', assigneeId: 'clinician-2', isUrgent: true }),
+    buildThread({ id: 'b' }),
+  ];
+
+  expect(findNextThread(threads, 'clinician-1', [], NOW)?.id).toBe('b');
+});
+
+test('findNextThread skips a colleague’s urgent thread that is excluded', () => {
+  const threads = [buildThread({ id: 'a', assigneeId: 'clinician-2', isUrgent: true })];
+
+  expect(findNextThread(threads, 'clinician-1', ['a'], NOW)).toBeUndefined();
 });
 
 test('"Show more" appends the page at nextCursor', async () => {

@@ -10,7 +10,7 @@ async function submitEmail(): Promise<void> {
 }
 
 async function chooseSignOut(): Promise<void> {
-  await userEvent.click(screen.getByRole('button', { name: 'Account: Dr Priya Raman' }));
+  await userEvent.click(screen.getByRole('button', { name: 'Account: Dr Test Clinician' }));
   await userEvent.click(screen.getByRole('menuitem', { name: 'Sign out' }));
 }
 

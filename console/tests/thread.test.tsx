@@ -1,8 +1,9 @@
+import { ApiError } from '@sorrel/api-client';
 import { act, screen, waitFor } from '@testing-library/react';
 import { userEvent } from '@testing-library/user-event';
 import { expect, test } from 'vitest';
 
-import { buildMessage, buildThread } from './support/records';
+import { buildHistory, buildMessage, buildThread } from './support/records';
 import { createFakes, renderSignedIn, type Fakes } from './support/renderConsole';
 
 async function renderThread(fakes: Fakes = createFakes()): Promise<HTMLElement> {
@@ -10,10 +11,22 @@ async function renderThread(fakes: Fakes = createFakes()): Promise<HTMLElement> 
   return screen.findByLabelText('Reply');
 }
 
+/** The open thread holds message 2, and the patient's previous thread holds message 1. */
+async function renderSecondThread({ hasMore } = { hasMore: false }): Promise<Fakes> {
+  const fakes = createFakes();
+  fakes.api.getThreadHistory
+    .mockResolvedValueOnce(
+      buildHistory({ messages: [buildMessage(2)], hasMore, previousThreadId: 'thread-0' }),
+    )
+    .mockResolvedValue(buildHistory({ thread: buildThread({ id: 'thread-0', status: 'closed' }) }));
+  await renderThread(fakes);
+  return fakes;
+}
+
 test('markup in a message is shown as text', async () => {
   const fakes = createFakes();
   const messages = [buildMessage(1, { body: '<b>ALT</b> & <5' })];
-  fakes.api.getThreadHistory.mockResolvedValue({ thread: buildThread(), messages, hasMore: false });
+  fakes.api.getThreadHistory.mockResolvedValue(buildHistory({ messages }));
   await renderThread(fakes);
 
   expect(screen.getByRole('log').textContent).toContain('<b>ALT</b> & <5');
@@ -61,11 +74,9 @@ test('a reply over the limit is explained and not sent', async () => {
 
 test('"Show earlier messages" loads the page before the first message', async () => {
   const fakes = createFakes();
-  fakes.api.getThreadHistory.mockResolvedValueOnce({
-    thread: buildThread(),
-    messages: [buildMessage(2)],
-    hasMore: true,
-  });
+  fakes.api.getThreadHistory.mockResolvedValueOnce(
+    buildHistory({ messages: [buildMessage(2)], hasMore: true }),
+  );
   await renderThread(fakes);
   await userEvent.click(screen.getByText('Show earlier messages'));
 
@@ -73,13 +84,44 @@ test('"Show earlier messages" loads the page before the first message', async ()
   expect(fakes.api.getThreadHistory).toHaveBeenLastCalledWith('thread-1', { before: 2 });
 });
 
+test('the previous thread is not read before it is requested', async () => {
+  const { api } = await renderSecondThread();
+
+  expect(api.getThreadHistory.mock.calls).toEqual([['thread-1']]);
+});
+
+test('"Show previous thread" shows its messages above those of the open thread', async () => {
+  const { api } = await renderSecondThread();
+  await userEvent.click(screen.getByText('Show previous thread'));
+  await screen.findByText('Message 1');
+
+  expect(api.getThreadHistory).toHaveBeenLastCalledWith('thread-0');
+  expect(screen.getByRole('log').textContent).toMatch(/Message 1.*Thread closed.*Message 2/);
+});
+
+test('a previous thread that failed to load can be requested again', async () => {
+  const { api } = await renderSecondThread();
+  api.getThreadHistory.mockRejectedValueOnce(new ApiError('timeout', ''));
+  await userEvent.click(screen.getByText('Show previous thread'));
+  await screen.findByRole('alert');
+  await userEvent.click(screen.getByText('Show previous thread'));
+
+  expect(await screen.findByText('Message 1')).toBeDefined();
+});
+
+test('the previous thread is not offered while the open thread has older messages', async () => {
+  await renderSecondThread({ hasMore: true });
+
+  expect(screen.queryByText('Show previous thread')).toBeNull();
+});
+
 test('a message after a gap loads every missed page', async () => {
   const fakes = createFakes();
   await renderThread(fakes);
   const thread = buildThread({ lastSequence: 3, version: 3 });
   fakes.api.getThreadHistory
-    .mockResolvedValueOnce({ thread, messages: [buildMessage(2)], hasMore: true })
-    .mockResolvedValueOnce({ thread, messages: [buildMessage(3)], hasMore: false });
+    .mockResolvedValueOnce(buildHistory({ thread, messages: [buildMessage(2)], hasMore: true }))
+    .mockResolvedValueOnce(buildHistory({ thread, messages: [buildMessage(3)] }));
   act(() => fakes.socket.emit('message:new', buildMessage(3)));
   await screen.findByText('Message 3');
 
@@ -91,7 +133,7 @@ test('an update during the first request is not lost', async () => {
   const thread = buildThread({ lastSequence: 2, version: 2 });
   fakes.api.getThreadHistory
     .mockReturnValueOnce(new Promise(() => undefined))
-    .mockResolvedValue({ thread, messages: [buildMessage(1), buildMessage(2)], hasMore: false });
+    .mockResolvedValue(buildHistory({ thread, messages: [buildMessage(1), buildMessage(2)] }));
   renderSignedIn(fakes, '#/open/thread-1');
   act(() => fakes.socket.emit('thread:update', thread));
 

@@ -61,7 +61,7 @@ export async function runOperatorCommand(...commandArguments: string[]): Promise
   );
 }
 
-export async function addClinician(name = 'Dr Priya Raman'): Promise<Clinician> {
+export async function addClinician(name = 'Dr Test Clinician'): Promise<Clinician> {
   const email = createEmailAddress();
   await runOperatorCommand(
     'add-clinician',

@@ -19,6 +19,20 @@ async def test_read_is_recorded_with_the_clinician(
     assert (entry.action.value, entry.clinician_name) == ("thread_read", "Dr Ada Lee")
 
 
+async def test_read_of_the_previous_thread_is_recorded_only_when_it_is_requested(
+    context: Context, patient: Patient, clinician: Clinician
+) -> None:
+    await clinician.close_thread(await patient.send_message())
+    message = await patient.send_message()
+    history = await clinician.get_json(f"/chat/threads/{message['threadId']}/messages")
+    previous_thread_id = history["previousThreadId"]
+    assert await list_actions(context, previous_thread_id) == ["thread_closed"]
+
+    await clinician.get_thread(previous_thread_id)
+
+    assert await list_actions(context, previous_thread_id) == ["thread_closed", "thread_read"]
+
+
 async def test_reply_and_close_are_recorded(
     context: Context, clinician: Clinician, thread_id: str
 ) -> None:

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.clients import Clinician, Patient, get_error_code
+from tests.support.driver import Driver
 
 
 @pytest.fixture
@@ -72,6 +73,42 @@ async def test_thread_history_has_only_that_thread(patient: Patient, clinician: 
     history = await clinician.get_json(f"/chat/threads/{message['threadId']}/messages")
 
     assert history["messages"] == [message]
+
+
+async def test_thread_history_names_the_immediately_previous_thread(
+    patient: Patient, clinician: Clinician
+) -> None:
+    await clinician.close_thread(await patient.send_message())
+    second_message = await patient.send_message()
+    await clinician.close_thread(second_message)
+    third_message = await patient.send_message()
+
+    history = await clinician.get_json(f"/chat/threads/{third_message['threadId']}/messages")
+
+    assert history["previousThreadId"] == second_message["threadId"]
+
+
+async def test_first_thread_has_no_previous_thread(patient: Patient, clinician: Clinician) -> None:
+    first_message = await patient.send_message()
+    await clinician.close_thread(first_message)
+    await patient.send_message()
+
+    history = await clinician.get_json(f"/chat/threads/{first_message['threadId']}/messages")
+
+    assert history["previousThreadId"] is None
+
+
+async def test_previous_thread_is_never_another_patients(
+    driver: Driver, patient: Patient, clinician: Clinician
+) -> None:
+    second_patient = await driver.connect_patient("other@example.com")
+    await clinician.close_thread(await second_patient.send_message())
+    await patient.send_message()
+    message = await patient.send_message()
+
+    history = await clinician.get_json(f"/chat/threads/{message['threadId']}/messages")
+
+    assert history["previousThreadId"] is None
 
 
 async def test_history_of_unknown_thread_is_not_found(clinician: Clinician) -> None:

@@ -120,6 +120,10 @@ async def test_database_holds_no_message_text(patient: Patient, context: Context
     assert "platelets" not in await dump_database(context)
 
 
+async def test_format_characters_in_visible_text_are_kept(patient: Patient) -> None:
+    assert (await patient.send_message("👩\u200d🔬"))["body"] == "👩\u200d🔬"
+
+
 async def test_4000_characters_are_accepted(patient: Patient) -> None:
     assert (await patient.send_message("🙂" * 4000))["body"] == "🙂" * 4000
 
@@ -131,6 +135,9 @@ async def test_4000_characters_are_accepted(patient: Patient) -> None:
         pytest.param({"body": "x" * 200_000}, id="200000 characters"),
         {"body": ""},
         {"body": " \n"},
+        {"body": "\u200b"},
+        {"body": "\ufeff \u200d\n\u2060\u00ad"},
+        {"body": "\x07"},
         {"body": "a\x00b"},
         {"body": "a\ud800b"},
         {"body": None},

@@ -5,10 +5,12 @@ export interface Conversation {
   thread: QueueThread;
   messages: Message[];
   hasOlderMessages: boolean;
+  previousThreadId: string | null;
 }
 
-export function createConversation({ thread, messages, hasMore }: ThreadHistory): Conversation {
-  return { thread, messages, hasOlderMessages: hasMore };
+export function createConversation(history: ThreadHistory): Conversation {
+  const { thread, messages, hasMore, previousThreadId } = history;
+  return { thread, messages, hasOlderMessages: hasMore, previousThreadId };
 }
 
 export function getLastLoadedSequence({ messages }: Conversation): number {

@@ -1,5 +1,7 @@
 import type { QueuePage, QueueThread, ThreadStatus } from '@sorrel/api-client';
 
+import { isLongWait } from './timeText';
+
 /** The server stops counting here. */
 const MAX_QUEUE_COUNT = 1_000;
 
@@ -21,14 +23,23 @@ export function listUniqueThreads(pages: QueuePage[]): QueueThread[] {
   return [...new Map(threads.map((thread) => [thread.id, thread])).values()];
 }
 
-/** Returns the first thread that is neither excluded nor assigned to another clinician. */
+function isUrgentOrOverdue({ isUrgent, waitingSince }: QueueThread, now: Date): boolean {
+  return isUrgent || (waitingSince !== null && isLongWait(waitingSince, now));
+}
+
+/**
+ * Returns the first thread that is unassigned or assigned to `clinicianId`. Without one, it returns
+ * a colleague's thread that is urgent or overdue, because that colleague may be absent.
+ */
 export function findNextThread(
   openThreads: QueueThread[],
   clinicianId: string,
   excludedThreadIds: string[],
+  now: Date,
 ): QueueThread | undefined {
-  return openThreads.find(
-    ({ id, assigneeId }) =>
-      !excludedThreadIds.includes(id) && (assigneeId === null || assigneeId === clinicianId),
+  const candidates = openThreads.filter(({ id }) => !excludedThreadIds.includes(id));
+  return (
+    candidates.find(({ assigneeId }) => assigneeId === null || assigneeId === clinicianId) ??
+    candidates.find((thread) => isUrgentOrOverdue(thread, now))
   );
 }

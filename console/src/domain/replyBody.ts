@@ -1,5 +1,8 @@
 export const MAX_REPLY_LENGTH = 4_000;
 
+/** The server refuses a body of only whitespace, control (Cc) and format (Cf) characters. */
+const BLANK_PATTERN = /^[\s\p{Cc}\p{Cf}]*$/u;
+
 /** Trims `draft` and removes what the server refuses: NUL and lone surrogates. */
 export function normalizeReplyBody(draft: string): string {
   return draft
@@ -14,6 +17,7 @@ export function getReplyLength(draft: string): number {
 }
 
 export function isReplySendable(draft: string): boolean {
-  const length = getReplyLength(draft);
-  return length > 0 && length <= MAX_REPLY_LENGTH;
+  return (
+    !BLANK_PATTERN.test(normalizeReplyBody(draft)) && getReplyLength(draft) <= MAX_REPLY_LENGTH
+  );
 }

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { findNextThread, listUniqueThreads } from '../domain/queue';
 import { QUEUE_KEY } from '../services/queue.service';
+import { useNow } from './useNow';
 import { useRoute } from './useRoute';
 import { useServices } from './useServices';
 
@@ -32,8 +33,9 @@ export function useQueueCounts(): QueueCounts | undefined {
 export function useNextThread(): QueueThread | undefined {
   const { account, replyStore } = useServices();
   const { threadId } = useRoute();
+  const now = useNow();
   const { data: openThreads = [] } = useQueue('open');
   const outbox = useStore(replyStore, (state) => state.outbox);
   const excludedThreadIds = outbox.map((reply) => reply.threadId).concat(threadId ?? []);
-  return findNextThread(openThreads, account.id, excludedThreadIds);
+  return findNextThread(openThreads, account.id, excludedThreadIds, now);
 }

@@ -1,4 +1,4 @@
-import type { Message, QueueThread, SignInResult } from '@sorrel/api-client';
+import type { Message, QueueThread, SignInResult, ThreadHistory } from '@sorrel/api-client';
 
 import type { Conversation } from '../../src/domain/conversation';
 
@@ -7,7 +7,7 @@ const TIMESTAMP = '2027-01-15T09:00:00Z';
 export const SESSION: SignInResult = {
   token: 'token-1',
   expiresAt: '2027-01-15T21:00:00Z',
-  account: { id: 'clinician-1', role: 'clinician', displayName: 'Dr Priya Raman' },
+  account: { id: 'clinician-1', role: 'clinician', displayName: 'Dr Test Clinician' },
 };
 
 export function buildThread(overrides: Partial<QueueThread> = {}): QueueThread {
@@ -44,7 +44,17 @@ export function buildMessage(sequence: number, overrides: Partial<Message> = {})
   };
 }
 
+export function buildHistory(overrides: Partial<ThreadHistory> = {}): ThreadHistory {
+  return {
+    thread: buildThread(),
+    messages: [buildMessage(1)],
+    hasMore: false,
+    previousThreadId: null,
+    ...overrides,
+  };
+}
+
 export function buildConversation(sequences = [1]): Conversation {
   const messages = sequences.map((sequence) => buildMessage(sequence));
-  return { thread: buildThread(), messages, hasOlderMessages: false };
+  return { thread: buildThread(), messages, hasOlderMessages: false, previousThreadId: null };
 }

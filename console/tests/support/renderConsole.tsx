@@ -5,7 +5,7 @@ import { vi, type Mocked } from 'vitest';
 import { App } from '../../src/App';
 import { createSessionStore } from '../../src/stores/sessionStore';
 import { createFakeSocket, type FakeSocket } from './fakeSocket';
-import { buildMessage, buildThread, SESSION } from './records';
+import { buildHistory, buildMessage, buildThread, SESSION } from './records';
 
 export interface Fakes {
   api: Mocked<ApiClient>;
@@ -24,11 +24,9 @@ export function createFakes(): Fakes {
   api.getQueue.mockResolvedValue({ threads, nextCursor: null });
   api.getQueueCounts.mockResolvedValue({ open: 2, answered: 0, closed: 0 });
   api.assignThread.mockImplementation(async (threadId) => getThread(threadId));
-  api.getThreadHistory.mockImplementation(async (threadId) => ({
-    thread: getThread(threadId),
-    messages: [buildMessage(1, { threadId })],
-    hasMore: false,
-  }));
+  api.getThreadHistory.mockImplementation(async (threadId) =>
+    buildHistory({ thread: getThread(threadId), messages: [buildMessage(1, { threadId })] }),
+  );
   return { api, socket: createFakeSocket() };
 }
 

@@ -3,6 +3,9 @@ import { z } from 'zod';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 
+/** The server refuses a body of only whitespace, control (Cc) and format (Cf) characters. */
+const BLANK_PATTERN = /^[\s\p{Cc}\p{Cf}]*$/u;
+
 export const messageSchema: z.ZodType<Message> = z.object({
   id: z.string(),
   clientMessageId: z.string(),
@@ -41,7 +44,7 @@ export function countRemainingCharacters(draft: string): number {
 }
 
 export function isSendable(draft: string): boolean {
-  return toMessageBody(draft) !== '' && countRemainingCharacters(draft) >= 0;
+  return !BLANK_PATTERN.test(toMessageBody(draft)) && countRemainingCharacters(draft) >= 0;
 }
 
 export function isReply({ senderRole }: Message): boolean {

@@ -13,6 +13,7 @@ from sorrel.chat.projections import (
     SELECT_MESSAGES,
     SELECT_THREADS,
     THREADS,
+    ThreadSnapshot,
     build_message,
     load_snapshot,
 )
@@ -57,6 +58,7 @@ async def read_thread_history(
         page = await load_page(
             connection, context.keyring, col(ChatMessage.thread_id) == thread_id, query
         )
+        previous_thread_id = await find_previous_thread_id(connection, snapshot)
         record_event(
             session,
             AuditAction.THREAD_READ,
@@ -65,8 +67,26 @@ async def read_thread_history(
             now=context.clock(),
         )
     return ThreadHistory(
-        messages=page.messages, has_more=page.has_more, thread=snapshot.clinician_view
+        messages=page.messages,
+        has_more=page.has_more,
+        thread=snapshot.clinician_view,
+        previous_thread_id=previous_thread_id,
     )
+
+
+async def find_previous_thread_id(
+    connection: AsyncConnection, snapshot: ThreadSnapshot
+) -> UUID | None:
+    thread_id: UUID | None = await connection.scalar(
+        select(ChatThread.id)
+        .where(
+            ChatThread.patient_id == snapshot.patient_id,
+            ChatThread.last_sequence < snapshot.clinician_view.last_sequence,
+        )
+        .order_by(col(ChatThread.last_sequence).desc())
+        .limit(1)
+    )
+    return thread_id
 
 
 async def load_page(

@@ -1,3 +1,4 @@
+import unicodedata
 from typing import Annotated, Self
 from uuid import UUID
 
@@ -13,12 +14,21 @@ MAX_PAGE_SIZE = 100
 DEFAULT_PAGE_SIZE = 50
 MAX_SEQUENCE = 2**31 - 1
 MAX_QUEUE_COUNT = 1000
+# Unicode's control and format characters, such as U+200B ZERO WIDTH SPACE.
+INVISIBLE_CATEGORIES = frozenset({"Cc", "Cf"})
+
+
+def is_blank(text: str) -> bool:
+    return all(
+        character.isspace() or unicodedata.category(character) in INVISIBLE_CATEGORIES
+        for character in text
+    )
 
 
 def check_body(body: str) -> str:
     if "\x00" in body:
         raise PydanticCustomError("nul", "String should not contain NUL")
-    if not body.strip():
+    if is_blank(body):
         raise PydanticCustomError("blank", "String should not be blank")
     return body
 
@@ -91,6 +101,9 @@ class PatientHistory(MessagePage):
 
 class ThreadHistory(MessagePage):
     thread: QueueThread
+    previous_thread_id: UUID | None = Field(
+        description="The same patient's thread before this one. Null for their first thread."
+    )
 
 
 class QueueQuery(ApiModel):

@@ -1,28 +1,19 @@
 import { Button } from '@heroui/react';
-import type { Message } from '@sorrel/api-client';
-import { useMutation } from '@tanstack/react-query';
-import { isSameDay } from 'date-fns';
 import { ArrowDown } from 'lucide-react';
-import { Fragment, useEffect, useRef, useState, type ReactElement, type UIEvent } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type UIEvent } from 'react';
 import { useStore } from 'zustand';
 
-import { BusyButton } from '../../../components/BusyButton';
-import { Notice } from '../../../components/Notice';
 import { getLastLoadedSequence, type Conversation } from '../../../domain/conversation';
-import { describeError } from '../../../domain/errorText';
-import { formatDay, formatTime } from '../../../domain/timeText';
-import { useNow } from '../../../hooks/useNow';
 import { useServices } from '../../../hooks/useServices';
-import { MessageBubble } from './MessageBubble';
+import { ThreadMessages } from './ThreadMessages';
 import { UnsentReply } from './UnsentReply';
 
 const SCROLL_END_TOLERANCE_PX = 24;
 
 export function MessageList({ conversation }: { conversation: Conversation }): ReactElement {
-  const { conversations, replyStore } = useServices();
-  const { thread, messages, hasOlderMessages } = conversation;
+  const { replyStore } = useServices();
+  const { thread, messages } = conversation;
   const lastSequence = getLastLoadedSequence(conversation);
-  const olderPage = useMutation({ mutationFn: () => conversations.loadOlderMessages(thread.id) });
   const scrollerRef = useRef<HTMLDivElement>(null);
   // The last sequence when the clinician scrolled away from the end. Null while at the end.
   const [lastViewedSequence, setLastViewedSequence] = useState<number | null>(null);
@@ -58,19 +49,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
         onScroll={trackScroll}
       >
         <div className="mb-auto flex flex-col gap-3 p-3 md:px-6 md:py-4">
-          {olderPage.isError && <Notice tone="danger">{describeError(olderPage.error)}</Notice>}
-          {hasOlderMessages && (
-            <BusyButton
-              variant="tertiary"
-              // As the scroll anchor, this button would drag the view to the top of the new page.
-              className="self-center [overflow-anchor:none]"
-              isBusy={olderPage.isPending}
-              onPress={() => olderPage.mutate()}
-            >
-              Show earlier messages
-            </BusyButton>
-          )}
-          <SentMessages messages={messages} />
+          <ThreadMessages conversation={conversation} />
           {unsentReplies.map((reply) => (
             <UnsentReply key={reply.clientMessageId} reply={reply} />
           ))}
@@ -90,26 +69,4 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
       )}
     </div>
   );
-}
-
-function SentMessages({ messages }: { messages: Message[] }): ReactElement[] {
-  const now = useNow();
-  return messages.map(({ id, body, senderRole, senderName, sentAt }, index) => {
-    const previousMessage = messages[index - 1];
-    const isFirstOfDay = !previousMessage || !isSameDay(previousMessage.sentAt, sentAt);
-    return (
-      <Fragment key={id}>
-        {isFirstOfDay && (
-          <p className="py-1 text-center text-[13px] font-semibold text-muted">
-            {formatDay(sentAt, now)}
-          </p>
-        )}
-        <MessageBubble
-          variant={senderRole === 'user' ? 'patient' : 'clinician'}
-          body={body}
-          caption={`${senderName} · ${formatTime(sentAt)}`}
-        />
-      </Fragment>
-    );
-  });
 }
