@@ -3,6 +3,7 @@ import { addDays, toInstant, type LocalTime } from '../dates/localDate';
 import { isDoseMissed, isDoseRecorded, isMedicationDose, type Dose } from './dose';
 import { createDayBeforeContent, createDueContent } from './notificationContent';
 import type { NotificationRequest } from './notificationRequest';
+import { hasDayBeforeAlert } from './reminder';
 
 /** The doses that one dated request announces. */
 export interface DatedAlert {
@@ -24,7 +25,7 @@ export function listDatedAlerts(
     if (dose.snoozedUntil) alerts.push({ purpose, at: dose.snoozedUntil, doses: [dose] });
     if (!repeatingTimes.includes(dose.time))
       alerts.push({ purpose, at: dose.dueAt, doses: [dose] });
-    if (dose.version.details.alertsDayBefore && dose.localDate !== previousDate) {
+    if (hasDayBeforeAlert(dose.version.details) && dose.localDate !== previousDate) {
       const at = toInstant(addDays(dose.localDate, -1), dose.time);
       alerts.push({ purpose: 'day-before', at, doses: [dose] });
     }

@@ -7,7 +7,7 @@ import type { ReminderRecords } from './reminderRecords';
 export interface MedicationTile {
   /** The rows of the checklist. */
   doses: Dose[];
-  /** The one dose that a tap can mean: today's only due dose, or an earlier day's only dose. */
+  /** The dose that a press records: today's only due dose, or an earlier day's only dose. */
   targetDose: Dose | undefined;
   /** Both counts cover the doses dated on the tile's day, as in "1 of 2 taken". */
   takenCount: number;

@@ -5,7 +5,7 @@ import { MILLISECONDS_PER_MINUTE } from './dose';
 import { createUpcomingDoseReader, listNextDoses } from './doseQueries';
 import { createExpiryNotice } from './notificationContent';
 import type { NotificationRequest } from './notificationRequest';
-import { groupVersions, type Reminder } from './reminder';
+import { groupVersions, hasDayBeforeAlert, type Reminder } from './reminder';
 import type { ReminderRecords } from './reminderRecords';
 import { planRepeatingRequests, type PlanContext } from './repeatingRequests';
 
@@ -13,7 +13,7 @@ import { planRepeatingRequests, type PlanContext } from './repeatingRequests';
 const REQUEST_BUDGET = 60;
 /** Reserved for one-off dates, so that frequent doses do not displace a distant appointment. */
 const MAX_RESERVED_ONE_OFF_ALERTS = 8;
-/** More dates than the budget holds, so a schedule that does not fit always leaves an alert over. */
+/** Exceeds REQUEST_BUDGET, so a schedule that does not fit always has an omitted alert. */
 const DATED_DATE_COUNT = REQUEST_BUDGET + 5;
 /** Yesterday and today, which can hold a snooze or a dose retained from an earlier version. */
 const REPEATING_DATE_COUNT = 2;
@@ -38,9 +38,10 @@ function listReminderAlerts(
   repeatingTimes: LocalTime[],
   { readDoses, now }: PlanContext,
 ): DatedAlert[] {
-  const { schedule, alertsDayBefore } = reminder.current.details;
+  const { details } = reminder.current;
   const isCovered =
-    !alertsDayBefore && schedule.times.every((time) => repeatingTimes.includes(time));
+    !hasDayBeforeAlert(details) &&
+    details.schedule.times.every((time) => repeatingTimes.includes(time));
   const dateCount = isCovered ? REPEATING_DATE_COUNT : DATED_DATE_COUNT;
   const doses = listNextDoses(reminder, { readDoses, dateCount, now });
   return listDatedAlerts(doses, { repeatingTimes, now });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { localDateSchema, localTimeSchema } from '../dates/localDate';
 import { compareIsoStrings, recordSchema, timestampSchema } from '../records/record';
 
-import { scheduleSchema } from './schedule';
+import { scheduleSchema, type ScheduleKind } from './schedule';
 
 export const REMINDER_TYPES = ['medication', 'appointment', 'lab', 'vaccine'] as const;
 export type ReminderType = (typeof REMINDER_TYPES)[number];
@@ -61,6 +61,15 @@ export function groupVersions(versions: ReminderVersion[]): Reminder[] {
     remindersById.set(id, { id, current: version, versions: reminderVersions });
   }
   return [...remindersById.values()];
+}
+
+/** A daily schedule already alerts on the day before each occurrence. */
+export function canAlertDayBefore(type: ReminderType, kind: ScheduleKind): boolean {
+  return (type === 'appointment' || type === 'lab') && kind !== 'daily';
+}
+
+export function hasDayBeforeAlert({ type, schedule, alertsDayBefore }: ReminderDetails): boolean {
+  return alertsDayBefore && canAlertDayBefore(type, schedule.kind);
 }
 
 /** Returns the title and dose, such as "Metformin 500 mg". */

@@ -120,3 +120,10 @@ test('suggestAdditionalTime returns undefined for 12 times', () => {
 
   expect(suggestAdditionalTime(times)).toBeUndefined();
 });
+
+test.each([
+  ['daily', false],
+  ['interval', true],
+] as const)('a lab test with a %s schedule has alertsDayBefore %s', (kind, expected) => {
+  expect(parseForm({ type: 'lab', kind }).data?.alertsDayBefore).toBe(expected);
+});

@@ -10,7 +10,12 @@ import {
   type LocalTime,
 } from '../dates/localDate';
 
-import { REMINDER_TYPES, type ReminderDetails, type ReminderType } from './reminder';
+import {
+  canAlertDayBefore,
+  REMINDER_TYPES,
+  type ReminderDetails,
+  type ReminderType,
+} from './reminder';
 import { findNextDate, SCHEDULE_KINDS, type Schedule, type ScheduleKind } from './schedule';
 
 const REMINDER_LIMITS = {
@@ -98,10 +103,6 @@ export function canHaveDose(type: ReminderType): boolean {
   return type === 'medication' || type === 'vaccine';
 }
 
-export function canAlertDayBefore(type: ReminderType): boolean {
-  return type === 'appointment' || type === 'lab';
-}
-
 function toSchedule(values: ReminderFormValues): Schedule {
   const { kind, date } = values;
   const times = [...values.times].sort();
@@ -125,7 +126,7 @@ function toDetails(values: ReminderFormValues): ReminderDetails {
     dose: canHaveDose(type) && dose !== '' ? dose : null,
     schedule: toSchedule(values),
     endDate: kind === 'once' ? null : endDate,
-    alertsDayBefore: canAlertDayBefore(type) && alertsDayBefore,
+    alertsDayBefore: canAlertDayBefore(type, kind) && alertsDayBefore,
   };
 }
 

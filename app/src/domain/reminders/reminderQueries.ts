@@ -61,3 +61,11 @@ export function findFirstMedicationDate(records: ReminderRecords): LocalDate | u
     .map(({ effectiveDate }) => effectiveDate)
     .sort()[0];
 }
+
+/** Returns the first date on which a reminder of any type existed, deleted ones included. */
+export function findFirstReminderDate(records: ReminderRecords): LocalDate | undefined {
+  return records.reminderVersions
+    .listAll()
+    .map(({ effectiveDate }) => effectiveDate)
+    .sort()[0];
+}

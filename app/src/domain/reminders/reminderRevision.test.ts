@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
 import { listDosesOnDate } from './doseQueries';
+import { planNotifications } from './notificationPlan';
+import type { ReminderDetails } from './reminder';
 import { isChangeDeferred } from './reminderRevision';
 import {
   createDailyDetails,
@@ -58,7 +60,12 @@ describe('after the 08:00 dose is taken', () => {
       ['09:00', '21:00'],
       ['08:00 taken', '21:00 upcoming'],
     ],
-    [['08:00', '20:00'], ['08:00'], ['08:00 taken']],
+    [['08:00', '20:00'], ['08:00'], ['08:00 taken', '20:00 upcoming']],
+    [
+      ['08:00', '14:00', '20:00'],
+      ['08:00', '20:00'],
+      ['08:00 taken', '20:00 upcoming'],
+    ],
   ])('changing %j to %j leaves %j today', (oldTimes, newTimes, expectedDoses) => {
     const records = createTakenRecords(...oldTimes);
     records.saveVersion(NOW, createDailyDetails(...newTimes));
@@ -72,8 +79,9 @@ describe('after the 08:00 dose is taken', () => {
   });
 
   test('a moved time is reported as deferred', () => {
-    const version = createTakenRecords('08:00').saveVersion(NOW, createDailyDetails('09:00'));
-    expect(isChangeDeferred(version, new Date(NOW))).toBe(true);
+    const records = createTakenRecords('08:00');
+    const version = records.saveVersion(NOW, createDailyDetails('09:00'));
+    expect(isChangeDeferred(records, version, new Date(NOW))).toBe(true);
   });
 
   test('pausing, moving the time and resuming adds no dose', () => {
@@ -133,6 +141,105 @@ test.each([
   });
   records.saveVersion('2027-06-05T12:00', createDailyDetails('08:00', '20:00'));
   expect(records.describeDoses(date, `${TODAY}T12:00`)).toEqual(expectedDoses);
+});
+
+describe('resuming on the day of the pause', () => {
+  test.each([
+    ['08:05', '08:05', ['08:00 due', '20:00 upcoming']],
+    ['07:55', '09:59', ['08:00 due', '20:00 upcoming']],
+    ['08:05', '10:00', ['20:00 upcoming']],
+  ])('a pause from %s to %s leaves %j', (pauseTime, resumeTime, expectedDoses) => {
+    const details = createDailyDetails('08:00', '20:00');
+    const records = createDailyRecords('08:00', '20:00');
+    records.saveVersion(`${TODAY}T${pauseTime}`, details, { state: 'paused' });
+    records.saveVersion(`${TODAY}T${resumeTime}`, details);
+    expect(records.describeDoses(TODAY, `${TODAY}T${resumeTime}`)).toEqual(expectedDoses);
+  });
+
+  test('a dose that was due is not missed while the reminder stays paused', () => {
+    const records = createDailyRecords('08:00');
+    records.saveVersion(`${TODAY}T08:05`, createDetails(), { state: 'paused' });
+    expect(records.describeDoses(TODAY, `${TODAY}T12:00`)).toEqual([]);
+  });
+});
+
+describe('changing both the amount and the number of doses', () => {
+  const NOW = `${TODAY}T08:30`;
+  const ONCE_IN_MORNING = { ...createDailyDetails('08:00'), dose: '60 mg' };
+  const ONCE_IN_EVENING = { ...createDailyDetails('20:00'), dose: '60 mg' };
+  const TWICE = { ...createDailyDetails('08:00', '20:00'), dose: '30 mg' };
+  const TWICE_FROM_14 = { ...createDailyDetails('14:00', '20:00'), dose: '30 mg' };
+  const THREE_TIMES = { ...createDailyDetails('08:00', '14:00', '20:00'), dose: '20 mg' };
+
+  function createRecords(details: ReminderDetails): TestRecords {
+    const records = createTestRecords();
+    records.saveVersion('2027-06-01T00:00', details);
+    return records;
+  }
+
+  function createTakenRecords(details: ReminderDetails): TestRecords {
+    const records = createRecords(details);
+    records.saveEvent(`${TODAY}T08:01`, {});
+    return records;
+  }
+
+  function listAmounts(records: TestRecords, date = TODAY): (string | null)[] {
+    return listDosesOnDate(records, date, new Date(NOW)).map(({ version }) => version.details.dose);
+  }
+
+  describe.each([
+    ['from 2 to 1', TWICE, ONCE_IN_EVENING, ['30 mg', '30 mg'], ['60 mg']],
+    ['from 1 to 2', ONCE_IN_MORNING, TWICE, ['60 mg'], ['30 mg', '30 mg']],
+    ['from 3 to 2', THREE_TIMES, TWICE_FROM_14, ['20 mg', '20 mg', '20 mg'], ['30 mg', '30 mg']],
+  ])('%s after a taken dose', (_, oldDetails, newDetails, oldAmounts, newAmounts) => {
+    test('keeps the old regimen today', () => {
+      const records = createTakenRecords(oldDetails);
+      records.saveVersion(NOW, newDetails);
+      expect(listAmounts(records)).toEqual(oldAmounts);
+    });
+
+    test('starts the new regimen tomorrow', () => {
+      const records = createTakenRecords(oldDetails);
+      records.saveVersion(NOW, newDetails);
+      expect(listAmounts(records, '2027-06-09')).toEqual(newAmounts);
+    });
+
+    test('is reported as deferred', () => {
+      const records = createTakenRecords(oldDetails);
+      const version = records.saveVersion(NOW, newDetails);
+      expect(isChangeDeferred(records, version, new Date(NOW))).toBe(true);
+    });
+
+    test('keeps the old regimen today if the edit is made during a pause', () => {
+      const records = createTakenRecords(oldDetails);
+      records.saveVersion(NOW, oldDetails, { state: 'paused' });
+      records.saveVersion(NOW, newDetails, { state: 'paused' });
+      records.saveVersion(NOW, newDetails);
+      expect(listAmounts(records)).toEqual(oldAmounts);
+    });
+  });
+
+  test('applies today if no dose is recorded or missed', () => {
+    const records = createRecords(ONCE_IN_MORNING);
+    records.saveVersion(NOW, TWICE);
+    expect(listAmounts(records)).toEqual(['30 mg', '30 mg']);
+  });
+
+  test('adds no dose to a due dose that keeps its old time and amount', () => {
+    const records = createRecords(ONCE_IN_MORNING);
+    records.saveVersion(NOW, { ...createDailyDetails('07:00', '20:00'), dose: '30 mg' });
+    expect(listAmounts(records)).toEqual(['60 mg']);
+  });
+
+  test('today’s notification names the old amount', () => {
+    const records = createTakenRecords(TWICE);
+    records.saveVersion(NOW, ONCE_IN_EVENING);
+    const { requests } = planNotifications(records, { now: new Date(NOW), showsNames: true });
+    expect(requests[0]).toMatchObject({
+      body: expect.stringContaining('30 mg'),
+      slots: [{ localDate: TODAY, time: '20:00' }],
+    });
+  });
 });
 
 test('the later edit wins after the clock went back', () => {

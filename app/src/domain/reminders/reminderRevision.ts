@@ -1,21 +1,22 @@
 import { toInstant, toLocalDate, type LocalTime } from '../dates/localDate';
 import { getNextUpdatedAt, type Draft } from '../records/record';
 
-import { isDoseRecorded, isMedicationDose, type Dose } from './dose';
-import { listDosesOnDate } from './doseQueries';
-import type { ReminderVersion } from './reminder';
+import { isDosePending, isDoseRecorded, isMedicationDose, type Dose } from './dose';
+import { createUpcomingDoseReader, listDosesOnDate } from './doseQueries';
+import { groupVersions, type Reminder, type ReminderVersion } from './reminder';
 import { findReminder } from './reminderQueries';
 import type { ReminderRecords } from './reminderRecords';
 import { findMovedTime, findNearestTime, listScheduledTimes } from './scheduledSlots';
 
 export type ReminderChange = Pick<ReminderVersion, 'reminderId' | 'state' | 'details'>;
+type FirstDayPlan = Pick<ReminderVersion, 'retainedTimes' | 'firstDayTimes'>;
 
 function isMissedMedication(dose: Dose): boolean {
   return dose.status === 'missed' && isMedicationDose(dose);
 }
 
 /**
- * Returns whether an edit must leave `dose` as it is. A missed dose of a repeating medicine may
+ * Returns whether an edit must not change `dose`. A missed dose of a repeating medicine may
  * have been taken without a record, so it is not offered again. Any other missed item can move.
  */
 function isDoseFinal(dose: Dose): boolean {
@@ -28,7 +29,7 @@ function planFirstDay(
   todayDoses: Dose[],
   { previousTimes, newTimes }: { previousTimes: LocalTime[]; newTimes: LocalTime[] },
   now: Date,
-): Pick<ReminderVersion, 'retainedTimes' | 'firstDayTimes'> {
+): FirstDayPlan {
   function isFuture(time: LocalTime): boolean {
     return toInstant(toLocalDate(now), time) > now;
   }
@@ -67,6 +68,42 @@ function planFirstDay(
   return { retainedTimes, firstDayTimes: firstDayTimes.sort() };
 }
 
+/**
+ * Returns whether applying `change` to the rest of today could total more than either regimen:
+ * the final doses already reach the new count, or a retained dose divides the daily amount
+ * differently. The amount is free text, so totals cannot be compared.
+ */
+function isMixedRegimenUnsafe(
+  todayDoses: Dose[],
+  { change, plan, newCount }: { change: ReminderChange; plan: FirstDayPlan; newCount: number },
+): boolean {
+  if (newCount === 0 || change.details.type !== 'medication') return false;
+  if (todayDoses.filter(isDoseFinal).length >= newCount) return true;
+  return todayDoses
+    .filter(({ time }) => plan.retainedTimes.includes(time))
+    .map(({ version }) => version.details)
+    .some(
+      ({ dose, schedule }) => dose !== change.details.dose && schedule.times.length !== newCount,
+    );
+}
+
+/** Returns the doses that a pause made today has removed, and that would still be pending at `now`. */
+function listSuspendedDoses(records: ReminderRecords, reminder: Reminder, now: Date): Dose[] {
+  const today = toLocalDate(now);
+  const pauseIndex = reminder.versions.findLastIndex(({ state }) => state === 'active') + 1;
+  if (reminder.versions[pauseIndex]?.effectiveDate !== today) return [];
+  const readDoses = createUpcomingDoseReader(records, now);
+  return groupVersions(reminder.versions.slice(0, pauseIndex))
+    .flatMap((reminderBeforePause) => readDoses(reminderBeforePause, today))
+    .filter(isDosePending);
+}
+
+function listReminderDoses(records: ReminderRecords, reminderId: string, now: Date): Dose[] {
+  return listDosesOnDate(records, toLocalDate(now), now).filter(
+    (dose) => dose.reminderId === reminderId,
+  );
+}
+
 /** Returns the version that creates, edits, pauses, resumes or deletes a reminder from `now` on. */
 export function createReminderVersion(
   records: ReminderRecords,
@@ -74,32 +111,42 @@ export function createReminderVersion(
   now: Date,
 ): Draft<ReminderVersion> {
   const today = toLocalDate(now);
-  const previousVersion = findReminder(records, change.reminderId)?.current;
-  const todayDoses = listDosesOnDate(records, today, now).filter(
-    ({ reminderId }) => reminderId === change.reminderId,
+  const reminder = findReminder(records, change.reminderId);
+  const currentDoses = listReminderDoses(records, change.reminderId, now);
+  const suspendedDoses = (reminder ? listSuspendedDoses(records, reminder, now) : []).filter(
+    ({ key }) => !currentDoses.some((dose) => dose.key === key),
   );
-  const previousTimes = previousVersion?.details.schedule.times ?? [];
+  const todayDoses = [...currentDoses, ...suspendedDoses];
+  const previousTimes = reminder?.current.details.schedule.times ?? [];
   const newTimes = listScheduledTimes(change, today);
+  const plan = planFirstDay(todayDoses, { previousTimes, newTimes }, now);
+  const startsTomorrow = isMixedRegimenUnsafe(todayDoses, {
+    change,
+    plan,
+    newCount: newTimes.length,
+  });
   return {
     ...change,
-    ...planFirstDay(todayDoses, { previousTimes, newTimes }, now),
-    createdAt: getNextUpdatedAt(now, previousVersion?.createdAt),
+    retainedTimes: startsTomorrow ? todayDoses.map(({ time }) => time) : plan.retainedTimes,
+    firstDayTimes: startsTomorrow ? [] : plan.firstDayTimes,
+    createdAt: getNextUpdatedAt(now, reminder?.current.createdAt),
     effectiveDate: today,
   };
 }
 
-/** Returns whether `version` leaves a time that is still ahead today to start on a later day. */
-export function isChangeDeferred(version: ReminderVersion, now: Date): boolean {
-  const { effectiveDate, retainedTimes, firstDayTimes } = version;
-  const todayTimes = [...retainedTimes, ...firstDayTimes];
-  const newTimes = listScheduledTimes(version, effectiveDate);
-
-  function isFuture(time: LocalTime): boolean {
-    return toInstant(effectiveDate, time) > now;
-  }
-
-  return (
-    newTimes.some((time) => isFuture(time) && !todayTimes.includes(time)) ||
-    retainedTimes.some((time) => isFuture(time) && !newTimes.includes(time))
+/** Returns whether the rest of today differs from the schedule of `version`, saved at `now`. */
+export function isChangeDeferred(
+  records: ReminderRecords,
+  version: ReminderVersion,
+  now: Date,
+): boolean {
+  const today = toLocalDate(now);
+  const todayDoses = listReminderDoses(records, version.reminderId, now);
+  const hasRetainedDose = todayDoses.some(
+    (dose) => isDosePending(dose) && dose.version.id !== version.id,
   );
+  const hasOmittedTime = listScheduledTimes(version, today).some(
+    (time) => toInstant(today, time) > now && !todayDoses.some((dose) => dose.time === time),
+  );
+  return hasRetainedDose || hasOmittedTime;
 }

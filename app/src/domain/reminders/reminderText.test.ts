@@ -1,6 +1,6 @@
 import { createDateFormatter } from '../dates/dateFormatter';
 
-import { formatRepetition } from './reminderText';
+import { formatRepetition, splitDayPeriod } from './reminderText';
 import type { Schedule } from './schedule';
 
 const dateFormatter = createDateFormatter({ languageTag: 'en-GB', uses24HourClock: true });
@@ -15,4 +15,13 @@ test.each<[Omit<Schedule, 'times'>, number, string]>([
   expect(formatRepetition({ ...schedule, times: ['08:00'] }, dateFormatter, firstWeekday)).toBe(
     expected,
   );
+});
+
+test.each([
+  ['8:00\u202fAM', '8:00', 'AM'],
+  ['午後8:00', '8:00', '午後'],
+  ['20.00', '20.00', ''],
+  ['٨:٠٠ ص', '٨:٠٠ ص', ''],
+])('splitDayPeriod(%s) returns "%s" and "%s"', (timeText, digits, dayPeriod) => {
+  expect(splitDayPeriod(timeText)).toEqual({ digits, dayPeriod });
 });

@@ -2,6 +2,8 @@ import type { DateFormatter } from '../dates/dateFormatter';
 import { formatCount } from '../text/formatCount';
 
 import type { AdherenceSummary } from './adherence';
+import type { Dose } from './dose';
+import type { ReminderDetails } from './reminder';
 import type { Schedule } from './schedule';
 
 const NO_DOSES_TEXT = 'No doses yet';
@@ -30,6 +32,18 @@ export function formatRepetition(
     case 'once':
       return 'Once';
   }
+}
+
+/** Formats " (still 20 mg)" if `nextDose` keeps an amount that `details` has replaced, otherwise "". */
+export function formatRetainedAmount(nextDose: Dose, details: ReminderDetails): string {
+  const { dose } = nextDose.version.details;
+  return dose === null || dose === details.dose ? '' : ` (still ${dose})`;
+}
+
+/** Splits "8:00 AM" into "8:00" and "AM". Text without a match is returned whole as `digits`. */
+export function splitDayPeriod(timeText: string): { digits: string; dayPeriod: string } {
+  const digits = /\d+[:.]\d+/.exec(timeText)?.[0] ?? timeText;
+  return { digits, dayPeriod: timeText.replace(digits, '').trim() };
 }
 
 export function formatPercentage({ percentage }: Pick<AdherenceSummary, 'percentage'>): string {

@@ -1,5 +1,6 @@
 import { countDaysBetween, toInstant, toLocalDate, type LocalTime } from '../dates/localDate';
 
+import { isDoseRecorded } from './dose';
 import type { DoseReader } from './doseQueries';
 import { createDueContent } from './notificationContent';
 import type { NotificationRequest, NotificationTrigger } from './notificationRequest';
@@ -33,7 +34,10 @@ function listRepeatableTimes(reminder: Reminder, { now, readDoses }: PlanContext
   const isEnding = endDate !== null && countDaysBetween(today, endDate) < COURSE_ENDING_DAYS;
   if (!repeats || !hasStarted || isEnding) return [];
 
-  const todayDoses = readDoses(reminder, today);
+  // An open dose of an earlier version needs a dated request, which names that version's amount.
+  const todayDoses = readDoses(reminder, today).filter(
+    (dose) => isDoseRecorded(dose) || dose.version.id === current.id,
+  );
   const deferredTimes = listScheduledTimes(current, today).filter(
     (time) => toInstant(today, time) > now && !todayDoses.some((dose) => dose.time === time),
   );

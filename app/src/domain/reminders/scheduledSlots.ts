@@ -33,10 +33,13 @@ export function listSlots({ versions }: Reminder, date: LocalDate): ScheduledSlo
     ? listScheduledTimes(baseVersion, date).map((time) => ({ time, version: baseVersion }))
     : [];
 
+  // Includes removed slots, because a resumption can retain a slot that its pause removed.
+  const latestSlotsByTime = new Map<LocalTime, ScheduledSlot>();
   for (const version of versions.slice(baseIndex + 1)) {
     if (version.effectiveDate !== date) continue;
+    for (const slot of slots) latestSlotsByTime.set(slot.time, slot);
     slots = [
-      ...slots.filter(({ time }) => version.retainedTimes.includes(time)),
+      ...[...latestSlotsByTime.values()].filter(({ time }) => version.retainedTimes.includes(time)),
       ...version.firstDayTimes.map((time) => ({ time, version })),
     ];
   }

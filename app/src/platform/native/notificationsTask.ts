@@ -9,7 +9,7 @@ import { fromExpoResponse } from './notificationsMapping';
 const TASK_NAME = 'reminder-notification-response';
 
 /**
- * Hands `listener` the buttons pressed while the Android app is in the background or terminated.
+ * Calls `listener` with each button response while the Android app is in the background or terminated.
  * Call it at module scope: a headless launch runs the bundle and renders nothing.
  */
 export function defineNotificationTask(listener: NotificationResponseListener): void {

@@ -58,3 +58,15 @@ test('the calendar goes back to the month of the first medicine and no further',
   expect(screen.getByRole('heading', { name: 'Thursday 31 December' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
 });
+
+test('without a medicine, an appointment of an earlier month can be corrected', async () => {
+  const schedule = { kind: 'once' as const, date: '2026-12-31', times: ['10:30'] };
+  await openLog([createDetails({ type: 'appointment', title: 'Clinic', dose: null, schedule })]);
+  await pressControl('Previous month');
+  await pressControl('Thursday 31 December: Reminder');
+  await pressControl('Clinic, 10:30, Not marked');
+
+  await pressControl('Mark as done');
+
+  expect(screen.getByRole('button', { name: 'Clinic, 10:30, Done' })).toBeOnTheScreen();
+});

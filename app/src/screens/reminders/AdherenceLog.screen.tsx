@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ListRow';
 import { SectionHeading } from '@/components/SectionHeading';
 import { toLocalDate } from '@/domain/dates/localDate';
 import { listDosesOnDate } from '@/domain/reminders/doseQueries';
+import { findFirstMedicationDate } from '@/domain/reminders/reminderQueries';
 import { useNow } from '@/stores/clock';
 import { useReminderRecords } from '@/stores/useReminderRecords';
 import { useServices } from '@/stores/useServices';
@@ -23,36 +24,42 @@ export function AdherenceLogScreen(): ReactElement {
   const { dateFormatter } = useServices();
   const now = useNow();
   const [date, setDate] = useState(toLocalDate(now));
-  const doses = listDosesOnDate(useReminderRecords(), date, now);
+  const records = useReminderRecords();
+  const doses = listDosesOnDate(records, date, now);
+  const hasMedicationHistory = findFirstMedicationDate(records) !== undefined;
 
   return (
     <Screen header={<Header title="Adherence log" />}>
-      <FieldRow>
-        <PeriodCard dayCount={7} />
-        <PeriodCard dayCount={30} />
-      </FieldRow>
+      {hasMedicationHistory && (
+        <FieldRow>
+          <PeriodCard dayCount={7} />
+          <PeriodCard dayCount={30} />
+        </FieldRow>
+      )}
       <AdherenceCalendar selectedDate={date} onSelectDate={setDate} />
       <SectionHeading>{dateFormatter.formatLongDay(date)}</SectionHeading>
       {doses.length > 0 ? (
         <>
           <DoseList doses={doses} date={date} />
-          <Footnote>Tap a dose to correct it.</Footnote>
+          <Footnote>Tap an entry to correct it.</Footnote>
         </>
       ) : (
         <ListGroup>
           <ListRow
             icon={CalendarDays}
             tone="muted"
-            title="No doses on this day"
+            title="Nothing due on this day"
             description="Choose another day above"
           />
         </ListGroup>
       )}
       <MedicineAdherenceList />
-      <Footnote>
-        Percentages cover medicines only. A dose counts as missed 2 hours after its time, until you
-        correct it.
-      </Footnote>
+      {hasMedicationHistory && (
+        <Footnote>
+          Percentages cover medicines only. A dose counts as missed 2 hours after its time, until
+          you correct it.
+        </Footnote>
+      )}
     </Screen>
   );
 }

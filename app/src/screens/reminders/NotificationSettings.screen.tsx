@@ -22,7 +22,7 @@ import { useSnapshot } from '@/stores/useSnapshot';
 import { NotificationPreview } from './components/NotificationPreview';
 import { useOpenSystemSettings } from './hooks/useOpenSystemSettings';
 
-/** The plan of an interval schedule can expire years ahead, which is not worth a mention. */
+/** The expiry note is shown only if the plan expires within this number of days. */
 const EXPIRY_NOTE_DAY_COUNT = 90;
 
 export function NotificationSettingsScreen(): ReactElement {

@@ -7,6 +7,8 @@ import {
 } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
+import { createDailyDetails } from '@/domain/reminders/reminders.fixture';
+
 import { openRemindersTab } from './reminderScreens.fixture';
 
 async function openNewReminder(arrange?: (app: TestApp) => unknown) {
@@ -85,6 +87,26 @@ test('a removed time is not saved', async () => {
   expect(listSavedDetails(app)).toMatchObject([{ schedule: { times: ['20:00'] } }]);
 });
 
+test('a double tap on Remove removes one time', async () => {
+  const app = await openNewReminder();
+  await pressControl('Add a time');
+  await pressControl('Add a time');
+
+  await pressControl('Remove time 1');
+  await pressControl('Remove time 1');
+  await pressControl('Save');
+
+  expect(listSavedDetails(app)).toMatchObject([{ schedule: { times: ['14:00', '20:00'] } }]);
+});
+
+test('a daily lab test has no switch for the day before', async () => {
+  await openNewReminder();
+
+  await pressControl('Lab test', 'radio');
+
+  expect(screen.queryByText('Alert the day before')).toBeNull();
+});
+
 test('a locked schedule opens Pro and keeps the input', async () => {
   await openNewReminder();
 
@@ -140,8 +162,21 @@ test('an edit after today’s dose is taken starts tomorrow', async () => {
   await pressControl('Save');
 
   expect(
-    screen.getByText('Saved. The new time starts tomorrow. Next: Tomorrow, 09:00'),
+    screen.getByText('Saved. The change starts tomorrow. Next: Tomorrow, 09:00'),
   ).toBeOnTheScreen();
+});
+
+test('after a deferred change, the reminder names the amount of today’s dose', async () => {
+  await openRemindersTab({ reminders: [createDailyDetails('08:00', '20:00')] });
+  await pressControl(/^Taken: /);
+  await pressControl(/Every day/);
+  await pressControl('Edit');
+  await fillField('Dose', '490 mg');
+  await pressControl('Remove time 1');
+
+  await pressControl('Save');
+
+  expect(screen.getByText('Today, 20:00 (still 245 mg) · Every day')).toBeOnTheScreen();
 });
 
 test('leaving with unsaved input requires a confirmation', async () => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
@@ -15,7 +16,11 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { toLocalDate } from '@/domain/dates/localDate';
 import { isDosePending, isMedicationDose, type Dose } from '@/domain/reminders/dose';
 import { listTodayDoses } from '@/domain/reminders/doseQueries';
-import { findFirstMedicationDate, listReminders } from '@/domain/reminders/reminderQueries';
+import {
+  findFirstMedicationDate,
+  findFirstReminderDate,
+  listReminders,
+} from '@/domain/reminders/reminderQueries';
 import { formatCount } from '@/domain/text/formatCount';
 import { useNow } from '@/stores/clock';
 import { useReminderRecords } from '@/stores/useReminderRecords';
@@ -38,6 +43,8 @@ export function RemindersScreen(): ReactElement {
   const now = useNow();
   const reminders = listReminders(records, now);
   const todayDoses = listTodayDoses(records, now);
+  const hasHistory = findFirstReminderDate(records) !== undefined;
+  const hasMedicationHistory = findFirstMedicationDate(records) !== undefined;
   const addButtonProps = {
     label: 'Add reminder',
     icon: Plus,
@@ -48,7 +55,7 @@ export function RemindersScreen(): ReactElement {
     <Screen header={<TabHeader title="Reminders" caption={formatCaption(todayDoses)} />}>
       <NotificationProblemNotice />
       <TimeZoneNotice />
-      {findFirstMedicationDate(records) !== undefined && <AdherenceHero />}
+      {hasMedicationHistory && <AdherenceHero />}
       {todayDoses.length > 0 && (
         <>
           <SectionHeading>Today</SectionHeading>
@@ -70,6 +77,15 @@ export function RemindersScreen(): ReactElement {
         </EmptyState>
       )}
       <ListGroup>
+        {hasHistory && !hasMedicationHistory && (
+          <ListRow
+            icon={CalendarCheck}
+            tone="blue"
+            title="Adherence log"
+            description="See or correct an earlier day"
+            onPress={() => navigation.navigate('AdherenceLog')}
+          />
+        )}
         <ListRow
           icon={Bell}
           tone="violet"

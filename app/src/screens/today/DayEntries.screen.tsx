@@ -1,6 +1,7 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState, type ReactElement } from 'react';
 
+import { useSinglePress } from '@/components/feedback/useSinglePress';
 import { Header } from '@/components/layout/Header';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { ListGroup } from '@/components/ListGroup';
@@ -20,12 +21,13 @@ export function DayEntriesScreen(): ReactElement {
   // Travel westward can move today before the selected date.
   const date = selectedDate > today ? today : selectedDate;
   const logs = useActionLogs(date);
+  const guardPress = useSinglePress();
 
   return (
     <ListScreen
       header={<Header title="Your entries" />}
       items={[...logs].reverse()}
-      renderRow={(log) => <ActionLogRow log={log} />}
+      renderRow={(log) => <ActionLogRow log={log} guardPress={guardPress} />}
     >
       <DaySelector date={date} onChange={setSelectedDate} />
       <ActionGrid date={date} />

@@ -76,6 +76,15 @@ describe('the next dose', () => {
     expect(screen.queryByText('Take')).toBeNull();
   });
 
+  test('a double tap on Take records one of two due doses', async () => {
+    const app = await renderWithDoses('07:30', '08:00');
+
+    await pressControl(/^Take /);
+    await pressControl(/^Take /);
+
+    expect(listEvents(app)).toMatchObject([{ time: '07:30' }]);
+  });
+
   test.each([
     ['Yes, mark as taken', 1],
     ['Not yet', 0],
@@ -98,6 +107,18 @@ describe('the day’s entries', () => {
     await pressControl('Remove Tenofovir 245 mg, 08:05');
 
     expect(listEvents(app)).toEqual([]);
+  });
+
+  test('a double tap on Remove does not revert the dose in the next row', async () => {
+    const app = await renderWithDoses('08:00');
+    await pressControl(/^Medication, /);
+    await pressControl(/^Water, /);
+    await pressControl(/^Your entries/);
+
+    await pressControl(/^Remove Water/);
+    await pressControl(/^Remove Tenofovir/);
+
+    expect(listEvents(app)).toHaveLength(1);
   });
 
   test('a backdated tap corrects that day’s only dose', async () => {

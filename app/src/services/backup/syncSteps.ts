@@ -144,7 +144,7 @@ export function createSyncSteps(
         changeTracker.markSynced(snapshot.revision);
       }
       // A background task has no listener on the reminders' collections.
-      await reminders.notifications.reconcile();
+      await reminders.notifications.reconcileRequests();
       return counts;
     },
 

@@ -41,7 +41,7 @@ export function createReminderServices(dependencies: ReminderDependencies): Remi
     // Observing the data covers every writer: the services, a restore and an erase.
     const { reminderVersions, adherenceEvents, reminderSettings } = database;
     for (const source of [reminderVersions, adherenceEvents, reminderSettings]) {
-      source.subscribe(() => void notifications.reconcile());
+      source.subscribe(() => void notifications.reconcileRequests());
     }
     appLifecycle.addForegroundListener(() => void refreshState());
     dependencies.notifications.addResponseListener(responses.handleResponse);

@@ -170,6 +170,51 @@ test('an overdue request that the system has not delivered is not cancelled', as
   expect(cancel).not.toHaveBeenCalled();
 });
 
+describe('returning to the foreground while the 08:00 dose is due', () => {
+  /** With `isDelivered` false, the tray is empty at 08:10, as with a late inexact alarm. */
+  async function launchWithDueDose({ isDelivered }: { isDelivered: boolean }) {
+    const app = await launchApp();
+    await app.addReminder();
+    await app.advanceTo('2027-06-07T08:10');
+    if (!isDelivered) await app.system.dismiss('dose-08:00-daily');
+    return { ...app, schedule: jest.spyOn(app.system, 'schedule') };
+  }
+
+  test('does not replace its undelivered repeating request', async () => {
+    const app = await launchWithDueDose({ isDelivered: false });
+    await app.emitForeground();
+    expect(app.schedule).not.toHaveBeenCalled();
+  });
+
+  test('replaces its delivered repeating request', async () => {
+    const app = await launchWithDueDose({ isDelivered: true });
+    await app.emitForeground();
+    expect(app.schedule).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not count yesterday’s notification as its delivery', async () => {
+    const app = await launchWithDueDose({ isDelivered: true });
+    jest.spyOn(app.system, 'listDelivered').mockResolvedValue(await app.system.listDelivered());
+    await app.advanceTo('2027-06-08T08:10');
+    await app.emitForeground();
+    expect(app.schedule).not.toHaveBeenCalled();
+  });
+
+  test('replaces the skipped request once the dose is recorded', async () => {
+    const app = await launchWithDueDose({ isDelivered: false });
+    await app.emitForeground();
+    app.doses.pressMedicationTile();
+    await flushPromises();
+    expect(app.schedule).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('a daily lab test saved with alertsDayBefore has one request', async () => {
+  const app = await launchApp();
+  await app.addReminder(createDetails({ type: 'lab', alertsDayBefore: true }));
+  expect(await app.system.listScheduled()).toMatchObject([{ trigger: { kind: 'daily' } }]);
+});
+
 test('an edit made during a reconciliation is applied after it', async () => {
   const app = await launchApp();
   const id = await app.addReminder();
@@ -181,8 +226,8 @@ test('an edit made during a reconciliation is applied after it', async () => {
   });
 
   app.schedules.editReminder(id, createDailyDetails('10:00'));
-  await app.notifications.reconcile();
-  await app.notifications.reconcile();
+  await app.notifications.reconcileRequests();
+  await app.notifications.reconcileRequests();
 
   expect(await app.system.listScheduled()).toMatchObject([{ trigger: { time: '11:00' } }]);
 });

@@ -9,7 +9,7 @@ import type { Observable } from '@/storage/observable';
 import { createNotificationReconciler } from './notificationReconciler.service';
 import type { ReminderDependencies } from './reminderDependencies';
 
-/** What keeps an active reminder from arriving on time, most severe first. */
+/** The causes of late or failed delivery for an active reminder, most severe first. */
 export type NotificationProblem =
   'permissionDenied' | 'permissionUndetermined' | 'schedulingFailed' | 'exactAlarmsUnconfirmed';
 
@@ -26,8 +26,8 @@ export interface NotificationService {
   status: Observable<NotificationStatus>;
   hasExactAlarmSetting: boolean;
   /** Applies the differences from the plan. Never rejects: a failure appears in `status`. */
-  reconcile(): Promise<void>;
-  /** Like `reconcile`, and replaces unchanged requests too. It is the retry after a failure. */
+  reconcileRequests(): Promise<void>;
+  /** Like `reconcileRequests`, and replaces unchanged requests too. It is the retry after a failure. */
   rescheduleAll(): Promise<void>;
   /** Shows the system prompt if the permission is undetermined. Never rejects. */
   requestPermission(): Promise<void>;
@@ -70,10 +70,12 @@ export function createNotificationService(dependencies: ReminderDependencies): N
     shouldRescheduleAll = false;
     try {
       // Requests are scheduled without permission too, so they fire as soon as it is granted.
-      const { hasFailed, expiresAt } = await reconciler.applyPlan({ reschedulesAll });
+      const { hasFailed, hasSkippedRequests, expiresAt } = await reconciler.applyPlan({
+        reschedulesAll,
+      });
       const permission = await notifications.getPermission();
       statusStore.setState({ permission, expiresAt, problem: findProblem(permission, hasFailed) });
-      shouldRescheduleAll ||= hasFailed;
+      shouldRescheduleAll ||= hasFailed || hasSkippedRequests;
     } catch {
       statusStore.setState({ problem: 'schedulingFailed' });
       shouldRescheduleAll = true;
@@ -81,7 +83,7 @@ export function createNotificationService(dependencies: ReminderDependencies): N
   }
 
   /** Runs are serialized, and all calls made before a run starts share it. */
-  function reconcile(): Promise<void> {
+  function reconcileRequests(): Promise<void> {
     if (!isRunQueued) {
       isRunQueued = true;
       lastRun = lastRun.then(runReconciliation);
@@ -91,12 +93,13 @@ export function createNotificationService(dependencies: ReminderDependencies): N
 
   function rescheduleAll(): Promise<void> {
     shouldRescheduleAll = true;
-    return reconcile();
+    return reconcileRequests();
   }
 
   async function requestPermission(): Promise<void> {
     try {
-      if ((await notifications.getPermission()) !== 'undetermined') return await reconcile();
+      if ((await notifications.getPermission()) !== 'undetermined')
+        return await reconcileRequests();
       await notifications.requestPermission();
       await rescheduleAll();
     } catch {
@@ -111,7 +114,7 @@ export function createNotificationService(dependencies: ReminderDependencies): N
   return {
     status: { getSnapshot: statusStore.getState, subscribe: statusStore.subscribe },
     hasExactAlarmSetting,
-    reconcile,
+    reconcileRequests,
     rescheduleAll,
     requestPermission,
     openSettings: () => notifications.openSettings(),

@@ -95,7 +95,7 @@ describe('with the app terminated', () => {
 test('a dose confirmed in the app and in its notification has one event', async () => {
   const app = await launchApp(`${MONDAY}T15:00`, [createDailyDetails('16:00')]);
   app.schedules.editReminder(app.id, createDailyDetails('17:50'));
-  await app.notifications.reconcile();
+  await app.notifications.reconcileRequests();
   app.setNow(`${MONDAY}T17:51`);
 
   app.doses.pressMedicationTile();

@@ -84,7 +84,10 @@ export function createNotificationResponseService(
         if (response.action !== 'open') await reportNotRecorded();
         return;
       }
-      await Promise.allSettled([dismissNotification(response), services.notifications.reconcile()]);
+      await Promise.allSettled([
+        dismissNotification(response),
+        services.notifications.reconcileRequests(),
+      ]);
     },
   };
 }

@@ -12,7 +12,7 @@ import type { ReminderDependencies } from './reminderDependencies';
 
 export interface SavedReminder {
   id: string;
-  /** Whether a moved time starts tomorrow, because today's dose stays at its old time. */
+  /** Whether the change starts tomorrow, because today keeps doses of an earlier version. */
   isDeferred: boolean;
   nextDose: Dose | null;
 }
@@ -44,7 +44,7 @@ export function createReminderService(
     const summary = listReminders(database, now).find(({ id }) => id === change.reminderId);
     return {
       id: change.reminderId,
-      isDeferred: isChangeDeferred(version, now),
+      isDeferred: isChangeDeferred(database, version, now),
       nextDose: summary?.nextDose ?? null,
     };
   }

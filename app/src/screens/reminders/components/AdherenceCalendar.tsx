@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import Contrast from 'lucide-react-native/icons/contrast';
@@ -19,7 +20,8 @@ import {
   type LocalMonth,
 } from '@/domain/dates/localDate';
 import { calculateAdherence, getDayStatus, type DayStatus } from '@/domain/reminders/adherence';
-import { findFirstMedicationDate } from '@/domain/reminders/reminderQueries';
+import { listDoses } from '@/domain/reminders/doseQueries';
+import { findFirstMedicationDate, findFirstReminderDate } from '@/domain/reminders/reminderQueries';
 import { useNow } from '@/stores/clock';
 import { useReminderRecords } from '@/stores/useReminderRecords';
 import { TONE_CLASSES, type Tone } from '@/theme/colors';
@@ -37,9 +39,18 @@ const DAY_APPEARANCES: Record<DayStatus, DayAppearance> = {
   pending: { label: 'To come', icon: Clock, tone: 'muted' },
 };
 
-function DayMark({ date, status }: { date: LocalDate; status?: DayStatus }): ReactElement {
-  if (!status) return <CalendarDay date={date} />;
-  const { icon, tone } = DAY_APPEARANCES[status];
+/** A day with an appointment, lab test or vaccine, and no medication dose. */
+const TASK_DAY_APPEARANCE: DayAppearance = { label: 'Reminder', icon: Bell, tone: 'blue' };
+
+function DayMark({
+  date,
+  appearance,
+}: {
+  date: LocalDate;
+  appearance?: DayAppearance;
+}): ReactElement {
+  if (!appearance) return <CalendarDay date={date} />;
+  const { icon, tone } = appearance;
   return (
     <View
       className={`w-full max-w-10 items-center rounded-[13px] pt-0.5 pb-1 ${TONE_CLASSES[tone].tint}`}
@@ -64,14 +75,24 @@ export function AdherenceCalendar({
   const now = useNow();
   const today = toLocalDate(now);
   const month = getMonth(selectedDate);
-  const statusesByDate = useMemo(() => {
-    const { days } = calculateAdherence(records, getMonthRange(month), now);
-    return new Map(days.map((day) => [day.localDate, getDayStatus(day)]));
+  const appearancesByDate = useMemo(() => {
+    const range = getMonthRange(month);
+    const appearances = new Map<LocalDate, DayAppearance>();
+    for (const { localDate } of listDoses(records, range, now)) {
+      appearances.set(localDate, TASK_DAY_APPEARANCE);
+    }
+    for (const day of calculateAdherence(records, range, now).days) {
+      appearances.set(day.localDate, DAY_APPEARANCES[getDayStatus(day)]);
+    }
+    return appearances;
   }, [month, now, records]);
+  const hasMedicationHistory = findFirstMedicationDate(records) !== undefined;
+  const hasTaskDay = [...appearancesByDate.values()].includes(TASK_DAY_APPEARANCE);
+  const legendItems = hasMedicationHistory ? Object.values(DAY_APPEARANCES) : [];
+  if (hasTaskDay || !hasMedicationHistory) legendItems.push(TASK_DAY_APPEARANCE);
 
   function getDayLabel(date: LocalDate): string {
-    const status = statusesByDate.get(date);
-    return status ? DAY_APPEARANCES[status].label : 'No doses';
+    return appearancesByDate.get(date)?.label ?? 'No doses';
   }
 
   function selectMonth(newMonth: LocalMonth): void {
@@ -82,16 +103,16 @@ export function AdherenceCalendar({
     <Card>
       <MonthCalendar
         month={month}
-        firstMonth={getMonth(findFirstMedicationDate(records) ?? today)}
+        firstMonth={getMonth(findFirstReminderDate(records) ?? today)}
         selectedDate={selectedDate}
-        renderDay={(date) => <DayMark date={date} status={statusesByDate.get(date)} />}
+        renderDay={(date) => <DayMark date={date} appearance={appearancesByDate.get(date)} />}
         getDayLabel={getDayLabel}
         onChangeMonth={selectMonth}
         onSelectDay={onSelectDate}
       />
       <Separator />
       <View aria-hidden className="flex-row flex-wrap justify-center gap-x-3 gap-y-1">
-        {Object.values(DAY_APPEARANCES).map(({ label, icon, tone }) => (
+        {legendItems.map(({ label, icon, tone }) => (
           <View key={label} className="flex-row items-center gap-1">
             <Icon icon={icon} color={tone} size={14} />
             <Text variant="footnote">{label}</Text>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useSinglePress } from '@/components/feedback/useSinglePress';
 import { ListGroup } from '@/components/ListGroup';
 import type { LocalDate } from '@/domain/dates/localDate';
 import type { Dose } from '@/domain/reminders/dose';
@@ -11,6 +12,7 @@ import { DoseRow } from './DoseRow';
 export function DoseList({ doses, date }: { doses: Dose[]; date: LocalDate }): ReactElement {
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const selectedDose = doses.find(({ key }) => key === selectedKey);
+  const guardPress = useSinglePress();
 
   return (
     <>
@@ -20,6 +22,7 @@ export function DoseList({ doses, date }: { doses: Dose[]; date: LocalDate }): R
             key={dose.key}
             dose={dose}
             listDate={date}
+            guardPress={guardPress}
             onPress={() => setSelectedKey(dose.key)}
           />
         ))}

@@ -14,19 +14,26 @@ import { Text } from '@/components/Text';
 import { toLocalTime, type LocalDate } from '@/domain/dates/localDate';
 import { isDoseDue, type Dose } from '@/domain/reminders/dose';
 import { formatReminderName } from '@/domain/reminders/reminder';
+import { splitDayPeriod } from '@/domain/reminders/reminderText';
 import { useServices } from '@/stores/useServices';
 
 /** The window width, in points at 100% text, that fits the time, title and status on one line. */
-const MIN_SINGLE_LINE_WIDTHS = { clock24Hour: 375, clock12Hour: 420 };
+const MIN_SINGLE_LINE_WIDTH = 375;
 
 interface DoseRowProps {
   dose: Dose;
-  /** The day that the list shows. A dose of another day names its own. */
+  /** The date of the list. A dose with a different `localDate` shows its day in the caption. */
   listDate: LocalDate;
+  /** Shared by the list, because the next row moves up when a recorded dose loses its buttons. */
+  guardPress(handlePress: () => void): void;
   onPress(): void;
 }
 
-function DueDoseButtons({ dose, doseName }: { dose: Dose; doseName: string }): ReactElement {
+interface DueDoseButtonsProps extends Pick<DoseRowProps, 'dose' | 'guardPress'> {
+  doseName: string;
+}
+
+function DueDoseButtons({ dose, doseName, guardPress }: DueDoseButtonsProps): ReactElement {
   const { recordDose, snoozeDose } = useDoseActions();
   const takenLabel = getStatusAppearance(dose, 'taken').label;
   return (
@@ -36,7 +43,7 @@ function DueDoseButtons({ dose, doseName }: { dose: Dose; doseName: string }): R
         accessibleLabel={`${takenLabel}: ${doseName}`}
         isCompact
         className="grow-[4]"
-        onPress={() => recordDose(dose, 'taken')}
+        onPress={() => guardPress(() => recordDose(dose, 'taken'))}
       />
       <Button
         label="Skip"
@@ -44,7 +51,7 @@ function DueDoseButtons({ dose, doseName }: { dose: Dose; doseName: string }): R
         variant="secondary"
         isCompact
         className="grow"
-        onPress={() => recordDose(dose, 'skipped')}
+        onPress={() => guardPress(() => recordDose(dose, 'skipped'))}
       />
       <Button
         label="Snooze"
@@ -52,17 +59,27 @@ function DueDoseButtons({ dose, doseName }: { dose: Dose; doseName: string }): R
         variant="secondary"
         isCompact
         className="grow"
-        onPress={() => snoozeDose(dose)}
+        onPress={() => guardPress(() => snoozeDose(dose))}
       />
     </View>
   );
 }
 
-export function DoseRow({ dose, listDate, onPress }: DoseRowProps): ReactElement {
-  const { dateFormatter, locale } = useServices();
+/** Puts AM or PM below the digits, so that the column has one width for both clock formats. */
+function TimeColumn({ timeText }: { timeText: string }): ReactElement {
+  const { digits, dayPeriod } = splitDayPeriod(timeText);
+  return (
+    <View className="min-w-12">
+      <Text variant="label">{digits}</Text>
+      {dayPeriod !== '' && <Text variant="caption">{dayPeriod}</Text>}
+    </View>
+  );
+}
+
+export function DoseRow({ dose, listDate, guardPress, onPress }: DoseRowProps): ReactElement {
+  const { dateFormatter } = useServices();
   const { width, fontScale } = useWindowDimensions();
-  const minWidth = MIN_SINGLE_LINE_WIDTHS[locale.uses24HourClock ? 'clock24Hour' : 'clock12Hour'];
-  const isStacked = width / fontScale < minWidth;
+  const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
   const { details } = dose.version;
   const timeText = dateFormatter.formatTime(dose.time);
   const doseName = `${formatReminderName(details)}, ${timeText}`;
@@ -92,16 +109,16 @@ export function DoseRow({ dose, listDate, onPress }: DoseRowProps): ReactElement
           'min-h-16 flex-row items-center gap-x-2.5 gap-y-1 py-3',
           isStacked && 'flex-wrap justify-between',
         )}
-        onPress={() => onPress()}
+        onPress={() => guardPress(onPress)}
       >
-        <Text variant="label" className={locale.uses24HourClock ? 'min-w-12' : 'min-w-18'}>
-          {timeText}
-        </Text>
+        {isStacked ? <Text variant="label">{timeText}</Text> : <TimeColumn timeText={timeText} />}
         {!isStacked && description}
         <DoseStatusChip dose={dose} />
         {isStacked && description}
       </Pressable>
-      {isDoseDue(dose) && <DueDoseButtons dose={dose} doseName={doseName} />}
+      {isDoseDue(dose) && (
+        <DueDoseButtons dose={dose} doseName={doseName} guardPress={guardPress} />
+      )}
     </View>
   );
 }

@@ -46,7 +46,7 @@ export function NotificationProblemNotice(): ReactElement | null {
   const { openNotificationSettings, openExactAlarmSettings } = useOpenSystemSettings();
   if (problem === null) return null;
 
-  const remedies: Record<NotificationProblem, () => void> = {
+  const handlersByProblem: Record<NotificationProblem, () => void> = {
     permissionDenied: openNotificationSettings,
     permissionUndetermined: notifications.requestPermission,
     schedulingFailed: notifications.rescheduleAll,
@@ -55,7 +55,12 @@ export function NotificationProblemNotice(): ReactElement | null {
   const { buttonLabel, ...notice } = PROBLEM_CONTENTS[problem];
   return (
     <Notice {...notice}>
-      <Button label={buttonLabel} isCompact className="max-w-full" onPress={remedies[problem]} />
+      <Button
+        label={buttonLabel}
+        isCompact
+        className="max-w-full"
+        onPress={handlersByProblem[problem]}
+      />
     </Notice>
   );
 }

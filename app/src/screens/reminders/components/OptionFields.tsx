@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { DateField } from '@/components/fields/DateTimeField';
 import { ListGroup } from '@/components/ListGroup';
 import { SwitchRow } from '@/components/SwitchRow';
-import { canAlertDayBefore, suggestEndDate } from '@/domain/reminders/reminderForm';
+import { canAlertDayBefore } from '@/domain/reminders/reminder';
+import { suggestEndDate } from '@/domain/reminders/reminderForm';
 import { useToday } from '@/stores/clock';
 
 import type { ReminderFormProps } from '../hooks/useReminderForm';
@@ -18,11 +19,11 @@ export function OptionFields({ form }: Pick<ReminderFormProps, 'form'>): ReactEl
   const { field: endField, fieldState: endState } = useController({ control, name: 'endDate' });
   const { field: alertField } = useController({ control, name: 'alertsDayBefore' });
   const isRepeating = kind !== 'once';
-  if (!isRepeating && !canAlertDayBefore(type)) return null;
+  if (!isRepeating && !canAlertDayBefore(type, kind)) return null;
 
   return (
     <ListGroup>
-      {canAlertDayBefore(type) && (
+      {canAlertDayBefore(type, kind) && (
         <SwitchRow
           title="Alert the day before"
           description="As well as on the day"

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 
 import { useFormatDayAndTime } from '@/components/reminders/useFormatDayAndTime';
 import { Text } from '@/components/Text';
+import { hasDayBeforeAlert } from '@/domain/reminders/reminder';
 import type { ReminderSummary } from '@/domain/reminders/reminderQueries';
-import { formatRepetition } from '@/domain/reminders/reminderText';
+import { formatRepetition, formatRetainedAmount } from '@/domain/reminders/reminderText';
 import { useServices } from '@/stores/useServices';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 
@@ -25,7 +26,8 @@ function Fact({ name, value }: { name: string; value: string }): ReactElement {
 export function ReminderFacts({ reminder }: { reminder: ReminderSummary }): ReactElement {
   const { dateFormatter, locale } = useServices();
   const formatDayAndTime = useFormatDayAndTime();
-  const { type, dose, schedule, endDate, alertsDayBefore } = reminder.details;
+  const { details, nextDose } = reminder;
+  const { type, dose, schedule, endDate } = details;
   const timesText = schedule.times.map(dateFormatter.formatTime).join(', ');
 
   return (
@@ -42,9 +44,12 @@ export function ReminderFacts({ reminder }: { reminder: ReminderSummary }): Reac
       )}
       <Fact name={schedule.times.length === 1 ? 'Time' : 'Times'} value={timesText} />
       {endDate !== null && <Fact name="Last day" value={dateFormatter.formatDate(endDate)} />}
-      {alertsDayBefore && <Fact name="Extra alert" value="The day before" />}
-      {reminder.nextDose ? (
-        <Fact name="Next" value={formatDayAndTime(reminder.nextDose)} />
+      {hasDayBeforeAlert(details) && <Fact name="Extra alert" value="The day before" />}
+      {nextDose ? (
+        <Fact
+          name="Next"
+          value={formatDayAndTime(nextDose) + formatRetainedAmount(nextDose, details)}
+        />
       ) : (
         <Fact name="Status" value={reminder.state === 'paused' ? 'Paused' : 'Finished'} />
       )}

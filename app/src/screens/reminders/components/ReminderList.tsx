@@ -6,7 +6,7 @@ import { useFormatDayAndTime } from '@/components/reminders/useFormatDayAndTime'
 import { SectionHeading } from '@/components/SectionHeading';
 import { formatReminderName } from '@/domain/reminders/reminder';
 import type { ReminderSummary } from '@/domain/reminders/reminderQueries';
-import { formatRepetition } from '@/domain/reminders/reminderText';
+import { formatRepetition, formatRetainedAmount } from '@/domain/reminders/reminderText';
 import { useServices } from '@/stores/useServices';
 
 import { REMINDER_APPEARANCES } from '../reminderAppearance';
@@ -35,7 +35,8 @@ function ReminderRow({
       return nextDose ? formatDayAndTime(nextDose) : dateFormatter.formatDate(schedule.date);
     }
     const repetition = formatRepetition(schedule, dateFormatter, locale.firstWeekday);
-    return nextDose ? `${formatDayAndTime(nextDose)} · ${repetition}` : repetition;
+    if (!nextDose) return repetition;
+    return `${formatDayAndTime(nextDose)}${formatRetainedAmount(nextDose, details)} · ${repetition}`;
   }
 
   return (

@@ -5,6 +5,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { useSinglePress } from '@/components/feedback/useSinglePress';
 import { TimeField } from '@/components/fields/DateTimeField';
 import { FieldError } from '@/components/fields/Field';
 import { IconButton } from '@/components/IconButton';
@@ -15,6 +16,7 @@ import type { ReminderFormProps } from '../hooks/useReminderForm';
 
 export function TimesField({ form }: Pick<ReminderFormProps, 'form'>): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: 'times' });
+  const guardPress = useSinglePress();
   const times = field.value;
   const hasSeveralTimes = times.length > 1;
   const additionalTime = suggestAdditionalTime(times);
@@ -43,7 +45,7 @@ export function TimesField({ form }: Pick<ReminderFormProps, 'form'>): ReactElem
               <IconButton
                 icon={Trash}
                 accessibleLabel={`Remove time ${index + 1}`}
-                onPress={() => removeTime(index)}
+                onPress={() => guardPress(() => removeTime(index))}
               />
             </View>
           )}

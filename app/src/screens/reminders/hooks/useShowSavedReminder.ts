@@ -9,7 +9,7 @@ export function useShowSavedReminder(): (confirmation: string, reminder: SavedRe
 
   return (confirmation, { isDeferred, nextDose }) => {
     const sentences = [confirmation];
-    if (isDeferred) sentences.push('The new time starts tomorrow');
+    if (isDeferred) sentences.push('The change starts tomorrow');
     if (nextDose) sentences.push(`Next: ${formatDayAndTime(nextDose)}`);
     showToast(sentences.join('. '));
   };

@@ -14,7 +14,13 @@ import { useReminderRecords } from '@/stores/useReminderRecords';
 import { useServices } from '@/stores/useServices';
 import { ACTION_APPEARANCES } from '@/theme/actionAppearance';
 
-export function ActionLogRow({ log }: { log: ActionLog }): ReactElement {
+interface ActionLogRowProps {
+  log: ActionLog;
+  /** Shared by the list, because the next row moves to the position of a removed one. */
+  guardPress(handlePress: () => void): void;
+}
+
+export function ActionLogRow({ log, guardPress }: ActionLogRowProps): ReactElement {
   const { database, dateFormatter, reminders } = useServices();
   const runWrite = useRunWrite();
   const showToast = useShowToast();
@@ -45,7 +51,7 @@ export function ActionLogRow({ log }: { log: ActionLog }): ReactElement {
         <IconButton
           icon={Trash}
           accessibleLabel={`Remove ${title}, ${timeText}`}
-          onPress={removeLog}
+          onPress={() => guardPress(removeLog)}
         />
       }
     />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/feedback/DialogProvider';
+import { useSinglePress } from '@/components/feedback/useSinglePress';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { useDoseActions } from '@/components/reminders/useDoseActions';
@@ -18,7 +19,12 @@ import { ACTION_APPEARANCES } from '@/theme/actionAppearance';
 
 const { icon, tone } = ACTION_APPEARANCES.medication;
 
-function CurrentDoseRow({ dose }: { dose: Dose }): ReactElement {
+interface CurrentDoseRowProps {
+  dose: Dose;
+  guardPress(handlePress: () => void): void;
+}
+
+function CurrentDoseRow({ dose, guardPress }: CurrentDoseRowProps): ReactElement {
   const { formatTime } = useServices().dateFormatter;
   const { recordDose } = useDoseActions();
   const confirm = useConfirm();
@@ -31,7 +37,6 @@ function CurrentDoseRow({ dose }: { dose: Dose }): ReactElement {
     return isEarly ? `Due at ${timeText}` : `Due now · ${timeText}`;
   }
 
-  // The next dose replaces a recorded one under the same button, so a double tap would record both.
   function confirmEarlyDose(): Promise<boolean> {
     return confirm({
       title: `Not due until ${timeText}`,
@@ -57,7 +62,7 @@ function CurrentDoseRow({ dose }: { dose: Dose }): ReactElement {
           accessibleLabel={`Take ${name}, ${timeText}`}
           variant={isEarly ? 'secondary' : 'primary'}
           isCompact
-          onPress={takeDose}
+          onPress={() => guardPress(takeDose)}
         />
       }
     />
@@ -69,6 +74,8 @@ export function NextDoseCard(): ReactElement | null {
   const navigation = useNavigation();
   const now = useNow();
   const formatDayAndTime = useFormatDayAndTime();
+  // The next dose replaces a recorded one at the same position, so a double tap would record both.
+  const guardPress = useSinglePress();
   const dose = findNextMedicationDose(useReminderRecords(), now);
   if (!dose) return null;
 
@@ -80,10 +87,10 @@ export function NextDoseCard(): ReactElement | null {
           tone={tone}
           title={formatReminderName(dose.version.details)}
           description={`Next dose: ${formatDayAndTime(dose)}`}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Reminders' })}
+          onPress={() => guardPress(() => navigation.navigate('Tabs', { screen: 'Reminders' }))}
         />
       ) : (
-        <CurrentDoseRow dose={dose} />
+        <CurrentDoseRow dose={dose} guardPress={guardPress} />
       )}
     </ListGroup>
   );
