@@ -19,5 +19,7 @@ export function decodeHex(text: string): Uint8Array {
 /** Returns a size such as "12 KB" or "1.4 MB", in the decimal units that phones use. */
 export function formatByteCount(byteCount: number): string {
   const kilobyteCount = Math.max(1, Math.round(byteCount / 1000));
-  return kilobyteCount < 1000 ? `${kilobyteCount} KB` : `${(kilobyteCount / 1000).toFixed(1)} MB`;
+  return kilobyteCount < 1000
+    ? `${kilobyteCount}\u00a0KB`
+    : `${(kilobyteCount / 1000).toFixed(1)}\u00a0MB`;
 }

@@ -52,7 +52,7 @@ test('a free user without a backup is led to Pro', async () => {
   await renderSignedInApp(createServer(), { isPro: false });
   await openBackup();
 
-  await pressControl('Unlock with Sorrel Pro');
+  await pressControl('See Sorrel Pro');
 
   expect(screen.getByText('Pay once and keep it. No subscription.')).toBeOnTheScreen();
 });

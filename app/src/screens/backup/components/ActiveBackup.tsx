@@ -60,7 +60,7 @@ const STATE_APPEARANCES: Record<SyncState, { icon: LucideIcon; title: string; ca
   synced: {
     icon: CloudCheck,
     title: 'All backed up',
-    caption: 'Your backup is up to date',
+    caption: 'New entries are added automatically',
   },
 };
 
@@ -96,6 +96,8 @@ export function ActiveBackup({ link }: { link: BackupLink }): ReactElement {
 
   return (
     <Screen
+      // The key resets the scroll position, because progress and failures are shown at the top.
+      key={sync.submittedAt}
       header={<Header title={BACKUP_TITLE} />}
       footer={
         <Button

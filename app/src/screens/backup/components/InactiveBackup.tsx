@@ -39,9 +39,7 @@ function InterruptionNotice(): ReactElement | null {
 
 function SeeProButton(): ReactElement {
   const navigation = useNavigation();
-  return (
-    <Button icon={Lock} label="Unlock with Sorrel Pro" onPress={() => navigation.navigate('Pro')} />
-  );
+  return <Button icon={Lock} label="See Sorrel Pro" onPress={() => navigation.navigate('Pro')} />;
 }
 
 export function SignedOutBackup(): ReactElement {

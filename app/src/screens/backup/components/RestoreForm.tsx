@@ -17,13 +17,14 @@ import type { ArchiveInfo } from '@/domain/backup/backupLink';
 import { passphraseFormSchema } from '@/domain/backup/passphrase';
 import { useServices } from '@/stores/useServices';
 import { useSnapshot } from '@/stores/useSnapshot';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { useConfirmAccountChange } from '../hooks/useConfirmAccountChange';
 import { BackupFailureNotice } from './BackupFailureNotice';
 import { FoundBackupCard } from './FoundBackupCard';
 import { PassphraseField } from './PassphraseField';
 
-export const RESTORE_TITLE = 'Restore your backup';
+export const RESTORE_TITLE = 'Restore backup';
 
 interface RestoreFormProps {
   archive: ArchiveInfo;
@@ -42,6 +43,7 @@ export function RestoreForm({
   const { backup } = useServices();
   const { progress } = useSnapshot(backup.activity);
   const confirmAccountChange = useConfirmAccountChange();
+  const isLargeText = useIsLargeText();
   const showToast = useShowToast();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(passphraseFormSchema),
@@ -59,6 +61,8 @@ export function RestoreForm({
     },
   });
   const hasFailed = restore.isError && !isBackupError(restore.error, 'wrongPassphrase');
+  // At a large text size, the card would push the field and its error off the screen.
+  const showsArchive = !hasFailed && (!isLargeText || restore.isPending);
 
   const submit = handleSubmit(async ({ passphrase }) => {
     if (restore.isPending || !(await confirmAccountChange())) return;
@@ -77,9 +81,8 @@ export function RestoreForm({
         />
       }
     >
-      {hasFailed ? (
-        <BackupFailureNotice error={restore.error} />
-      ) : (
+      {hasFailed && <BackupFailureNotice error={restore.error} />}
+      {showsArchive && (
         <FoundBackupCard archive={archive} progress={restore.isPending ? progress : null} />
       )}
       <Card>
