@@ -15,6 +15,8 @@ const UNTRANSPILED_PACKAGES = [
   'uniwind',
   'lucide-react-native',
   'gifted-charts-core',
+  'github-slugger',
+  'marked',
   'uuid',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`];

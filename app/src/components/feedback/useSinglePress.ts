@@ -7,11 +7,16 @@ const DOUBLE_TAP_MILLISECONDS = 600;
  * Use it where the second tap would reach a closing form, or a row that moved under the finger.
  */
 export function useSinglePress(): (handlePress: () => void) => void {
-  const lastPressTimeRef = useRef(-Infinity);
+  const isBlockedRef = useRef(false);
   return useCallback((handlePress) => {
-    const time = performance.now();
-    if (time - lastPressTimeRef.current < DOUBLE_TAP_MILLISECONDS) return;
-    lastPressTimeRef.current = time;
+    if (isBlockedRef.current) return;
+    isBlockedRef.current = true;
+    // The outer timer fires after the render, so a slow render does not use up the interval.
+    setTimeout(() => {
+      setTimeout(() => {
+        isBlockedRef.current = false;
+      }, DOUBLE_TAP_MILLISECONDS);
+    });
     handlePress();
   }, []);
 }

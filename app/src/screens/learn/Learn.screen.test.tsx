@@ -3,11 +3,6 @@ import { fillField, pressControl, renderApp, type TestApp } from '@dev/testing/r
 import type { TopicPage } from '@sorrel/api-client';
 import { screen } from '@testing-library/react-native';
 
-// The lexer's package is ESM only, and Jest does not transform it. Playwright tests run the real one.
-jest.mock('react-native-marked', () => ({
-  MarkedLexer: (text: string) => [{ type: 'paragraph', text }],
-}));
-
 const SEARCH_LABEL = 'Search articles and questions';
 const TOPIC_PAGE = {
   id: 'extra',
