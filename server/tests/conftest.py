@@ -133,7 +133,7 @@ async def clinician(driver: Driver) -> Clinician:
 
 @pytest.fixture
 async def second_clinician(driver: Driver) -> Clinician:
-    return await driver.connect_new_clinician("second@example.com", "Dr Ben Roy")
+    return await driver.connect_new_clinician("second@example.com", "Dr Test Two")
 
 
 @pytest.fixture

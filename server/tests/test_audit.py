@@ -16,7 +16,7 @@ async def test_read_is_recorded_with_the_clinician(
 
     [entry] = await list_thread_entries(context, [UUID(thread_id)])
 
-    assert (entry.action.value, entry.clinician_name) == ("thread_read", "Dr Ada Lee")
+    assert (entry.action.value, entry.clinician_name) == ("thread_read", "Dr Test One")
 
 
 async def test_read_of_the_previous_thread_is_recorded_only_when_it_is_requested(

@@ -10,7 +10,7 @@ from sorrel.settings import Settings
 from tests.support.clients import Json, Patient
 from tests.support.driver import PATIENT_EMAIL
 
-ADD_COMMAND = "add-clinician --email ada@example.com --name 'Dr Ada Lee' --registration-number 12"
+ADD_COMMAND = "add-clinician --email ada@example.com --name 'Dr Test One' --registration-number 12"
 
 RunCli = Callable[[str], list[Json]]
 
@@ -30,7 +30,7 @@ def test_added_clinician_is_listed(run_cli: RunCli) -> None:
 
     [clinician] = run_cli("list-clinicians")
 
-    assert (clinician["displayName"], clinician["registrationNumber"]) == ("Dr Ada Lee", "12")
+    assert (clinician["displayName"], clinician["registrationNumber"]) == ("Dr Test One", "12")
 
 
 def test_existing_email_is_refused(run_cli: RunCli) -> None:

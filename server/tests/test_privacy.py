@@ -22,7 +22,7 @@ async def test_export_names_who_read_the_thread(
 
     [entry] = (await patient.get_json("/account/export"))["accessLog"]
 
-    assert (entry["action"], entry["clinicianName"]) == ("thread_read", "Dr Ada Lee")
+    assert (entry["action"], entry["clinicianName"]) == ("thread_read", "Dr Test One")
 
 
 async def test_exports_are_limited_to_10_an_hour(patient: Patient) -> None:

@@ -59,7 +59,7 @@ async def test_patient_receives_reply_with_the_clinician_name(
 
     _, reply = await patient.socket.wait_for_events("message:new", 2)
 
-    assert (reply["body"], reply["senderName"]) == ("Answer", "Dr Ada Lee")
+    assert (reply["body"], reply["senderName"]) == ("Answer", "Dr Test One")
 
 
 async def test_patient_thread_update_omits_triage_fields(patient: Patient, thread_id: str) -> None:

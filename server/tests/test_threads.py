@@ -122,7 +122,7 @@ async def test_second_clinician_sees_the_assignee(
 ) -> None:
     await clinician.assign_thread(thread_id)
 
-    assert (await second_clinician.assign_thread(thread_id))["assigneeName"] == "Dr Ada Lee"
+    assert (await second_clinician.assign_thread(thread_id))["assigneeName"] == "Dr Test One"
 
 
 async def test_take_over_replaces_the_assignee(
@@ -132,13 +132,13 @@ async def test_take_over_replaces_the_assignee(
 
     thread = await second_clinician.assign_thread(thread_id, take_over=True)
 
-    assert thread["assigneeName"] == "Dr Ben Roy"
+    assert thread["assigneeName"] == "Dr Test Two"
 
 
 async def test_reply_assigns_an_unassigned_thread(clinician: Clinician, thread_id: str) -> None:
     await clinician.send_reply(thread_id)
 
-    assert (await clinician.get_thread(thread_id))["assigneeName"] == "Dr Ada Lee"
+    assert (await clinician.get_thread(thread_id))["assigneeName"] == "Dr Test One"
 
 
 async def test_assignee_releases_the_thread(clinician: Clinician, thread_id: str) -> None:
@@ -156,7 +156,7 @@ async def test_other_clinician_cannot_release_the_thread(
 
     response = await second_clinician.http.delete(f"/chat/threads/{thread_id}/assignee")
 
-    assert response.json()["assigneeName"] == "Dr Ada Lee"
+    assert response.json()["assigneeName"] == "Dr Test One"
 
 
 async def test_disabling_the_assignee_releases_the_thread(

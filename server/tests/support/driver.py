@@ -68,7 +68,7 @@ class Driver:
         return await self.connect_client(Patient, result["token"], result["account"])
 
     async def connect_new_clinician(
-        self, email: str = CLINICIAN_EMAIL, name: str = "Dr Ada Lee"
+        self, email: str = CLINICIAN_EMAIL, name: str = "Dr Test One"
     ) -> Clinician:
         new_clinician = NewClinician(email=email, name=name, registration_number="1234567")
         await add_clinician(self._context, new_clinician)

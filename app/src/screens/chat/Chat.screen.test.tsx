@@ -71,7 +71,7 @@ test('a new reply is announced to screen readers', async () => {
 
   act(() => server.addReply(TEST_EMAIL, 'Hello'));
 
-  expect(announce.mock.calls).toEqual([['New reply from Dr Priya Raman']]);
+  expect(announce.mock.calls).toEqual([['New reply from Dr Test Clinician']]);
 });
 
 test('a failed message is announced to screen readers', async () => {
