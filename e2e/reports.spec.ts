@@ -119,14 +119,14 @@ for (const { locale, paperName, pageWidth } of [
     test('the summary fits the first page', async ({ page }) => {
       await loadSampleData(page);
       await openReports(page);
-      await fillField(page, 'Your name', 'Sam Example');
+      await fillField(page, 'Your name', 'Test Patient');
       await fillField(page, 'Questions for your visit', 'Do I need a scan?\nCan I have ibuprofen?');
 
       const pdf = await sharePdf(page);
 
       expect(pdf.pageWidth).toBe(pageWidth);
       expect(pdf.pageTexts[0]).toMatch(
-        /Sam Example .* FIB-4 .* APRI .* BMI .* Fatty liver risk .* Flags .* Metformin .* Weekly alcohol .* ibuprofen\? .* Entered by the patient/,
+        /Test Patient .* FIB-4 .* APRI .* BMI .* Fatty liver risk .* Flags .* Metformin .* Weekly alcohol .* ibuprofen\? .* Entered by the patient/,
       );
     });
 

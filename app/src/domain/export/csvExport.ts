@@ -13,6 +13,8 @@ import { getUnit, type Unit } from '../units/quantity';
 const BYTE_ORDER_MARK = '\uFEFF';
 /** Papa Parse's default pattern does not match a cell that contains a line break. */
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+/** A spreadsheet can also split an unquoted cell at these, and then evaluates the second part. */
+const OTHER_DELIMITER_PATTERN = /[;\t]/;
 const DECIMAL_COUNT = 3;
 
 export type CsvRow = (string | number | null)[];
@@ -62,5 +64,9 @@ export function createBloodTestRows({ localDate, values, unitIds }: BloodTest): 
 
 /** Prefixes a cell that a spreadsheet would evaluate with an apostrophe. */
 export function formatCsv(columns: string[], rows: CsvRow[]): string {
-  return BYTE_ORDER_MARK + Papa.unparse([columns, ...rows], { escapeFormulae: FORMULA_PATTERN });
+  const text = Papa.unparse([columns, ...rows], {
+    escapeFormulae: FORMULA_PATTERN,
+    quotes: (cell: unknown) => OTHER_DELIMITER_PATTERN.test(String(cell)),
+  });
+  return BYTE_ORDER_MARK + text;
 }

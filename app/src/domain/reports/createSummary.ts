@@ -1,13 +1,13 @@
 import { countRangeDays } from '../charts/chartPeriod';
 import { getMeasurementLabel } from '../charts/measurementChart';
+import { addDays, getTrailingRange, toLocalDate, type LocalDate } from '../dates/localDate';
 import { getAlcoholWeekRange, sumWeeklyAlcoholUnits } from '../measurements/flags';
 import { MEASUREMENT_KINDS } from '../measurements/measurement';
 import { formatMeasurement, sumValues } from '../measurements/measurementDisplay';
 import { roundToDecimals } from '../numbers/precision';
-import type { LocalDate } from '../dates/localDate';
 import type { Adherence } from '../reminders/adherence';
 import { formatReminderName } from '../reminders/reminder';
-import { listReminders } from '../reminders/reminderQueries';
+import { listReminders, type ReminderSummary } from '../reminders/reminderQueries';
 import { formatPercentage, formatRepetition, formatTakenCount } from '../reminders/reminderText';
 import { formatCount } from '../text/formatCount';
 import { listFlagSummaries } from './flagSummaries';
@@ -16,6 +16,7 @@ import { listMeasurements, type ReportContext } from './reportRecords';
 import { listScoreSummaries } from './scoreSummaries';
 
 const DAYS_PER_WEEK = 7;
+const ALCOHOL_LOOKBACK_DAY_COUNT = 30;
 
 function listLatestReadings(context: ReportContext): ReportFact[] {
   return MEASUREMENT_KINDS.filter((kind) => kind !== 'alcohol' && context.sectionIds.includes(kind))
@@ -27,22 +28,40 @@ function listLatestReadings(context: ReportContext): ReportFact[] {
     }));
 }
 
-function listCurrentMedicines(
-  { records, now, dateFormatter, firstWeekday }: ReportContext,
-  adherence: Adherence,
-): MedicineSummary[] {
+/** Formats "Every day at 08:00", with any date that limits the course. */
+function formatMedicineSchedule(
+  { now, dateFormatter, firstWeekday }: ReportContext,
+  { details: { schedule, endDate }, state }: ReminderSummary,
+): string {
+  const { formatDate, formatTime } = dateFormatter;
+  const { kind, date, times } = schedule;
+  const repetition = formatRepetition(schedule, dateFormatter, firstWeekday);
+  let text = `${repetition} at ${times.map(formatTime).join(', ')}`;
+  if (date && kind === 'once') text += `, on ${formatDate(date)}`;
+  else if (date && date > toLocalDate(now)) text += `, from ${formatDate(date)}`;
+  if (endDate !== null) text += `, until ${formatDate(endDate)}`;
+  return state === 'paused' ? `${text} (reminder paused)` : text;
+}
+
+/** A paused reminder keeps its state after its end date. */
+function isCurrentMedicine({ details, state }: ReminderSummary, today: LocalDate): boolean {
+  const hasEnded = state === 'ended' || (details.endDate !== null && details.endDate < today);
+  return details.type === 'medication' && !hasEnded;
+}
+
+function listCurrentMedicines(context: ReportContext, adherence: Adherence): MedicineSummary[] {
+  const { records, now } = context;
   return listReminders(records, now)
-    .filter(({ details, state }) => details.type === 'medication' && state !== 'ended')
-    .map(({ id, details, state }) => {
+    .filter((reminder) => isCurrentMedicine(reminder, toLocalDate(now)))
+    .map((reminder) => {
+      const { id, details } = reminder;
       const summary = adherence.medicines.find(
         ({ reminderId, totalCount }) => reminderId === id && totalCount > 0,
       );
-      const times = details.schedule.times.map(dateFormatter.formatTime).join(', ');
-      const schedule = `${formatRepetition(details.schedule, dateFormatter, firstWeekday)} at ${times}`;
       return {
         id,
         name: formatReminderName(details),
-        schedule: state === 'paused' ? `${schedule} (reminder paused)` : schedule,
+        schedule: formatMedicineSchedule(context, reminder),
         percentage: summary ? formatPercentage(summary) : null,
         takenCount: summary ? formatTakenCount(summary) : 'No doses in this period',
       };
@@ -52,6 +71,23 @@ function listCurrentMedicines(
 
 function formatUnits(unitCount: number): string {
   return formatCount(roundToDecimals(unitCount, 1), 'unit');
+}
+
+/**
+ * Returns the period's first date on which the user is known to have logged their drinking. An
+ * earlier date would understate a new user's intake, and a later one would ignore alcohol-free weeks.
+ */
+function getAlcoholStartDate(
+  { records, range, intervals }: ReportContext,
+  firstEntryDate: LocalDate,
+): LocalDate {
+  const lookbackRange = getTrailingRange(addDays(range.startDate, -1), ALCOHOL_LOOKBACK_DAY_COUNT);
+  if (records.measurements.alcohol.listRange(lookbackRange).length > 0) return range.startDate;
+  const alcoholFreeDates = intervals
+    .flatMap(({ actionLogs }) => actionLogs)
+    .filter(({ actionTypeId }) => actionTypeId === 'alcoholFree')
+    .map(({ localDate }) => localDate);
+  return [firstEntryDate, ...alcoholFreeDates].sort()[0]!;
 }
 
 function listAlcoholFacts(context: ReportContext): ReportFact[] {
@@ -69,8 +105,7 @@ function listAlcoholFacts(context: ReportContext): ReportFact[] {
     return { label, value: formatUnits(week.unitCount), caption };
   }
 
-  // Counting the weeks before the first entry would understate the intake of a new user.
-  const startDate = entries[0].localDate;
+  const startDate = getAlcoholStartDate(context, entries[0].localDate);
   const dayCount = Math.max(countRangeDays({ ...range, startDate }), DAYS_PER_WEEK);
   const highestWeek = entries
     .map(({ localDate }) => createWeek(localDate))

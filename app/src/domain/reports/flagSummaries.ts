@@ -1,4 +1,4 @@
-import { hasVeryHighEnzyme } from '../calculators/cautions';
+import { hasVeryHighEnzyme, listCautions } from '../calculators/cautions';
 import { groupItems } from '../lists/groupItems';
 import type { FlagId } from '../measurements/flags';
 import { MEASUREMENT_KINDS, type MeasurementKind } from '../measurements/measurement';
@@ -9,8 +9,8 @@ import { listMeasurements, type ReportContext } from './reportRecords';
 
 /** Each title states the flag's rule, which a clinician cannot look up in the app. */
 const FLAG_TITLES: Record<FlagId, string> = {
-  bpElevated: 'Blood pressure 140/90 to 179/119 mmHg',
-  bpVeryHigh: 'Blood pressure 180/120 mmHg or higher',
+  bpElevated: 'Systolic 140 to 179 or diastolic 90 to 119 mmHg',
+  bpVeryHigh: 'Systolic from 180 or diastolic from 120 mmHg',
   glucoseHigh: 'Glucose above 11.1 mmol/L (200 mg/dL)',
   glucoseLow: 'Glucose 3.0 to 3.8 mmol/L (54 to 69 mg/dL)',
   glucoseVeryLow: 'Glucose below 3.0 mmol/L (54 mg/dL)',
@@ -37,26 +37,35 @@ function listMeasurementFlags(context: ReportContext, kind: MeasurementKind): Fl
   });
 }
 
-function listEnzymeFlags({ records, range, dateFormatter }: ReportContext): FlagSummary[] {
-  const test = records.bloodTests
-    .listRange(range)
-    .findLast(({ values }) => hasVeryHighEnzyme([values.ast ?? 0, values.alt ?? 0]));
-  if (!test) return [];
-  const detail = `Most recently in the blood test of ${dateFormatter.formatDate(test.localDate)}`;
+/** A calculation is saved without a blood test, so its inputs count too. */
+function listEnzymeFlags(context: ReportContext): FlagSummary[] {
+  const { records, range, sectionIds, dateFormatter } = context;
+  const tests = sectionIds.includes('bloodTests') ? records.bloodTests.listRange(range) : [];
+  const calculations = sectionIds.includes('scores') ? records.calculations.listRange(range) : [];
+  const latestDate = [
+    ...tests.filter(({ values }) => hasVeryHighEnzyme([values.ast ?? 0, values.alt ?? 0])),
+    ...calculations.filter((score) => listCautions(score).includes('veryHighEnzyme')),
+  ]
+    .map(({ localDate }) => localDate)
+    .sort()
+    .at(-1);
+  if (latestDate === undefined) return [];
+  const detail = `Most recently in the blood test of ${dateFormatter.formatDate(latestDate)}`;
   return [{ title: 'AST or ALT above 400 U/L', detail, isUrgent: true }];
 }
 
-/** Returns the period's flags, the urgent ones first, or null if no chosen section can have one. */
+/**
+ * Returns the period's flags, the urgent ones first, or null if there are none and the report has
+ * neither blood tests nor a measurement that can be flagged.
+ */
 export function listFlagSummaries(context: ReportContext): FlagSummary[] | null {
   const { sectionIds } = context;
   const kinds = MEASUREMENT_KINDS.filter((kind) => kind !== 'hr' && sectionIds.includes(kind));
-  const includesBloodTests = sectionIds.includes('bloodTests');
-  if (kinds.length === 0 && !includesBloodTests) return null;
-
   const flags = [
-    ...(includesBloodTests ? listEnzymeFlags(context) : []),
+    ...listEnzymeFlags(context),
     ...kinds.flatMap((kind) => listMeasurementFlags(context, kind)),
   ];
+  if (flags.length === 0 && kinds.length === 0 && !sectionIds.includes('bloodTests')) return null;
   return [
     ...flags.filter(({ isUrgent }) => isUrgent),
     ...flags.filter(({ isUrgent }) => !isUrgent),

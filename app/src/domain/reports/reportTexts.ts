@@ -12,6 +12,7 @@ export const REPORT_TEXTS = {
   latestReadings: 'Latest readings',
   medicines: 'Current medicines',
   noMedicines: 'No medicines listed in Sorrel.',
+  unmarkedDoses: 'A dose that was not marked in Sorrel counts as not taken.',
   alcohol: 'Weekly alcohol',
   noAlcohol: 'No alcohol logged in this period.',
   alcoholUnit: 'One unit is 10 ml (8 g) of alcohol.',

@@ -1,4 +1,4 @@
-import { BAND_LABELS, CALCULATOR_TEXTS, CAUTION_TEXTS } from '@content/calculatorTexts';
+import { BAND_LABELS, CALCULATOR_TEXTS } from '@content/calculatorTexts';
 import { CURRENT_QUESTIONNAIRE, getQuestionnaire } from '@content/screener/questionnaires';
 
 import { BAND_TONES } from '../calculators/bandTones';
@@ -22,7 +22,11 @@ import type { ScoreSummary } from './report';
 import type { ReportContext } from './reportRecords';
 
 /** The cautions that change how a clinician reads the score. The others address the patient. */
-const REPORTED_CAUTION_IDS: CautionId[] = ['under35', 'over65'];
+const CAUTION_NOTES: Partial<Record<CautionId, string>> = {
+  veryHighEnzyme: 'AST or ALT above 400 U/L: unreliable in acute illness',
+  under35: 'Unreliable under 35',
+  over65: 'Lower cut-off raised for age over 65',
+};
 const ALCOHOL_QUESTION_IDS = ['drinksAlcohol', 'weeklyAlcoholUnits'];
 
 /** Lab values are in the units of the score's formula. */
@@ -63,14 +67,14 @@ function formatScoreDate({ range, dateFormatter }: ReportContext, date: LocalDat
 
 function describeScore(context: ReportContext, score: Score): ScoreSummary['result'] {
   const cutoffs = getCutoffs(score).map((cutoff) => cutoff.toFixed(getDecimalCount(score)));
-  const cautionIds = listCautions(score).filter((id) => REPORTED_CAUTION_IDS.includes(id));
+  const cautionNotes = listCautions(score).flatMap((id) => CAUTION_NOTES[id] ?? []);
   return {
     value: formatScore(score),
     band: BAND_LABELS[score.band],
     tone: BAND_TONES[score.band],
     date: formatScoreDate(context, score.localDate),
     inputs: listScoreInputs(score, context.profile.units),
-    notes: [`Cut-offs ${cutoffs.join(', ')}`, ...cautionIds.map((id) => CAUTION_TEXTS[id].title)],
+    notes: [`Cut-offs ${cutoffs.join(', ')}`, ...cautionNotes],
   };
 }
 

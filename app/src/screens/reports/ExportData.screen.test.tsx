@@ -33,6 +33,16 @@ test('a confirmed import says what it added', async () => {
   expect(screen.getByText('12 records added and 1 updated.')).toBeOnTheScreen();
 });
 
+test('an import that adds nothing says that deleted records stay deleted', async () => {
+  await chooseFile(
+    JSON.stringify({ ...EXPORT_VERSION_1, records: { formatVersion: 1, collections: {} } }),
+  );
+
+  await pressControl('Import');
+
+  expect(screen.getByText(/or you’ve since deleted it here\.$/)).toBeOnTheScreen();
+});
+
 test('a cancelled import adds nothing', async () => {
   await chooseFile(JSON.stringify(EXPORT_VERSION_1));
 

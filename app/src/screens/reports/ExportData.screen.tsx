@@ -68,7 +68,7 @@ export function ExportDataScreen(): ReactElement {
           </ListGroup>
           <Footnote>
             An import adds to the records on this phone. If a record is in both places, its latest
-            edit is kept.
+            edit is kept. Records that you’ve deleted here stay deleted.
           </Footnote>
         </>
       )}

@@ -63,10 +63,10 @@ test('a second preview includes a change made since the first', async () => {
   await pressControl('Preview report');
   await pressControl('Back');
 
-  await fillField('Your name', 'Ana');
+  await fillField('Your name', 'Test Patient');
   await pressControl('Preview report');
 
-  expect(screen.getByText('Ana')).toBeOnTheScreen();
+  expect(screen.getByText('Test Patient')).toBeOnTheScreen();
 });
 
 test('a failed print is reported', async () => {

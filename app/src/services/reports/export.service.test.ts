@@ -50,6 +50,14 @@ test.each([
   expect(parseSharedCsv()).toMatchObject([{ note: expectedCell }]);
 });
 
+test.each(['a;=1+1', 'a\t=1+1'])('the note %j is quoted', async (note) => {
+  saveMeasurement(app, 'glucose', { localDate: '2027-06-02', value1: 5, note });
+
+  await app.services.reports.shareMeasurementsCsv();
+
+  expect(getSharedText(app)).toContain(`,"${note}"`);
+});
+
 test('the blood tests CSV has one row per value, in the unit of the lab report', async () => {
   saveBloodTest(app, '2027-06-01', { alt: 36, albumin: 43 }, { albumin: 'g/dL' });
 

@@ -45,14 +45,24 @@ describe('into an empty app', () => {
   });
 
   test('an export restores the name and the questions', async () => {
-    source.services.database.visitDetails.setValue({ name: 'Ana', questions: 'Scan?' });
+    source.services.database.visitDetails.setValue({ name: 'Test Patient', questions: 'Scan?' });
 
     await importText(target, await exportText(source));
 
     expect(target.services.database.visitDetails.getSnapshot()).toEqual({
-      name: 'Ana',
+      name: 'Test Patient',
       questions: 'Scan?',
     });
+  });
+
+  test('a file with a byte order mark, indentation and CRLF yields its records', async () => {
+    const text = JSON.stringify(EXPORT_VERSION_1, null, 2).replaceAll('\n', '\r\n');
+
+    await importText(target, `\uFEFF${text}\r\n`);
+
+    expect((await readRecords(target)).collections).toMatchObject(
+      EXPORT_VERSION_1.records.collections,
+    );
   });
 
   test('a file of version 1 yields its records', async () => {

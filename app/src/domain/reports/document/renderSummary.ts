@@ -69,6 +69,12 @@ function renderRows(rows: Html[], emptyText: string): Html {
     : html`<p class="muted">${emptyText}</p>`;
 }
 
+function renderMedicines(medicines: MedicineSummary[]): Html {
+  const note = html`<p class="muted small">${REPORT_TEXTS.unmarkedDoses}</p>`;
+  return html`${renderRows(medicines.map(renderMedicine), REPORT_TEXTS.noMedicines)}
+  ${medicines.length > 0 && note}`;
+}
+
 function renderAlcohol(facts: ReportFact[]): Html {
   return facts.length > 0
     ? html`${renderTiles(facts)}
@@ -104,10 +110,7 @@ export function renderSummary({
       REPORT_TEXTS.flags,
       flags && renderRows(flags.map(renderFlag), REPORT_TEXTS.noFlags),
     ),
-    renderPart(
-      REPORT_TEXTS.medicines,
-      medicines && renderRows(medicines.map(renderMedicine), REPORT_TEXTS.noMedicines),
-    ),
+    renderPart(REPORT_TEXTS.medicines, medicines && renderMedicines(medicines)),
     renderPart(REPORT_TEXTS.alcohol, alcohol && renderAlcohol(alcohol)),
     renderPart(
       REPORT_TEXTS.questions,

@@ -38,7 +38,7 @@ export function createHabitSection(context: ReportContext): ReportSection | null
   if (logs.length === 0) return null;
 
   const dayCount = countRangeDays(context.range);
-  const caption = `A habit was logged on ${countDays(logs)} of ${formatCount(dayCount, 'day')}.`;
+  const caption = `A habit was logged on ${countDays(logs)} of ${formatCount(dayCount, 'day')}. A habit may also have been kept on days when it was not logged.`;
   return {
     id: 'habits',
     caption,
@@ -58,15 +58,13 @@ export function createHabitSection(context: ReportContext): ReportSection | null
     table: {
       columns: [
         { label: 'Habit', width: 4 },
-        { label: 'Days', width: 2.4, isValue: true },
+        { label: 'Days logged', width: 2.4, isValue: true },
         { label: 'Times logged', width: 2 },
       ],
       rows: ACTION_TYPE_IDS.flatMap((id) => {
         const habitLogs = logs.filter(({ actionTypeId }) => actionTypeId === id);
         if (habitLogs.length === 0) return [];
-        return [
-          [HABIT_NAMES[id], `${countDays(habitLogs)} of ${dayCount}`, String(habitLogs.length)],
-        ];
+        return [[HABIT_NAMES[id], String(countDays(habitLogs)), String(habitLogs.length)]];
       }),
     },
   };

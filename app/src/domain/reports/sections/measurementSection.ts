@@ -1,3 +1,4 @@
+import type { ChartData } from '../../charts/chartData';
 import { countRangeDays } from '../../charts/chartPeriod';
 import { createMeasurementChart, getMeasurementLabel } from '../../charts/measurementChart';
 import { getMonth } from '../../dates/localDate';
@@ -6,6 +7,7 @@ import type { MeasurementKind } from '../../measurements/measurement';
 import {
   calculateAverage,
   formatMeasurement,
+  getMeasurementUnit,
   sumValues,
 } from '../../measurements/measurementDisplay';
 import { formatCount } from '../../text/formatCount';
@@ -79,30 +81,37 @@ function createMonthTable(
   };
 }
 
+/** Adds the unit to the legend, because a printed chart cannot show a value on touch. */
+function createChart(
+  { range, dateFormatter, profile: { units } }: ReportContext,
+  kind: MeasurementKind,
+  measurements: FlaggedMeasurement[],
+): ChartData {
+  const chart = createMeasurementChart({ kind, measurements, range, units, dateFormatter });
+  if (kind === 'alcohol') return chart;
+  const { symbol, minor } = getMeasurementUnit(kind, units);
+  const unitText = minor ? `${symbol} and ${minor.symbol}` : symbol;
+  const legend = `${getMeasurementLabel(kind)} in ${unitText}. ${chart.legend ?? ''}`.trim();
+  return { ...chart, legend };
+}
+
 export function createMeasurementSection(
   context: ReportContext,
   kind: MeasurementKind,
 ): ReportSection | null {
-  const { range, dateFormatter, profile } = context;
   const entries = listMeasurements(context, kind);
   if (entries.length === 0) return null;
 
-  const isItemized = countRangeDays(range) <= MAX_ITEMIZED_DAY_COUNT;
+  const isItemized = countRangeDays(context.range) <= MAX_ITEMIZED_DAY_COUNT;
   const [aggregate, lowest, highest] = listStatistics(context, entries);
   const statistics =
     kind === 'alcohol'
       ? `${formatCount(entries.length, 'entry', 'entries')}, ${aggregate} in all.`
-      : `${formatCount(entries.length, 'reading')}. Average ${aggregate}, lowest ${lowest}, highest ${highest}.`;
+      : `${formatCount(entries.length, 'reading')}. Average ${aggregate}, lowest ${lowest}, highest ${highest}${kind === 'bp' ? ' (by systolic)' : ''}.`;
   return {
     id: kind,
     caption: isItemized ? statistics : `${statistics} Shown by month.`,
-    chart: createMeasurementChart({
-      kind,
-      measurements: entries,
-      range,
-      units: profile.units,
-      dateFormatter,
-    }),
+    chart: createChart(context, kind, entries),
     table: (isItemized ? createEntryTable : createMonthTable)(context, kind, entries),
   };
 }

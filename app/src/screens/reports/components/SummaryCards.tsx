@@ -56,7 +56,9 @@ export function SummaryCards({
           {medicines.map((medicine) => (
             <MedicineRow key={medicine.id} medicine={medicine} />
           ))}
-          {medicines.length === 0 && <Text variant="caption">{REPORT_TEXTS.noMedicines}</Text>}
+          <Text variant="caption">
+            {medicines.length > 0 ? REPORT_TEXTS.unmarkedDoses : REPORT_TEXTS.noMedicines}
+          </Text>
         </DetailCard>
       )}
       {alcohol && (

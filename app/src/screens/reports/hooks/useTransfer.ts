@@ -28,7 +28,7 @@ function describeImport({ addedCount, updatedCount }: MergeCounts): {
   if (addedCount + updatedCount === 0) {
     return {
       title: 'Nothing new to import',
-      body: 'This phone is already up to date with that file.',
+      body: 'Each record in that file is already on this phone, or you’ve since deleted it here.',
     };
   }
   const updates = updatedCount > 0 ? ` and ${updatedCount} updated` : '';
