@@ -49,7 +49,7 @@ interface BandText {
 const FIB4_BAND_TEXTS: Record<FibrosisBand, BandText> = {
   low: {
     explanation:
-      'The chance of advanced liver scarring is low. Doctors usually repeat this check every 1 to 3 years.',
+      'The chance of advanced liver scarring is low. Your doctor can tell you when to check again.',
     questions: ['When should I repeat this blood test?', 'Do I have other risks for my liver?'],
   },
   indeterminate: {
@@ -141,7 +141,7 @@ export const CAUTION_TEXTS: Record<CautionId, { title: string; body: string }> =
   },
   hepatitisB: {
     title: 'If you have hepatitis B',
-    body: 'An APRI above 0.5 needs a doctor’s review, because it can be a reason to start treatment.',
+    body: 'Show your doctor any score above 0.5, because it can be a reason to start treatment.',
   },
   lowScore: {
     title: 'A low score can miss disease',

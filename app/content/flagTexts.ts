@@ -37,7 +37,7 @@ export const FLAG_TEXTS: FlagTexts = {
       explanation:
         'It is above 11.1 mmol/L, which is 200 mg/dL or more. Food, illness and some medicines can raise glucose.',
       advice:
-        'If you have a diabetes care plan, follow it. Talk to your clinician if this is new for you or keeps happening, and do so today if you feel unwell.',
+        'If you have a diabetes care plan, follow it. Talk to your clinician if this is new for you or keeps happening, and do so today if you feel unwell. Get emergency care if you also have vomiting, tummy pain, fast breathing or drowsiness.',
     },
     glucoseLow: {
       title: 'This reading is low',
@@ -73,7 +73,7 @@ export const FLAG_TEXTS: FlagTexts = {
       explanation:
         'Regularly drinking this much raises the risk of liver damage. 14 units is about 8 US standard drinks.',
       advice:
-        'Cutting down helps, and your clinician can support you. If you drink heavily every day, or shake or sweat without a drink, do not stop suddenly. Get medical advice first.',
+        'Cutting down helps, and your clinician can support you. If you drink heavily most days, or shake or sweat without a drink, do not stop suddenly. Get medical advice first.',
     },
   },
   unflaggedAlcoholNote:

@@ -72,6 +72,21 @@ export const SOURCES = {
     topic: 'Non-alcohol related fatty liver disease',
     url: 'https://britishlivertrust.org.uk/information-and-support/living-with-a-liver-condition/liver-conditions/non-alcohol-related-fatty-liver-disease/',
   },
+  bsgBloodTests: {
+    publisher: 'British Society of Gastroenterology',
+    topic: 'Guidelines on abnormal liver blood tests (2018)',
+    url: 'https://gut.bmj.com/content/67/1/6.full',
+  },
+  catieReinfection: {
+    publisher: 'CATIE',
+    topic: 'Hepatitis C reinfection (in French)',
+    url: 'https://catie.ca/fr/traitement-et-soins-traitement-soins-et-soutien-lies-a-lhepatite-c/reinfection',
+  },
+  cdcHepatitisBPrevention: {
+    publisher: 'US Centers for Disease Control and Prevention',
+    topic: 'Hepatitis B prevention and control',
+    url: 'https://www.cdc.gov/hepatitis-b/prevention/index.html',
+  },
   cdcHepatitisBTesting: {
     publisher: 'US Centers for Disease Control and Prevention',
     topic: 'Hepatitis B screening and testing (2023)',
@@ -92,10 +107,14 @@ export const SOURCES = {
     topic: 'Information for patients and caregivers',
     url: 'https://cirrhosiscare.ca/category/patient-caregiver/',
   },
+  cirrhosisCareMedicines: {
+    publisher: 'Cirrhosis Care',
+    topic: 'Medication safety',
+    url: 'https://cirrhosiscare.ca/healthy-living-patients/medication-safety-patient',
+  },
   cirrhosisNutrition: {
-    publisher:
-      'European Association for the Study of the Liver and American Association for the Study of Liver Diseases',
-    topic: 'Guidance on nutrition in cirrhosis (2019 and 2021)',
+    publisher: 'European Association for the Study of the Liver and others',
+    topic: 'Fatty liver guidelines (2024): summary of advice on eating with cirrhosis',
     url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC11299976/table/T10',
   },
   coffeeCancer: {
@@ -117,6 +136,21 @@ export const SOURCES = {
     publisher: 'Guy’s and St Thomas’ NHS Foundation Trust',
     topic: 'Having a FibroScan',
     url: 'https://guysandstthomas.nhs.uk/health-information/fibroscan-for-liver-inflammation',
+  },
+  hepatitisBFlare: {
+    publisher: 'Clinical Gastroenterology and Hepatology',
+    topic: 'Flares after stopping hepatitis B treatment (2022)',
+    url: 'https://doi.org/10.1016/j.cgh.2021.08.037',
+  },
+  hepatitisBReactivation: {
+    publisher: 'Koffas and others, Clinical Medicine',
+    topic: 'Hepatitis B and medicines that weaken the immune system (2018)',
+    url: 'https://pmc.ncbi.nlm.nih.gov/articles/PMC6334086',
+  },
+  hseHighGlucose: {
+    publisher: 'Health Service Executive (Ireland)',
+    topic: 'High blood glucose',
+    url: 'https://www2.hse.ie/conditions/type-1-diabetes/blood-glucose/hyperglycaemia/',
   },
   mayoCirrhosis: {
     publisher: 'Mayo Clinic',
@@ -153,20 +187,25 @@ export const SOURCES = {
     topic: 'Cirrhosis',
     url: 'https://apps.nhslothian.scot/refhelp/guidelines/gastrointestinal/liverandbiliary/cirrhosis/',
   },
+  nhsLothianFattyLiver: {
+    publisher: 'NHS Lothian',
+    topic: 'Non-alcoholic fatty liver disease',
+    url: 'https://apps.nhslothian.scot/refhelp/guidelines/gastrointestinal/liverandbiliary/fattyliverdisease/',
+  },
   nhsParacetamol: {
-    publisher: 'NHS',
+    publisher: 'North Tees and Hartlepool NHS Foundation Trust',
     topic: 'Paracetamol safety for adults',
     url: 'https://www.nth.nhs.uk/resources/paracetamol-safety-for-adults/',
-  },
-  nhsUnits: {
-    publisher: 'Leicestershire Partnership NHS Trust',
-    topic: 'Alcohol: knowing your units',
-    url: 'https://www.leicspart.nhs.uk/mental-health/advice/alcohol-knowing-your-units/',
   },
   niceBmi: {
     publisher: 'NICE',
     topic: 'BMI thresholds for Asian and Black adults',
     url: 'https://www.nice.org.uk/advice/LGB13/chapter/introduction',
+  },
+  niceCirrhosis: {
+    publisher: 'NICE',
+    topic: 'Guideline NG50: cirrhosis in over 16s',
+    url: 'https://www.nice.org.uk/guidance/ng50/chapter/Recommendations',
   },
   niceWithdrawal: {
     publisher: 'NICE',
@@ -177,11 +216,6 @@ export const SOURCES = {
     publisher: 'US National Institute of Diabetes and Digestive and Kidney Diseases',
     topic: 'Eating, diet and nutrition for cirrhosis',
     url: 'https://www.niddk.nih.gov/health-information/liver-disease/cirrhosis/eating-diet-nutrition',
-  },
-  nidirectFattyLiver: {
-    publisher: 'nidirect',
-    topic: 'Non-alcoholic fatty liver disease',
-    url: 'https://www.nidirect.gov.uk/conditions/non-alcoholic-fatty-liver-disease',
   },
   shahFib4: {
     publisher: 'Shah and others, Clinical Gastroenterology and Hepatology',
@@ -240,8 +274,8 @@ export const SOURCES = {
   },
   whoHepatitisE: {
     publisher: 'World Health Organization',
-    topic: 'Hepatitis E fact sheet',
-    url: 'http://www.who.int/mediacentre/factsheets/fs280/en/',
+    topic: 'Hepatitis E fact sheet (2023)',
+    url: null,
   },
 } satisfies Record<string, Source>;
 

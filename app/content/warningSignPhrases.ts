@@ -3,6 +3,11 @@ import type { LocalDate } from '@/domain/dates/localDate';
 /** The date of a clinician's sign-off on these rules and the advice they trigger, or null. */
 export const CHAT_ADVICE_REVIEWED_ON: LocalDate | null = null;
 
+export const CHAT_EMERGENCY_ADVICE = {
+  title: 'This may need help now',
+  body: 'Don’t wait for a reply here. Call your emergency number or go to an emergency department.',
+} as const;
+
 /**
  * What makes chat show emergency advice. A rule matches a sentence that matches all its patterns.
  * Negations such as "no black stools" match too: the advice never blocks a message.

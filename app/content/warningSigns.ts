@@ -34,7 +34,9 @@ export const WARNING_SIGNS: WarningSigns = {
         'vomit blood, or something that looks like coffee grounds',
         'have black, tar-like stools (poo)',
         'are confused, very drowsy or hard to wake',
+        'have sudden, severe tummy pain',
         'have cirrhosis and get a fever, tummy pain or shortness of breath',
+        'have high glucose with vomiting, tummy pain or fast breathing',
         'have taken too much paracetamol (acetaminophen) or any other medicine, even if you feel well',
         'have harmed yourself, or feel that you might',
       ],
@@ -97,7 +99,7 @@ export const WARNING_SIGNS: WarningSigns = {
       ],
       isOrdered: false,
       keyAdvice:
-        'If you have cut down or stopped and you have a fit, become confused, or see or hear things that are not there, call your emergency number.',
+        'If you have cut down or stopped and you have a fit, shake severely, become confused, or see or hear things that are not there, call your emergency number.',
     },
   ],
   closingNote:
@@ -119,12 +121,17 @@ export const WARNING_SIGNS: WarningSigns = {
       url: 'https://care.diabetesjournals.org',
     },
     {
+      publisher: 'Health Service Executive (Ireland)',
+      topic: 'High blood glucose',
+      url: 'https://www2.hse.ie/conditions/type-1-diabetes/blood-glucose/hyperglycaemia/',
+    },
+    {
       publisher: 'NICE',
       topic: 'Guideline CG100: alcohol withdrawal',
       url: 'https://nice.org.uk/guidance/cg100/chapter/Recommendations',
     },
     {
-      publisher: 'NHS',
+      publisher: 'North Tees and Hartlepool NHS Foundation Trust',
       topic: 'Paracetamol safety for adults',
       url: 'https://www.nth.nhs.uk/resources/paracetamol-safety-for-adults/',
     },

@@ -34,7 +34,7 @@ async def test_visitor_gets_the_pages_of_a_code(driver: Driver) -> None:
     (page,) = (await driver.http.get("/topics?code=B17.2")).json()["pages"]
 
     assert page["id"] == "cooking-pork-safely"
-    assert page["bodyMarkdown"].startswith("In the UK, hepatitis E")
+    assert page["bodyMarkdown"].startswith("You can catch hepatitis E")
     assert page["sources"][0]["title"] == "Food Standards Agency, Hepatitis E"
 
 

@@ -6,7 +6,7 @@ export const ALCOHOL_FAQ: FaqGroup = {
       id: 'safe-amount-of-alcohol',
       question: 'How much alcohol is safe?',
       answer:
-        'No amount is free of risk. To keep the risk low, do not regularly drink more than fourteen units a week, spread over three days or more. If you have cirrhosis or significant scarring, the advice is not to drink at all. If you drink heavily, get medical advice before you stop.',
+        'No amount is free of risk. To keep the risk low, do not regularly drink more than fourteen units a week. If you drink that much, spread it over three days or more. If you have cirrhosis or significant scarring, the advice is not to drink at all. If you drink heavily, get medical advice before you stop.',
       articleId: 'alcohol-units',
     },
     {
@@ -20,7 +20,7 @@ export const ALCOHOL_FAQ: FaqGroup = {
       id: 'stopping-suddenly',
       question: 'Is it safe to stop drinking suddenly?',
       answer:
-        'Not if your body depends on alcohol. Withdrawal can be fatal. Get medical advice first if you drink more than fifteen units a day, or you shake or sweat without a drink. Call your emergency number if you have a fit, become confused, or see or hear things that are not there.',
+        'Not if your body depends on alcohol. Withdrawal can be fatal. Get medical advice first if you drink heavily most days, have more than fifteen units a day, or shake or sweat without a drink. Call your emergency number if you have a fit, shake severely, become confused, or see or hear things that are not there.',
       articleId: 'cutting-down-safely',
     },
     {

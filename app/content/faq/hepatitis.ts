@@ -13,7 +13,7 @@ export const HEPATITIS_FAQ: FaqGroup = {
       id: 'which-vaccines',
       question: 'Which hepatitis vaccines are there?',
       answer:
-        'There are vaccines for hepatitis A, and for hepatitis B. They can be given together. The hepatitis B vaccine also protects against hepatitis D. There is no vaccine for hepatitis C. If you have a liver condition, ask your doctor which ones you need.',
+        'There are vaccines for hepatitis A, and for hepatitis B. They can be given together. If you do not already have hepatitis B, its vaccine also protects against hepatitis D. There is no vaccine for hepatitis C. If you have a liver condition, ask your doctor which ones you need.',
       articleId: 'hepatitis-tests-and-vaccines',
     },
     {
@@ -27,7 +27,7 @@ export const HEPATITIS_FAQ: FaqGroup = {
       id: 'passing-on-hepatitis-b',
       question: 'Can I give hepatitis B to my family?',
       answer:
-        'Not by hugging, coughing or sharing meals. It spreads through blood, through sex, and at birth. Your partner and the people you live with should be tested, and vaccinated if they need it. Do not share razors or toothbrushes.',
+        'You can, but not by hugging, coughing or sharing meals. It spreads through blood, through sex, and at birth. Your partner and the people you live with should be tested, and vaccinated if they need it. Do not share razors or toothbrushes.',
       articleId: 'hepatitis-b',
     },
     {

@@ -6,7 +6,7 @@ export const MEDICINES_FAQ: FaqGroup = {
       id: 'can-i-take-paracetamol',
       question: 'Can I take paracetamol?',
       answer:
-        'Usually, yes, at the right dose. Most adults can take up to four grams in twenty-four hours. With cirrhosis, the limit is two grams. Cold and flu remedies often contain it too, and they count. If you have any liver condition or drink heavily, check your dose with a pharmacist.',
+        'Usually, yes, at the right dose. Most adults can take up to one gram at a time, at least four hours apart, and no more than four grams in twenty-four hours. With cirrhosis, take no more than two grams in twenty-four hours. Cold and flu remedies often contain it too, and they count. If you have any liver condition or drink heavily, check your dose with a pharmacist.',
       articleId: 'painkillers',
     },
     {

@@ -6,7 +6,14 @@ export const TESTS_FAQ: FaqGroup = {
       id: 'raised-liver-enzymes',
       question: 'My liver enzymes are high. Should I worry?',
       answer:
-        'A raised result is common, and it is not a diagnosis. Fatty liver, alcohol, medicines or a recent infection can all cause it. Ask your doctor to look into why. Get advice today if the result is very high, you feel very unwell, or your skin or eyes turn yellow.',
+        'A raised result is common, and it is not a diagnosis. Fatty liver, alcohol, medicines or a recent infection can all cause it. Ask your doctor to look into why. Get advice today if an enzyme is above four hundred units per litre, you feel very unwell, or your skin or eyes turn yellow.',
+      articleId: 'liver-blood-tests',
+    },
+    {
+      id: 'raised-result-and-cancer',
+      question: 'Does a raised result mean I have cancer?',
+      answer:
+        'A routine liver blood test cannot diagnose cancer. Common reasons for a raised result are fatty liver, alcohol, medicines and infections. Your doctor will look for the cause. Tell them what you are afraid of, and mention it if you are losing weight without trying.',
       articleId: 'liver-blood-tests',
     },
     {
@@ -34,7 +41,7 @@ export const TESTS_FAQ: FaqGroup = {
       id: 'high-fib-4',
       question: 'Does a high FIB-4 mean I have cirrhosis?',
       answer:
-        'No. It means that advanced scarring is more likely, and that you need more tests to find out. Some people with a high score turn out not to have it. Book a visit with your doctor soon, and ask about seeing a liver specialist.',
+        'Not on its own. It means that advanced scarring is more likely, and that you need more tests to find out. Some people with a high score turn out not to have it. Book a visit with your doctor soon, and ask about seeing a liver specialist.',
       articleId: 'fib-4',
     },
     {

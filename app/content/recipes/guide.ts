@@ -50,7 +50,7 @@ export const GUIDE_SECTIONS: GuideSection[] = [
   {
     title: 'Cooking safely',
     paragraphs: [
-      'Cook chicken and turkey to 75°C, fish until it is opaque and eggs until they are set. Wash your hands and boards after handling them raw. Choose pasteurised milk and cheese, and never eat raw shellfish.',
+      'Cook chicken and turkey to 75°C, fish until it is opaque and eggs until they are set. Wash your hands and boards after handling them raw. Choose pasteurised milk and soft cheese, and never eat raw shellfish.',
       'Chill leftovers within 2 hours, eat them within 2 days and reheat them once, until steaming. Chill rice within 1 hour and eat it within a day.',
     ],
   },

@@ -96,7 +96,7 @@ export const INGREDIENTS = {
     diet: 'omnivore',
   },
   hardCheese: {
-    name: 'Vegetarian Italian-style hard cheese',
+    name: 'Vegetarian hard cheese, made without egg',
     usdaId: '01033',
     allergens: ['milk'],
     diet: 'vegetarian',
@@ -224,7 +224,7 @@ export const INGREDIENTS = {
   tofu: { name: 'Firm tofu', usdaId: '16126', allergens: ['soya'] },
   tomato: { name: 'Ripe tomatoes', usdaId: '11529' },
   tomatoPuree: { name: 'Tomato purée, no added salt', usdaId: '11546' },
-  tortilla: { name: 'Soft corn tortillas', usdaId: '18363' },
+  tortilla: { name: 'Soft corn tortillas', usdaId: '18363', allergens: ['gluten'] },
   trout: { name: 'Trout fillets', usdaId: '15240', allergens: ['fish'], diet: 'omnivore' },
   tuna: {
     name: 'Tinned tuna in spring water',

@@ -38,7 +38,7 @@ export const LEE_2014_V1: Questionnaire = {
   caveats: {
     alcoholAboveStudyLimit: {
       title: 'This score may not suit the amount you drink',
-      text: 'It was not validated in men who drink more than 17.5 units (140 g) a week, or women who drink more than 8.75 units (70 g). Your drinking is a reason in itself to ask for a liver check, whatever your score. If you drink heavily every day, get medical advice before you stop.',
+      text: 'It was not validated in men who drink more than 17.5 units (140 g) a week, or women who drink more than 8.75 units (70 g). Your drinking is a reason in itself to ask for a liver check, whatever your score. If you drink heavily most days, get medical advice before you stop.',
       linksToWarningSigns: true,
     },
     scoredWithBothTables: {
@@ -83,7 +83,7 @@ export const LEE_2014_V1: Questionnaire = {
       {
         title: 'Hepatitis C',
         items: [
-          'You had a blood transfusion or transplant before July 1992, or clotting factors before 1987 (these are US dates)',
+          'You were given blood or an organ before July 1992, or a clotting factor before 1987 (these are US dates)',
           'You have been injured by a used needle',
           'Your mother had hepatitis C when you were born',
         ],

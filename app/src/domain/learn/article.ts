@@ -50,7 +50,7 @@ export const frontMatterSchema = z.strictObject({
   order: z.int().positive(),
   /** The first code is the article's main subject. */
   codes: z.array(z.enum(TOPIC_CODES)).min(1),
-  /** Search terms that the text does not contain, such as synonyms and brand names. */
+  /** Search terms that rank above the body text, such as synonyms and brand names. */
   keywords: z.array(textSchema),
   keyPoints: z.array(textSchema).min(2).max(4),
   help: z

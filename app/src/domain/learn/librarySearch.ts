@@ -8,7 +8,7 @@ const MIN_PREFIX_LENGTH = 3;
 /** A shorter term is one edit away from unrelated words: "alt" and "salt". */
 const MIN_FUZZY_LENGTH = 5;
 const STOP_WORDS = new Set(
-  'a an and are can do does for how i if in is it me my of on or should the to what with'.split(
+  'a am an and are can do does for going how i if in is it me my of on or should the to what with'.split(
     ' ',
   ),
 );

@@ -1,3 +1,4 @@
+import { CHAT_EMERGENCY_ADVICE } from '@content/warningSignPhrases';
 import { useNavigation } from '@react-navigation/native';
 import Siren from 'lucide-react-native/icons/siren';
 import { useEffect, type ReactElement } from 'react';
@@ -6,16 +7,13 @@ import { AccessibilityInfo, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 
-const TITLE = 'This may need help now';
-const BODY =
-  'Don’t wait for a reply here. Call your emergency number or go to an emergency department.';
-
 export function EmergencyAdvice(): ReactElement {
   const navigation = useNavigation();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`${TITLE}. ${BODY}`), []);
+  const { title, body } = CHAT_EMERGENCY_ADVICE;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${body}`), [title, body]);
   return (
     <View role="alert">
-      <Notice tone="danger" icon={Siren} title={TITLE} body={BODY}>
+      <Notice tone="danger" icon={Siren} title={title} body={body}>
         <Button
           isCompact
           variant="danger"
