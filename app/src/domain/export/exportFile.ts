@@ -9,6 +9,8 @@ const EXPORT_VERSION = 1;
 export const MAX_IMPORT_BYTE_COUNT = 64 * 1024 * 1024;
 
 /** A file that fails to parse is a damaged export, not a foreign file, if it starts like this. */
+/** What a decoder yields for bytes that are not UTF-8. An export holds it only as an escape. */
+const REPLACEMENT_CHARACTER = '\ufffd';
 const EXPORT_START_PATTERN = new RegExp(`^\\s*\\{\\s*"format"\\s*:\\s*"${EXPORT_FORMAT}"`);
 
 export type ImportErrorCode = 'tooLarge' | 'unreadable' | 'foreign' | 'damaged' | 'newerFormat';
@@ -64,7 +66,7 @@ export function formatExportFile(
     visitDetails,
     records: removeTombstones(recordSet),
   };
-  return JSON.stringify(file);
+  return JSON.stringify(file).replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
 }
 
 function parseJson(text: string): unknown {
@@ -82,6 +84,9 @@ export function parseExportFile(text: string): ExportFile {
   const value = parseJson(text.trimStart());
   const { data: header } = headerSchema.safeParse(value);
   if (!header) throw new ImportError('foreign', `format is not "${EXPORT_FORMAT}"`);
+  if (text.includes(REPLACEMENT_CHARACTER)) {
+    throw new ImportError('damaged', 'The file is not valid UTF-8');
+  }
   if (typeof header.version === 'number' && header.version > EXPORT_VERSION) {
     throw new ImportError('newerFormat', `version ${header.version} exceeds ${EXPORT_VERSION}`);
   }

@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { useSharePdf } from '@/components/feedback/useSharePdf';
 import { Footnote } from '@/components/Footnote';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
@@ -27,7 +28,6 @@ import { IngredientChecklist } from './components/IngredientChecklist';
 import { MethodCard } from './components/MethodCard';
 import { RecipeHeroCard } from './components/RecipeHeroCard';
 import { ValueGrid } from './components/ValueGrid';
-import { useSharePdf } from './hooks/useSharePdf';
 
 function RecipeDetails({ recipe }: { recipe: Recipe }): ReactElement {
   return (

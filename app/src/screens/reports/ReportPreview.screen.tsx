@@ -1,6 +1,6 @@
 import { DISCLAIMER_LINE } from '@content/disclaimer';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import FileX from 'lucide-react-native/icons/file-x';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { useConfirm } from '@/components/feedback/DialogProvider';
+import { useSharePdf } from '@/components/feedback/useSharePdf';
 import { Footnote } from '@/components/Footnote';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
@@ -26,21 +26,8 @@ import { useProgress } from './hooks/useProgress';
 
 function ShareButton({ report }: { report: Report }): ReactElement {
   const { reports } = useServices();
-  const confirm = useConfirm();
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => reports.shareReport(report),
-    gcTime: 0,
-    onError(error) {
-      console.warn('Sharing a report failed', error);
-      void confirm({
-        title: 'We couldn’t make the PDF',
-        body: 'Your phone may be out of storage. Free up some space and try again.',
-        confirmLabel: 'OK',
-        cancelLabel: null,
-      });
-    },
-  });
-  return <Button label="Share PDF" icon={Share} isLoading={isPending} onPress={mutate} />;
+  const { startSharing, isSharing } = useSharePdf(() => reports.shareReport(report));
+  return <Button label="Share PDF" icon={Share} isLoading={isSharing} onPress={startSharing} />;
 }
 
 function ReportContent({ report }: { report: Report }): ReactElement {

@@ -171,3 +171,18 @@ describe('refusals', () => {
     expect(await target.services.reports.pickExport()).toMatchObject({ version: 1 });
   });
 });
+
+test('a file that was saved in another encoding is refused as damaged', async () => {
+  source.services.database.visitDetails.setValue({ name: 'Café', questions: '' });
+  const misdecodedText = Buffer.from(await exportText(source), 'latin1').toString('utf8');
+
+  await expect(importText(target, misdecodedText)).rejects.toMatchObject({ code: 'damaged' });
+});
+
+test('a replacement character that the user typed survives an import', async () => {
+  source.services.database.visitDetails.setValue({ name: 'A\ufffd', questions: '' });
+
+  await importText(target, await exportText(source));
+
+  expect(target.services.database.visitDetails.getSnapshot().name).toBe('A\ufffd');
+});

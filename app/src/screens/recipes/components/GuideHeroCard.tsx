@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useSharePdf } from '@/components/feedback/useSharePdf';
 import { HeroButton, HeroCard } from '@/components/HeroCard';
 import { Text } from '@/components/Text';
 import { getRecipe, listRecipes } from '@/domain/recipes/recipeQueries';
@@ -9,7 +10,6 @@ import { useIsPro } from '@/stores/useIsPro';
 import { useServices } from '@/stores/useServices';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 
-import { useSharePdf } from '../hooks/useSharePdf';
 import { DishPicture } from './DishPicture';
 
 const HERO_RECIPE_ID = 'banana-and-oat-pancakes';

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useConfirm } from '@/components/feedback/DialogProvider';
+import { useConfirm } from './DialogProvider';
 
 /** Tracks `sharePdf`, which opens the share sheet, and tells the user if it fails. */
 export function useSharePdf(sharePdf: () => Promise<void>): {
@@ -10,8 +10,10 @@ export function useSharePdf(sharePdf: () => Promise<void>): {
   const confirm = useConfirm();
   const { mutate, isPending } = useMutation({
     mutationFn: sharePdf,
+    // A cached mutation would keep the document's data in memory.
+    gcTime: 0,
     onError(error) {
-      console.warn('Sharing a recipe PDF failed', error);
+      console.warn('Sharing a PDF failed', error);
       void confirm({
         title: 'The PDF didn’t open',
         body: 'Your phone may be out of storage. Free up some space and try again.',
