@@ -8,9 +8,10 @@ const EXPORT_FORMAT = 'sorrel-export';
 const EXPORT_VERSION = 1;
 export const MAX_IMPORT_BYTE_COUNT = 64 * 1024 * 1024;
 
-/** A file that fails to parse is a damaged export, not a foreign file, if it starts like this. */
 /** What a decoder yields for bytes that are not UTF-8. An export holds it only as an escape. */
 const REPLACEMENT_CHARACTER = '\ufffd';
+
+/** A file that fails to parse is a damaged export, not a foreign file, if it starts like this. */
 const EXPORT_START_PATTERN = new RegExp(`^\\s*\\{\\s*"format"\\s*:\\s*"${EXPORT_FORMAT}"`);
 
 export type ImportErrorCode = 'tooLarge' | 'unreadable' | 'foreign' | 'damaged' | 'newerFormat';
