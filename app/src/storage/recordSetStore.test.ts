@@ -172,7 +172,7 @@ test('prefersIncomingProfile replaces a newer local profile', async () => {
   expect(second.database.profiles.listAll()).toMatchObject([{ birthYear: 1970 }]);
 });
 
-test("an alcohol-free log gives way to another device's alcohol", async () => {
+test("merging another device's alcohol removes that day's alcohol-free log", async () => {
   const { first, second } = await createDevicePair();
   first.database.measurements.alcohol.save(createAlcoholDraft(2));
   second.database.actionLogs.save(createLogDraft('alcoholFree'));

@@ -13,14 +13,11 @@ export async function repairActionLogs(
   yieldToUi: () => Promise<void>,
 ): Promise<void> {
   for (const month of new Set([...actionLogs.listMonths(), ...adherenceEvents.listMonths()])) {
-    const medicationVersions = reminderVersions
-      .listAll()
-      .filter(({ details }) => details.type === 'medication');
     const { logsToRemove, logsToAdd } = planActionLogRepairs({
       actionLogs: actionLogs.listMonth(month),
       adherenceEvents: adherenceEvents.listMonth(month),
       alcoholMeasurements: measurements.alcohol.listMonth(month),
-      medicationVersionIds: new Set(medicationVersions.map(({ id }) => id)),
+      reminderVersions: reminderVersions.listAll(),
     });
     logsToRemove.forEach((log) => actionLogs.remove(log));
     actionLogs.saveMany(logsToAdd);

@@ -2,14 +2,17 @@ import { toLocalDate, toLocalTime, type LocalDate } from '../dates/localDate';
 import type { ActionLog } from '../habits/actionLog';
 import type { Measurement } from '../measurements/measurement';
 import { isDoseActionLog, type AdherenceEvent } from '../reminders/adherenceEvent';
+import type { ReminderVersion } from '../reminders/reminder';
 import type { Draft } from './record';
 
-interface RelatedRecords {
+interface DoseRecords {
   actionLogs: ActionLog[];
   adherenceEvents: AdherenceEvent[];
+  reminderVersions: ReminderVersion[];
+}
+
+interface RelatedRecords extends DoseRecords {
   alcoholMeasurements: Measurement[];
-  /** The ids of the ReminderVersions whose type is medication. */
-  medicationVersionIds: ReadonlySet<string>;
 }
 
 export interface ActionLogRepairs {
@@ -44,23 +47,36 @@ function createDoseActionLog({ id, at, localDate }: AdherenceEvent): Draft<Actio
 }
 
 /**
- * A merge decides each record alone, which can break the rules between records. Returns the changes
- * that restore them: at most one alcohol-free log a day and none beside alcohol, and exactly one
- * medication log for each taken dose. All of `records` must cover the same dates.
+ * Returns the changes that leave exactly one medication log, with the event's id, for each taken
+ * medication dose. `actionLogs` and `adherenceEvents` must cover the same dates.
  */
-export function planActionLogRepairs(records: RelatedRecords): ActionLogRepairs {
-  const takenEvents = records.adherenceEvents.filter(
-    ({ status, versionId }) => status === 'taken' && records.medicationVersionIds.has(versionId),
+export function planDoseLogRepairs({
+  actionLogs,
+  adherenceEvents,
+  reminderVersions,
+}: DoseRecords): ActionLogRepairs {
+  const medicationVersionIds = new Set(
+    reminderVersions.filter(({ details }) => details.type === 'medication').map(({ id }) => id),
   );
-  const doseLogs = records.actionLogs.filter(isDoseActionLog);
+  const takenEvents = adherenceEvents.filter(
+    ({ status, versionId }) => status === 'taken' && medicationVersionIds.has(versionId),
+  );
+  const doseLogs = actionLogs.filter(isDoseActionLog);
   const takenEventIds = new Set(takenEvents.map(({ id }) => id));
   const doseLogIds = new Set(doseLogs.map(({ id }) => id));
 
   return {
-    logsToRemove: [
-      ...listInvalidAlcoholFreeLogs(records),
-      ...doseLogs.filter(({ id }) => !takenEventIds.has(id)),
-    ],
+    logsToRemove: doseLogs.filter(({ id }) => !takenEventIds.has(id)),
     logsToAdd: takenEvents.filter(({ id }) => !doseLogIds.has(id)).map(createDoseActionLog),
   };
+}
+
+/**
+ * A merge decides each record alone, which can break the rules between records. Returns the changes
+ * that restore them: those of `planDoseLogRepairs`, and at most one alcohol-free log a day and none
+ * beside alcohol. The dated `records` must cover the same dates.
+ */
+export function planActionLogRepairs(records: RelatedRecords): ActionLogRepairs {
+  const { logsToRemove, logsToAdd } = planDoseLogRepairs(records);
+  return { logsToRemove: [...listInvalidAlcoholFreeLogs(records), ...logsToRemove], logsToAdd };
 }

@@ -1,5 +1,5 @@
-import { toLocalDate, toLocalTime, type LocalDate } from '@/domain/dates/localDate';
-import { isDoseActionLog, type AdherenceEvent } from '@/domain/reminders/adherenceEvent';
+import type { LocalDate } from '@/domain/dates/localDate';
+import { planDoseLogRepairs } from '@/domain/records/actionLogRepairs';
 
 import type { ReminderDependencies } from './reminderDependencies';
 
@@ -16,26 +16,15 @@ export function createDoseActionLogService({
 }: ReminderDependencies): DoseActionLogService {
   const { actionLogs, adherenceEvents, pendingDoseDate, reminderVersions } = database;
 
-  function isTakenMedication({ status, versionId }: AdherenceEvent): boolean {
-    return (
-      status === 'taken' && reminderVersions.findById(versionId)?.details.type === 'medication'
-    );
-  }
-
   function updateLogs(localDate: LocalDate): void {
     const range = { startDate: localDate, endDate: localDate };
-    const events = adherenceEvents.listRange(range).filter(isTakenMedication);
-    const logs = actionLogs.listRange(range).filter(isDoseActionLog);
-
-    for (const log of logs) {
-      if (!events.some(({ id }) => id === log.id)) actionLogs.remove(log);
-    }
-    for (const { id, at } of events) {
-      if (logs.some((log) => log.id === id)) continue;
-      const takenAt = new Date(at);
-      const localTime = toLocalDate(takenAt) === localDate ? toLocalTime(takenAt) : null;
-      actionLogs.save({ id, actionTypeId: 'medication', loggedAt: at, localDate, localTime });
-    }
+    const { logsToRemove, logsToAdd } = planDoseLogRepairs({
+      actionLogs: actionLogs.listRange(range),
+      adherenceEvents: adherenceEvents.listRange(range),
+      reminderVersions: reminderVersions.listAll(),
+    });
+    logsToRemove.forEach((log) => actionLogs.remove(log));
+    actionLogs.saveMany(logsToAdd);
   }
 
   function completePendingWrite(): void {
