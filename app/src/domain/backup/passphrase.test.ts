@@ -1,4 +1,4 @@
-import { newPassphraseFormSchema } from './passphrase';
+import { newPassphraseFormSchema, normalizePassphrase } from './passphrase';
 
 test.each([
   ['green river teapot', 'green river teapot ', true],
@@ -12,3 +12,12 @@ test.each([
     expect(newPassphraseFormSchema.safeParse({ passphrase, confirmation }).success).toBe(expected);
   },
 );
+
+test.each([
+  ['green  river teapot', 'green river teapot'],
+  ['green river\nteapot', 'green river teapot'],
+  ['green—river', 'green--river'],
+  ['„green“ «river»', '"green" "river"'],
+])('normalizePassphrase(%j) returns %j', (text, expected) => {
+  expect(normalizePassphrase(text)).toBe(expected);
+});

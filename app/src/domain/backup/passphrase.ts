@@ -4,11 +4,17 @@ export const MIN_PASSPHRASE_LENGTH = 12;
 const MIN_DISTINCT_CHARACTER_COUNT = 5;
 
 /**
- * Makes one passphrase yield one key on every keyboard, which may compose accents differently, curl
- * quotes or append a space. It is part of the archive format.
+ * Makes one passphrase yield one key on every keyboard, which may compose accents differently,
+ * substitute typographic quotes and dashes, or insert a space. It is part of the archive format.
  */
 export function normalizePassphrase(text: string): string {
-  return text.normalize('NFKC').replace(/[‘’]/g, "'").replace(/[“”]/g, '"').trim();
+  return text
+    .normalize('NFKC')
+    .replace(/[‘’‚]/g, "'")
+    .replace(/[“”„«»]/g, '"')
+    .replace(/—/g, '--')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 const normalizedTextSchema = z.string().overwrite(normalizePassphrase);

@@ -9,7 +9,7 @@ import {
 } from '@dev/testing/renderApp';
 import { signInTestUser, TEST_EMAIL } from '@dev/testing/signInTestUser';
 import { ApiError } from '@sorrel/api-client';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createBackedUpDevice,
@@ -20,6 +20,13 @@ import {
 
 const NEW_PASSPHRASE = 'blue mountain kettle';
 const NETWORK_ERROR = new ApiError('network', 'Offline.');
+const REQUEST_TIMEOUT_MILLISECONDS = 10_000;
+
+function rejectAfterTimeout(): Promise<never> {
+  return new Promise((_, reject) =>
+    setTimeout(reject, REQUEST_TIMEOUT_MILLISECONDS, NETWORK_ERROR),
+  );
+}
 
 function renderSignedInApp(server: FakeServer, { isPro = true, isRestored = false } = {}) {
   return renderApp({
@@ -176,6 +183,132 @@ test.each<[string, (server: FakeServer) => Promise<unknown>]>([
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });
+
+test('a double tap on Save passphrase uploads once', async () => {
+  const { server } = await createBackedUpDevice();
+  const { services } = await renderSignedInApp(server, { isRestored: true });
+  const changeSpy = jest.spyOn(services.backup, 'changePassphrase');
+  await openBackup();
+  await pressControl('Change passphrase');
+  await fillField('Passphrase', NEW_PASSPHRASE);
+  await fillField('Passphrase again', NEW_PASSPHRASE);
+  const button = screen.getByRole('button', { name: 'Save passphrase' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceTimers();
+
+  expect(changeSpy).toHaveBeenCalledTimes(1);
+});
+
+test('a passphrase change that fails after Back shows a message', async () => {
+  const { server } = await createBackedUpDevice();
+  const { services } = await renderSignedInApp(server, { isRestored: true });
+  jest.spyOn(services.backup, 'changePassphrase').mockImplementation(rejectAfterTimeout);
+  await openBackup();
+  await pressControl('Change passphrase');
+  await submitNewPassphrase('Save passphrase');
+  await pressControl('Back');
+
+  await advanceTimers(REQUEST_TIMEOUT_MILLISECONDS);
+
+  expect(screen.getByText('The passphrase change didn’t finish')).toBeOnTheScreen();
+});
+
+test('a restore that fails after Back shows a message', async () => {
+  const { services } = await renderSignedInApp((await createBackedUpDevice()).server);
+  jest.spyOn(services.backup, 'restore').mockImplementation(rejectAfterTimeout);
+  await openBackup();
+  await pressControl('Restore backup');
+  await submitPassphrase(TEST_PASSPHRASE);
+  await pressControl('Back');
+
+  await advanceTimers(REQUEST_TIMEOUT_MILLISECONDS);
+
+  expect(screen.getByText('The restore didn’t finish')).toBeOnTheScreen();
+});
+
+test('a backup that another device made during the set-up is offered after Back', async () => {
+  const server = createServer();
+  await renderSignedInApp(server);
+  await openBackup();
+  await pressControl('Set up backup');
+  await createBackedUpDevice(server);
+
+  await pressControl('Back');
+
+  expect(screen.getByText('Backup found')).toBeOnTheScreen();
+});
+
+test('Finish restoring completes an interrupted restore without Pro', async () => {
+  const { server } = await createBackedUpDevice();
+  const { services } = await renderSignedInApp(server, { isPro: false });
+  jest.spyOn(services.database.records, 'merge').mockRejectedValueOnce(new Error('Interrupted'));
+  await act(() => Promise.allSettled([services.backup.restore(TEST_PASSPHRASE)]));
+  await openBackup();
+
+  await pressControl('Finish restoring');
+
+  expect(await screen.findByText('Your record is restored')).toBeOnTheScreen();
+});
+
+test("replacing another account's backup asks one question with both warnings", async () => {
+  const { server } = await createBackedUpDevice();
+  const otherDevice = await openSignedInDevice(server);
+  await otherDevice.account.verifyCode('grace@example.com', FAKE_SIGN_IN_CODE);
+  await otherDevice.backup.create(TEST_PASSPHRASE);
+  const { services } = await renderSignedInApp(server, { isRestored: true });
+  await openBackup();
+  await act(() => services.account.verifyCode('grace@example.com', FAKE_SIGN_IN_CODE));
+  await pressControl('Restore backup');
+  await pressControl('Forgotten your passphrase?');
+  await pressControl('Start a new backup');
+
+  await submitNewPassphrase('Replace backup');
+
+  expect(screen.getByText(/gone for good.*backup of grace@example.com/)).toBeOnTheScreen();
+});
+
+describe('after the session has expired', () => {
+  async function openExpiredBackup() {
+    const { server } = await createBackedUpDevice();
+    const app = await renderSignedInApp(server, { isPro: false, isRestored: true });
+    act(() => app.services.account.expireSession());
+    await pressControl('Open backup');
+    return app;
+  }
+
+  test('the main action is sign-in, also without Pro', async () => {
+    await openExpiredBackup();
+
+    expect(screen.getByRole('button', { name: 'Sign in to continue' })).toBeOnTheScreen();
+  });
+
+  test('Leave backup off keeps the key until it is confirmed', async () => {
+    const { adapters } = await openExpiredBackup();
+
+    await pressControl('Leave backup off');
+
+    expect(await adapters.secureStore.getItem('backupKey')).not.toBeNull();
+  });
+});
+
+test.each([
+  ['backupMissing', 'Your backup needs its passphrase', createBackedUpDevice],
+  ['passphraseNeeded', 'Your backup was deleted', openSignedInDevice],
+] as const)(
+  'the outdated link state %s is shown as "%s"',
+  async (state, expectedTitle, arrangeServer) => {
+    const { server } = await arrangeServer(createServer());
+    const { database } = (await renderSignedInApp(server)).services;
+    const accountId = database.account.getSnapshot()!.id;
+    act(() => database.backupLink.setValue({ accountId, state, archive: null }));
+
+    await pressControl('Open backup');
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  },
+);
 
 describe('in onboarding', () => {
   async function signInToRestore(server: FakeServer) {

@@ -11,6 +11,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useConfirm } from '@/components/feedback/DialogProvider';
 import { useShowToast } from '@/components/feedback/useShowToast';
+import { useSinglePress } from '@/components/feedback/useSinglePress';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/Notice';
@@ -22,7 +23,7 @@ import { useSnapshot } from '@/stores/useSnapshot';
 import { BackupFailureNotice } from './components/BackupFailureNotice';
 import { PassphraseField } from './components/PassphraseField';
 import { StatusCard } from './components/StatusCard';
-import { useConfirmAccountChange } from './hooks/useConfirmAccountChange';
+import { useAccountChangeWarning, useConfirmAccountChange } from './hooks/useConfirmAccountChange';
 
 /** By the name of the backup service's method. */
 const MODE_TEXTS = {
@@ -32,12 +33,14 @@ const MODE_TEXTS = {
       'It locks your backup. Three or four unrelated words are strong and easy to remember.',
     submitLabel: 'Turn on backup',
     toast: 'Backup is on',
+    failureToast: 'Backup wasn’t turned on',
   },
   replace: {
     header: 'Start a new backup',
     introduction: 'The new backup holds what’s on this phone, and replaces the old one.',
     submitLabel: 'Replace backup',
     toast: 'New backup made',
+    failureToast: 'The new backup didn’t finish',
   },
   changePassphrase: {
     header: 'Change passphrase',
@@ -45,6 +48,7 @@ const MODE_TEXTS = {
       'Your backup keeps everything. Your other phones will ask for the new passphrase.',
     submitLabel: 'Save passphrase',
     toast: 'Passphrase changed',
+    failureToast: 'The passphrase change didn’t finish',
   },
 };
 
@@ -58,6 +62,8 @@ export function BackupPassphraseScreen({
   const { progress } = useSnapshot(backup.activity);
   const confirm = useConfirm();
   const confirmAccountChange = useConfirmAccountChange();
+  const accountChangeWarning = useAccountChangeWarning();
+  const runSinglePress = useSinglePress();
   const showToast = useShowToast();
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(newPassphraseFormSchema),
@@ -68,26 +74,30 @@ export function BackupPassphraseScreen({
     // The cache would otherwise keep the passphrase.
     gcTime: 0,
     onSuccess: () => showToast(texts.toast),
+    onError() {
+      if (!navigation.isFocused()) showToast(texts.failureToast);
+    },
   });
 
-  async function confirmReplacement(): Promise<boolean> {
-    if (mode !== 'replace') return true;
+  // One dialog has both warnings: with two in sequence, a double tap would confirm the second.
+  function confirmReplacement(): Promise<boolean> {
     return confirm({
       title: 'Replace your old backup?',
-      body: 'Anything that’s only in the old backup will be gone for good. Your other phones will ask for the new passphrase.',
+      body: `Anything that’s only in the old backup will be gone for good. ${accountChangeWarning ?? 'Your other phones will ask for the new passphrase.'}`,
       confirmLabel: 'Replace for good',
       isDestructive: true,
     });
   }
 
-  const submit = handleSubmit(async ({ passphrase }) => {
-    if (upload.isPending || !(await confirmAccountChange()) || !(await confirmReplacement()))
-      return;
+  const submitForm = handleSubmit(async ({ passphrase }) => {
+    const confirmUpload = mode === 'replace' ? confirmReplacement : confirmAccountChange;
+    if (upload.isPending || !(await confirmUpload())) return;
     Keyboard.dismiss();
     upload.mutate(passphrase, {
       onSuccess: () => navigation.navigate('Backup', undefined, { pop: true }),
     });
   });
+  const submit = (): void => runSinglePress(submitForm);
 
   return (
     <Screen
@@ -142,7 +152,7 @@ export function BackupPassphraseScreen({
           autoComplete="new-password"
           readOnly={upload.isPending}
           returnKeyType="done"
-          onSubmitEditing={() => submit()}
+          onSubmitEditing={submit}
         />
       </Card>
     </Screen>

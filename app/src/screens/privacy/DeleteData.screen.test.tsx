@@ -1,9 +1,11 @@
-import { pressControl, renderApp } from '@dev/testing/renderApp';
+import { FAKE_SIGN_IN_CODE } from '@dev/fakes/fakeServer';
+import { advanceTimers, fillField, pressControl, renderApp } from '@dev/testing/renderApp';
 import { signInTestUser, TEST_EMAIL } from '@dev/testing/signInTestUser';
 import { ApiError } from '@sorrel/api-client';
+import { QueryClient } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
-import { createBackedUpDevice } from '@/services/backup/backup.fixture';
+import { createBackedUpDevice, TEST_PASSPHRASE } from '@/services/backup/backup.fixture';
 import type { Services } from '@/services/createServices';
 
 /** The server holds a backup for TEST_EMAIL. */
@@ -83,4 +85,52 @@ test('a signed-out phone that used an account offers sign-in', async () => {
   await pressControl('Sign in to delete everything');
 
   expect(screen.getByText('What’s your email?')).toBeOnTheScreen();
+});
+
+test('a sign-in after a refused deletion leads to a new confirmation', async () => {
+  const server = await openDeleteData(signInTestUser);
+  server.failCalls('deleteBackup', new ApiError('unauthorized', 'The token expired.'));
+  await confirmDeletion();
+  await pressControl('Sign in to delete everything');
+  await fillField('Email address', 'grace@example.com');
+  await pressControl('Send code');
+  await fillField('Sign-in code', FAKE_SIGN_IN_CODE);
+  await advanceTimers();
+
+  await pressControl('Delete everything');
+
+  expect(screen.getByText(/account of grace@example.com, will be gone/)).toBeOnTheScreen();
+});
+
+test('a failed erase of a signed-out phone shows a message', async () => {
+  await openDeleteData(async (services) => {
+    await signInTestUser(services);
+    await services.account.signOut();
+    jest.spyOn(services.connection, 'erase').mockRejectedValue(new Error('Keychain failure'));
+  });
+  await pressControl('Erase this phone only');
+
+  await pressControl('Erase this phone');
+
+  expect(screen.getByText(/^The deletion didn’t finish/)).toBeOnTheScreen();
+});
+
+test("a phone that backed up to another account warns about that account's backup", async () => {
+  await openDeleteData(async (services) => {
+    await signInTestUser(services);
+    await services.backup.restore(TEST_PASSPHRASE);
+    await services.backup.turnOff();
+    await services.account.verifyCode('grace@example.com', FAKE_SIGN_IN_CODE);
+  });
+
+  expect(screen.getByText('This phone backed up to another account')).toBeOnTheScreen();
+});
+
+test('a deletion clears the request cache', async () => {
+  const clearSpy = jest.spyOn(QueryClient.prototype, 'clear');
+  await openDeleteData(signInTestUser);
+
+  await confirmDeletion();
+
+  expect(clearSpy).toHaveBeenCalled();
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import Server from 'lucide-react-native/icons/server';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -19,7 +19,8 @@ import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { hasActiveSession } from '@/domain/account/account';
-import { describeRequestFailure } from '@/domain/account/requestFailure';
+import { describeRequestFailure, hasErrorCode } from '@/domain/account/requestFailure';
+import { belongsToOtherAccount } from '@/domain/backup/backupLink';
 import { useAccount } from '@/stores/useAccount';
 import { useServices } from '@/stores/useServices';
 import { useSnapshot } from '@/stores/useSnapshot';
@@ -37,28 +38,43 @@ export function DeleteDataScreen(): ReactElement {
   const { database, deletion } = useServices();
   const account = useAccount();
   const hasUsedAccount = useSnapshot(database.hasUsedAccount);
+  const backupLink = useSnapshot(database.backupLink);
   const confirm = useConfirm();
   const isLargeText = useIsLargeText();
+  const queryClient = useQueryClient();
   const showToast = useShowToast();
   const isSignedIn = hasActiveSession(account);
+  const hasOtherAccount = account !== null && belongsToOtherAccount(backupLink, account);
 
   const erasure = useMutation({
     mutationFn: (includesServer: boolean) =>
       includesServer ? deletion.deleteEverything() : deletion.signOutAndErase(),
-    onSuccess: (_, includesServer) =>
+    onSuccess(_, includesServer) {
+      // The cache holds the arguments and results of recent requests, such as the email address.
+      queryClient.clear();
       showToast(
         includesServer || !hasUsedAccount ? 'All your data is deleted' : 'This phone is erased',
-      ),
+      );
+    },
   });
   // The session ends partway through a deletion, which must not change the screen.
   const needsSignIn = hasUsedAccount && !isSignedIn && !erasure.isPending;
-  const failure = erasure.isError && describeRequestFailure(erasure.error);
+  const failure =
+    erasure.isError &&
+    !hasErrorCode(erasure.error, 'unauthorized') &&
+    describeRequestFailure(erasure.error);
+
+  function openSignIn(): void {
+    // A retry has no confirmation, and the next account can be a different one.
+    erasure.reset();
+    navigation.navigate('SignIn');
+  }
 
   async function deleteAllData(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Delete all your data?',
       body: isSignedIn
-        ? 'Your record, backup, messages and account will be gone for good. This can’t be undone.'
+        ? `Your record, and the backup, messages and account of ${account?.email}, will be gone for good. This can’t be undone.`
         : 'Your whole record will be gone for good. This can’t be undone.',
       confirmLabel: 'Delete for good',
       isDestructive: true,
@@ -82,10 +98,7 @@ export function DeleteDataScreen(): ReactElement {
   const footer = (
     <>
       {needsSignIn ? (
-        <Button
-          label="Sign in to delete everything"
-          onPress={() => navigation.navigate('SignIn')}
-        />
+        <Button label="Sign in to delete everything" onPress={openSignIn} />
       ) : (
         <Button
           variant="danger"
@@ -107,7 +120,13 @@ export function DeleteDataScreen(): ReactElement {
           body="This phone has used an account, so we may still hold your backup and messages. Sign in to delete them too."
         />
       )}
-      {failure && !needsSignIn && (
+      {isSignedIn && hasOtherAccount && (
+        <Notice
+          title="This phone backed up to another account"
+          body={`Only ${account?.email} is deleted here. If the other account still exists, so does its backup. Sign in to that account to delete it.`}
+        />
+      )}
+      {failure && (
         <View role="alert">
           <Notice
             title={failure.title}
@@ -141,8 +160,8 @@ export function DeleteDataScreen(): ReactElement {
         />
       </ListGroup>
       <Footnote>
-        Your other phones, and files you’ve shared, keep their own copies. A Pro purchase stays with
-        your store account.
+        Your other phones, an iPhone’s own backups and files you’ve shared keep their copies. A Pro
+        purchase stays with your store account.
       </Footnote>
     </Screen>
   );

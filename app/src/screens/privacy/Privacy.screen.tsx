@@ -32,7 +32,7 @@ const PHONE_DATA: DataCategory = {
   icon: Smartphone,
   tone: 'accent',
   title: 'Your health record',
-  body: 'Your habits, measurements, results and reminders are encrypted, with a key in your phone’s secure storage. They leave it only if you back up, export or share them.',
+  body: 'Your habits, measurements, results and reminders are encrypted, with a key in your phone’s secure storage. Sorrel sends them nowhere unless you back up, export or share them.',
   audience: 'Only you can read it',
 };
 
@@ -96,6 +96,9 @@ export function PrivacyScreen(): ReactElement {
           own, and they are built into the app.
         </Text>
       </DetailCard>
+      <Footnote>
+        An iPhone’s own backup, in iCloud or on a computer, also includes your record.
+      </Footnote>
       <SectionHeading>On our server</SectionHeading>
       {SERVER_DATA.map((category) => (
         <DataCard key={category.title} {...category} />

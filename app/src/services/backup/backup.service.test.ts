@@ -156,6 +156,33 @@ describe('a new passphrase', () => {
     expect(third.listWeights()).toEqual([80, 81]);
   });
 
+  test('changePassphrase can be repeated after the response to its upload was lost', async () => {
+    const { adapters, backup, getLinkState } = await createBackedUpDevice();
+    const { createApi } = adapters.server;
+    const apiSpy = jest.spyOn(adapters.server, 'createApi').mockImplementation((token) => ({
+      ...createApi(token),
+      async uploadBackup(upload) {
+        await createApi(token).uploadBackup(upload);
+        throw new ApiError('timeout', 'No response.');
+      },
+    }));
+    await expect(backup.changePassphrase(NEW_PASSPHRASE)).rejects.toThrow();
+    apiSpy.mockRestore();
+
+    await backup.changePassphrase(NEW_PASSPHRASE);
+
+    expect(getLinkState()).toBe('active');
+  });
+
+  test('changePassphrase rejects if another device set a different passphrase', async () => {
+    const { first, second } = await createSyncedPair();
+    await second.backup.changePassphrase('red valley saucepan');
+
+    await expect(first.backup.changePassphrase(NEW_PASSPHRASE)).rejects.toMatchObject({
+      code: 'passphraseNeeded',
+    });
+  });
+
   test('the passphrase is stored nowhere', async () => {
     const { storage } = (await createBackedUpDevice()).adapters;
 

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { hasErrorCode } from '@/domain/account/requestFailure';
 import type { ArchiveInfo } from '@/domain/backup/backupLink';
 import {
   getBackupProgress,
@@ -17,7 +18,7 @@ import { createSyncSteps, type SyncSteps } from './syncSteps';
 export interface BackupActivity {
   /** Null while no operation runs. */
   progress: BackupProgress | null;
-  /** The failure of the last `sync`, until the next operation starts. */
+  /** The failure of the last `sync`, until the next operation starts. Never `unauthorized`. */
   syncError: Error | null;
 }
 
@@ -97,6 +98,8 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
     try {
       await runOperation((steps) => operations.syncBackup(dependencies, steps));
     } catch (error) {
+      // `database.account` already reports an ended session, and a sign-in would not clear the error.
+      if (hasErrorCode(error, 'unauthorized')) throw error;
       activityStore.setState({
         syncError: error instanceof Error ? error : new Error(String(error)),
       });

@@ -132,6 +132,16 @@ describe('sync', () => {
     expect(device.backup.hasPendingChanges.getSnapshot()).toBe(true);
   });
 
+  test('leaves no error after an expired session is renewed', async () => {
+    const { account, backup, server } = await createBackedUpDevice();
+    server.expireSessions();
+    await expect(backup.sync()).rejects.toMatchObject({ code: 'unauthorized' });
+
+    await account.verifyCode(TEST_EMAIL, FAKE_SIGN_IN_CODE);
+
+    expect(backup.activity.getSnapshot().syncError).toBeNull();
+  });
+
   test('uploads nothing without Pro', async () => {
     const { server } = await createBackedUpDevice();
     const device = await createRestoredDevice(server, { isPro: false });

@@ -105,6 +105,20 @@ export async function restoreBackup(
   return counts;
 }
 
+/**
+ * Restores a backup that this device has no key for. The backup is this device's own if the response
+ * to an earlier upload was lost. Resolves to false if `passphrase` does not open it.
+ */
+async function tryRestore(...restoreArguments: Parameters<typeof restoreBackup>): Promise<boolean> {
+  try {
+    await restoreBackup(...restoreArguments);
+    return true;
+  } catch (error) {
+    if (isBackupError(error, 'wrongPassphrase')) return false;
+    throw error;
+  }
+}
+
 export async function createBackup(
   dependencies: BackupDependencies,
   steps: SyncSteps,
@@ -112,13 +126,8 @@ export async function createBackup(
 ): Promise<void> {
   const key = await deriveNewKey(dependencies, steps, passphrase);
   if (await tryUpload(steps, key, { expectedEtag: null, isNewKey: true })) return;
-  // The existing backup is this device's own if the response to an earlier attempt was lost.
-  try {
-    await restoreBackup(dependencies, steps, passphrase);
-  } catch (cause) {
-    if (!isBackupError(cause, 'wrongPassphrase')) throw cause;
-    throw new BackupError('conflict', 'A backup with another passphrase exists', { cause });
-  }
+  if (await tryRestore(dependencies, steps, passphrase)) return;
+  throw new BackupError('conflict', 'A backup with another passphrase exists');
 }
 
 export async function replaceBackup(
@@ -137,5 +146,10 @@ export async function changePassphrase(
   steps: SyncSteps,
   passphrase: string,
 ): Promise<void> {
-  await syncBackup(dependencies, steps, await deriveNewKey(dependencies, steps, passphrase));
+  try {
+    await syncBackup(dependencies, steps, await deriveNewKey(dependencies, steps, passphrase));
+  } catch (error) {
+    const hasOtherKey = steps.getLink()?.state === 'passphraseNeeded';
+    if (!hasOtherKey || !(await tryRestore(dependencies, steps, passphrase))) throw error;
+  }
 }

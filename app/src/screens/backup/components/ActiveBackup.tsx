@@ -14,7 +14,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { useConfirm } from '@/components/feedback/DialogProvider';
 import { useShowToast } from '@/components/feedback/useShowToast';
 import { Footnote } from '@/components/Footnote';
 import { Header } from '@/components/layout/Header';
@@ -32,6 +31,7 @@ import { useServices } from '@/stores/useServices';
 import { useSnapshot } from '@/stores/useSnapshot';
 
 import { useDeleteBackup } from '../hooks/useDeleteBackup';
+import { useTurnOffBackup } from '../hooks/useTurnOffBackup';
 import { BackupFailureNotice } from './BackupFailureNotice';
 import { BACKUP_TITLE } from './InactiveBackup';
 import { StatusCard } from './StatusCard';
@@ -40,7 +40,7 @@ const STATE_APPEARANCES: Record<SyncState, { icon: LucideIcon; title: string; ca
   restoreUnfinished: {
     icon: CloudDownload,
     title: 'Restore not finished',
-    caption: 'It carries on where it stopped',
+    caption: 'Some entries may still be missing',
   },
   failed: {
     icon: CloudAlert,
@@ -71,27 +71,22 @@ export function ActiveBackup({ link }: { link: BackupLink }): ReactElement {
   const hasPendingChanges = useSnapshot(backup.hasPendingChanges);
   const account = useAccount();
   const isPro = useIsPro();
-  const confirm = useConfirm();
   const deleteBackup = useDeleteBackup();
   const formatBackupTime = useFormatBackupTime();
   const showToast = useShowToast();
-  const sync = useMutation({
-    mutationFn: backup.sync,
-    onSuccess: () => showToast(isPro ? 'Backed up' : 'Your record is restored'),
-  });
-  const turnOff = useMutation({ mutationFn: backup.turnOff });
+  const sync = useMutation({ mutationFn: backup.sync });
+  const turnOff = useTurnOffBackup();
 
   const state = getSyncState(link, { hasFailed: syncError !== null, hasPendingChanges, isPro });
   const appearance = STATE_APPEARANCES[state];
-  const syncLabel = isPro && link.archive ? 'Backup now' : 'Restore again';
+  const isRestoreUnfinished = state === 'restoreUnfinished';
+  const canUpload = isPro && !isRestoreUnfinished;
+  const restoreLabel = isRestoreUnfinished ? 'Finish restoring' : 'Restore again';
+  const syncLabel = canUpload ? 'Backup now' : restoreLabel;
 
-  async function confirmTurnOff(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Turn off on this phone?',
-      body: 'Your record and your backup both stay as they are. You’ll need your passphrase to turn it on again.',
-      confirmLabel: 'Turn off',
-    });
-    if (isConfirmed) turnOff.mutate();
+  function startSync(): void {
+    const message = canUpload ? 'Backed up' : 'Your record is restored';
+    sync.mutate(undefined, { onSuccess: () => showToast(message) });
   }
 
   return (
@@ -103,7 +98,7 @@ export function ActiveBackup({ link }: { link: BackupLink }): ReactElement {
         <Button
           label={syncError ? 'Try again' : syncLabel}
           isLoading={progress !== null}
-          onPress={sync.mutate}
+          onPress={startSync}
         />
       }
     >
@@ -125,7 +120,7 @@ export function ActiveBackup({ link }: { link: BackupLink }): ReactElement {
           )}
         </BackupFailureNotice>
       )}
-      {!isPro && (
+      {!isPro && !isRestoreUnfinished && (
         <ProLockCard
           title="Backing up needs Pro"
           body="Your backup is kept, and you can always restore it."
@@ -142,7 +137,7 @@ export function ActiveBackup({ link }: { link: BackupLink }): ReactElement {
         <ListRow icon={AtSign} tone="blue" title="Account" description={account?.email} />
       </ListGroup>
       <ListGroup>
-        {isPro && (
+        {canUpload && (
           <ListRow
             icon={KeyRound}
             tone="violet"
@@ -150,12 +145,7 @@ export function ActiveBackup({ link }: { link: BackupLink }): ReactElement {
             onPress={() => navigation.navigate('BackupPassphrase', { mode: 'changePassphrase' })}
           />
         )}
-        <ListRow
-          icon={CloudOff}
-          tone="warning"
-          title="Turn off on this phone"
-          onPress={confirmTurnOff}
-        />
+        <ListRow icon={CloudOff} tone="warning" title="Turn off on this phone" onPress={turnOff} />
         <ListRow icon={Trash} tone="danger" title="Delete backup" onPress={deleteBackup} />
       </ListGroup>
       <Footnote icon={LockKeyhole}>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
@@ -13,26 +12,34 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { BACKUP_PROBLEM_TEXTS } from '@/domain/backup/backupFailure';
-import type { ArchiveInfo } from '@/domain/backup/backupLink';
+import type { ArchiveInfo, BackupInterruption } from '@/domain/backup/backupLink';
 import { useAccount } from '@/stores/useAccount';
 import { useBackupLink } from '@/stores/useBackupLink';
 import { useIsPro } from '@/stores/useIsPro';
-import { useServices } from '@/stores/useServices';
 
 import { useDeleteBackup } from '../hooks/useDeleteBackup';
+import { useTurnOffBackup } from '../hooks/useTurnOffBackup';
 import { BackupIntroduction } from './BackupIntroduction';
 import { FoundBackupCard } from './FoundBackupCard';
 
 export const BACKUP_TITLE = 'Backup and sync';
 
-function InterruptionNotice(): ReactElement | null {
-  const { backup } = useServices();
-  const { interruption } = useBackupLink();
-  const turnOff = useMutation({ mutationFn: backup.turnOff });
+function InterruptionNotice({
+  interruption,
+}: {
+  interruption: BackupInterruption | null;
+}): ReactElement | null {
+  const turnOff = useTurnOffBackup();
   if (!interruption) return null;
   return (
     <Notice {...BACKUP_PROBLEM_TEXTS[interruption]}>
-      <Button isCompact variant="secondary" label="Leave backup off" onPress={turnOff.mutate} />
+      <Button
+        isCompact
+        variant="secondary"
+        className="bg-surface"
+        label="Leave backup off"
+        onPress={turnOff}
+      />
     </Notice>
   );
 }
@@ -45,18 +52,20 @@ function SeeProButton(): ReactElement {
 export function SignedOutBackup(): ReactElement {
   const navigation = useNavigation();
   const isPro = useIsPro();
+  const { interruption } = useBackupLink();
   const signIn = (): void => navigation.navigate('SignIn');
-  const footer = isPro ? (
-    <Button label="Sign in to continue" onPress={signIn} />
-  ) : (
-    <>
-      <SeeProButton />
-      <Button isCompact variant="text" label="Sign in to restore" onPress={signIn} />
-    </>
-  );
+  const footer =
+    isPro || interruption ? (
+      <Button label="Sign in to continue" onPress={signIn} />
+    ) : (
+      <>
+        <SeeProButton />
+        <Button isCompact variant="text" label="Sign in to restore" onPress={signIn} />
+      </>
+    );
   return (
     <Screen header={<Header title={BACKUP_TITLE} />} footer={footer}>
-      <InterruptionNotice />
+      <InterruptionNotice interruption={interruption} />
       <BackupIntroduction />
     </Screen>
   );
@@ -65,6 +74,7 @@ export function SignedOutBackup(): ReactElement {
 export function NoBackup(): ReactElement {
   const navigation = useNavigation();
   const account = useAccount();
+  const { interruption } = useBackupLink();
   const footer = useIsPro() ? (
     <Button
       label="Set up backup"
@@ -75,7 +85,10 @@ export function NoBackup(): ReactElement {
   );
   return (
     <Screen header={<Header title={BACKUP_TITLE} />} footer={footer}>
-      <InterruptionNotice />
+      {/* The backup can be deleted after its passphrase has changed. */}
+      <InterruptionNotice
+        interruption={interruption === 'passphraseNeeded' ? 'backupMissing' : interruption}
+      />
       <BackupIntroduction />
       <Footnote>{`There is no backup for ${account?.email}.`}</Footnote>
     </Screen>
@@ -87,17 +100,21 @@ export function ExistingBackup({ archive }: { archive: ArchiveInfo }): ReactElem
   const navigation = useNavigation();
   const account = useAccount();
   const deleteBackup = useDeleteBackup();
+  const { interruption } = useBackupLink();
   return (
     <Screen
       header={<Header title={BACKUP_TITLE} />}
       footer={
         <Button
-          label="Restore backup"
+          label={interruption === 'passphraseNeeded' ? 'Enter passphrase' : 'Restore backup'}
           onPress={() => navigation.navigate('RestoreBackup', { archive })}
         />
       }
     >
-      <InterruptionNotice />
+      {/* Another device can make a new backup after a deletion. */}
+      <InterruptionNotice
+        interruption={interruption === 'backupMissing' ? 'passphraseNeeded' : interruption}
+      />
       <FoundBackupCard archive={archive} />
       <ListGroup>
         <ListRow icon={AtSign} tone="blue" title="Account" description={account?.email} />

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Combine from 'lucide-react-native/icons/combine';
 import type { ReactElement, ReactNode } from 'react';
@@ -40,6 +41,7 @@ export function RestoreForm({
   children,
   onRestored,
 }: RestoreFormProps): ReactElement {
+  const navigation = useNavigation();
   const { backup } = useServices();
   const { progress } = useSnapshot(backup.activity);
   const confirmAccountChange = useConfirmAccountChange();
@@ -55,6 +57,7 @@ export function RestoreForm({
     gcTime: 0,
     onSuccess: () => showToast('Your record is restored'),
     onError(error) {
+      if (!navigation.isFocused()) showToast('The restore didn’t finish');
       if (!isBackupError(error, 'wrongPassphrase')) return;
       const { title, body } = BACKUP_PROBLEM_TEXTS.wrongPassphrase;
       setError('passphrase', { message: `${title}. ${body}` });

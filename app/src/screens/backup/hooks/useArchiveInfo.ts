@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -5,8 +6,9 @@ import type { ArchiveInfo } from '@/domain/backup/backupLink';
 import { useAccount } from '@/stores/useAccount';
 import { useServices } from '@/stores/useServices';
 
-/** Asks the server for the account's backup, and again on each foreground. Needs a session. */
+/** Asks the server for the account's backup, and again on each focus and foreground. Needs a session. */
 export function useArchiveInfo(): UseQueryResult<ArchiveInfo | null> {
+  const navigation = useNavigation();
   const { appLifecycle, backup } = useServices();
   const query = useQuery({
     queryKey: ['archiveInfo', useAccount()?.id],
@@ -19,5 +21,6 @@ export function useArchiveInfo(): UseQueryResult<ArchiveInfo | null> {
     () => appLifecycle.addForegroundListener(() => void refetch()),
     [appLifecycle, refetch],
   );
+  useEffect(() => navigation.addListener('focus', () => void refetch()), [navigation, refetch]);
   return query;
 }
