@@ -64,3 +64,15 @@ test('a failed deletion keeps the account', async () => {
 
   expect(database.account.getSnapshot()?.email).toBe(TEST_EMAIL);
 });
+
+test.each([
+  ['no backup', null, false],
+  ['a backup in another account', { accountId: 'other', state: 'off', archive: null }, true],
+] as const)('deleteAccount with %s sets hasUsedAccount', async (_, backupLink, expected) => {
+  const { account, database } = await startSignedInPhone();
+  database.backupLink.setValue(backupLink);
+
+  await account.deleteAccount();
+
+  expect(database.hasUsedAccount.getSnapshot()).toBe(expected);
+});

@@ -1,6 +1,7 @@
 import { ApiError } from '@sorrel/api-client';
 
 import { hasActiveSession, type Account } from '@/domain/account/account';
+import { belongsToOtherAccount } from '@/domain/backup/backupLink';
 import { toLocalDate } from '@/domain/dates/localDate';
 import type { Adapters } from '@/platform/adapters';
 import type { PatientApi } from '@/platform/server';
@@ -143,7 +144,11 @@ export function createAccountService({
     async deleteAccount() {
       // The deletion closes the socket, which can expire the session before the response arrives.
       await callApi((api) => api.deleteAccount());
-      database.hasUsedAccount.setValue(false);
+      // A backup in another account is still on the server.
+      const account = database.account.getSnapshot();
+      database.hasUsedAccount.setValue(
+        account !== null && belongsToOtherAccount(database.backupLink.getSnapshot(), account),
+      );
       await clearAccount();
     },
   };

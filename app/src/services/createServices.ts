@@ -93,8 +93,12 @@ export function createServices(adapters: Adapters): Services {
     ),
 
     async runBackgroundCheck() {
-      await chat.replyCheck.runCheck();
-      await autoSync.syncIfEnabled();
+      await connection.open();
+      try {
+        await chat.replyCheck.runCheck();
+      } finally {
+        await autoSync.syncIfEnabled();
+      }
     },
 
     start() {

@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { FadeIn } from 'react-native-reanimated';
+import { createStore, useStore } from 'zustand';
 
 import { Button } from '../Button';
 
@@ -39,18 +40,28 @@ export function useConfirm(): Confirm {
 }
 
 export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
-  const [dialog, setDialog] = useState<DialogState | null>(null);
-
+  const [queue] = useState(() => createStore<DialogState[]>(() => []));
+  const dialog = useStore(queue, (dialogs) => dialogs[0]);
+  const { toast } = useToast();
   const { height: windowHeight } = useWindowDimensions();
 
-  const confirm = useCallback<Confirm>((request) => {
-    Keyboard.dismiss();
-    return new Promise((resolve) => setDialog({ ...request, resolve }));
-  }, []);
+  // A request waits for the open dialog, so that a question never changes under the user's finger.
+  const confirm = useCallback<Confirm>(
+    async (request) => {
+      // A double tap makes the same request twice.
+      if (queue.getState().some(({ title }) => title === request.title)) return false;
+      Keyboard.dismiss();
+      toast.hide('all');
+      return new Promise((resolve) =>
+        queue.setState((dialogs) => [...dialogs, { ...request, resolve }], true),
+      );
+    },
+    [queue, toast],
+  );
 
   function closeDialog(isConfirmed: boolean): void {
+    queue.setState((dialogs) => dialogs.filter((other) => other !== dialog), true);
     dialog?.resolve(isConfirmed);
-    setDialog(null);
   }
 
   return (

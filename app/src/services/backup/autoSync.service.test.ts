@@ -72,3 +72,14 @@ test('a device that is turned off does not sync', async () => {
 
   expect(server.countCalls('uploadBackup')).toBe(1);
 });
+
+test('the background check syncs when the chat check fails', async () => {
+  const { first, second } = await startPair();
+  first.addWeight(81);
+  await first.backup.sync();
+  jest.spyOn(second.chat.replyCheck, 'runCheck').mockRejectedValue(new Error('Chat failed'));
+
+  await expect(second.runBackgroundCheck()).rejects.toThrow('Chat failed');
+
+  expect(second.listWeights()).toEqual([80, 81]);
+});
