@@ -6,8 +6,10 @@ import { createFakeBackgroundCheck, type FakeBackgroundCheck } from './fakeBackg
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
 import { createFakeBundledFiles, type FakeBundledFiles } from './fakeBundledFiles';
 import type { FakeClock } from './fakeClock';
+import { createFakeDeviceLock, type FakeDeviceLock } from './fakeDeviceLock';
 import { createFakeFilePicker, type FakeFilePicker } from './fakeFilePicker';
 import { createFakeFileSharing, type FakeFileSharing } from './fakeFileSharing';
+import { createFakeHealthApp, type FakeHealthApp } from './fakeHealthApp';
 import {
   createFakeKeyValueStoreFactory,
   type FakeKeyValueStoreFactory,
@@ -26,8 +28,10 @@ export interface FakeAdapters extends Adapters {
   billing: FakeBilling;
   bundledFiles: FakeBundledFiles;
   clock: FakeClock;
+  deviceLock: FakeDeviceLock;
   filePicker: FakeFilePicker;
   fileSharing: FakeFileSharing;
+  healthApp: FakeHealthApp;
   keyValueStoreFactory: FakeKeyValueStoreFactory;
   network: FakeNetwork;
   notifications: FakeNotifications;
@@ -58,8 +62,10 @@ export function createFakeAdapters({ onShareFile, ...host }: HostAdapters): Fake
     appLifecycle: createFakeAppLifecycle(),
     backgroundCheck: createFakeBackgroundCheck(),
     billing: createFakeBilling(host.storage),
+    deviceLock: createFakeDeviceLock(host),
     fileSharing: createFakeFileSharing(onShareFile),
     haptics: { playSuccess: () => undefined },
+    healthApp: createFakeHealthApp(host),
     keyValueStoreFactory: createFakeKeyValueStoreFactory(host.storage),
     network,
     notifications: createFakeNotifications(host),

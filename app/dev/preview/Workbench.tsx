@@ -8,6 +8,8 @@ import { FONT_ASSETS } from '@/theme/fonts';
 import { BillingControls } from './controls/BillingControls';
 import { ClockControls } from './controls/ClockControls';
 import { DeviceControls } from './controls/DeviceControls';
+import { DeviceLockControls } from './controls/DeviceLockControls';
+import { HealthAppControls } from './controls/HealthAppControls';
 import { NetworkControls } from './controls/NetworkControls';
 import { NotificationControls } from './controls/NotificationControls';
 import { SampleDataControls } from './controls/SampleDataControls';
@@ -39,6 +41,8 @@ export function Workbench(): ReactElement {
             <NotificationControls device={device} />
             <NetworkControls device={device} />
             <BillingControls device={device} />
+            <HealthAppControls device={device} />
+            <DeviceLockControls device={device} />
             <DeviceControls device={device} />
           </>
         )}

@@ -9,10 +9,13 @@ import { useMemo, type ReactElement } from 'react';
 
 import { SheetProvider } from '@/components/layout/SheetProvider';
 import { ACCOUNT_ROUTES, SIGN_IN_ROUTES } from '@/screens/account/routes';
+import { APP_LOCK_ROUTES } from '@/screens/appLock/routes';
 import { BackupInterruptionPrompt } from '@/screens/backup/BackupInterruptionPrompt';
 import { BACKUP_ONBOARDING_ROUTES, BACKUP_ROUTES } from '@/screens/backup/routes';
 import { ReplyNotificationRouter } from '@/screens/chat/ReplyNotificationRouter';
 import { CHAT_ROUTES } from '@/screens/chat/routes';
+import { CSV_IMPORT_ROUTES } from '@/screens/csvImport/routes';
+import { HEALTH_IMPORT_ROUTES } from '@/screens/healthImport/routes';
 import { LearnScreen } from '@/screens/learn/Learn.screen';
 import { LEARN_ROUTES } from '@/screens/learn/routes';
 import { ONBOARDING_ROUTES } from '@/screens/onboarding/routes';
@@ -76,8 +79,11 @@ const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         ...ACCOUNT_ROUTES,
+        ...APP_LOCK_ROUTES,
         ...BACKUP_ROUTES,
         ...CHAT_ROUTES,
+        ...CSV_IMPORT_ROUTES,
+        ...HEALTH_IMPORT_ROUTES,
         ...LEARN_ROUTES,
         ...PRIVACY_ROUTES,
         ...PRO_ROUTES,

@@ -5,12 +5,15 @@ import { createDatabase, type Database } from '@/storage/database';
 import { createStoreConnection, type StoreConnection } from '@/storage/storeConnection';
 
 import { createAccountService, type AccountService } from './account.service';
+import { createAppLockService, type AppLockService } from './appLock.service';
 import { createAutoSyncService } from './backup/autoSync.service';
 import { createBackupService, type BackupService } from './backup/backup.service';
 import { createDeletionService, type DeletionService } from './backup/deletion.service';
 import { createChatServices, type ChatServices } from './chat/createChatServices';
 import { hideReplyNotification, interceptReplyResponses } from './chat/replyNotificationRouting';
+import { createCsvImportService, type CsvImportService } from './csvImport.service';
 import { createHabitService, type HabitService } from './habit.service';
+import { createHealthImportService, type HealthImportService } from './healthImport.service';
 import { createLearnServices, type LearnServices } from './learn/createLearnServices';
 import { createProService, type ProService } from './pro.service';
 import { createProfileService, type ProfileService } from './profile.service';
@@ -26,14 +29,17 @@ type UiAdapters = Pick<
 
 export interface Services extends UiAdapters {
   account: AccountService;
+  appLock: AppLockService;
   backup: BackupService;
   chat: ChatServices;
   connection: StoreConnection;
+  csvImport: CsvImportService;
   /** Readable once `connection.open()` has resolved. */
   database: Database;
   dateFormatter: DateFormatter;
   deletion: DeletionService;
   habits: HabitService;
+  healthImport: HealthImportService;
   learn: LearnServices;
   pro: ProService;
   profile: ProfileService;
@@ -66,6 +72,9 @@ export function createServices(adapters: Adapters): Services {
   const backupDependencies = { ...adapters, account, connection, database, pro, reminders };
   const backup = createBackupService(backupDependencies);
   const autoSync = createAutoSyncService(backupDependencies, backup);
+  const appLock = createAppLockService({ ...adapters, database });
+  const habits = createHabitService({ clock, database });
+  const healthImport = createHealthImportService({ ...adapters, database });
 
   return {
     appLifecycle,
@@ -74,13 +83,16 @@ export function createServices(adapters: Adapters): Services {
     haptics,
     locale,
     account,
+    appLock,
     backup,
     chat,
     connection,
+    csvImport: createCsvImportService({ ...adapters, database, habits }),
     database,
     dateFormatter,
     deletion: createDeletionService(backupDependencies, backup),
-    habits: createHabitService({ clock, database }),
+    habits,
+    healthImport,
     learn: createLearnServices({ ...adapters, database, pro }),
     pro,
     profile: createProfileService({ clock, database }),
@@ -107,7 +119,14 @@ export function createServices(adapters: Adapters): Services {
         .deleteTemporaryFiles()
         .catch((error: unknown) => console.warn('Deleting temporary files failed', error));
       void backup.deleteOrphanedKey();
-      const stopFunctions = [account.start(), chat.start(), pro.start(), autoSync.start()];
+      const stopFunctions = [
+        account.start(),
+        appLock.start(),
+        healthImport.start(),
+        chat.start(),
+        pro.start(),
+        autoSync.start(),
+      ];
       return () => stopFunctions.forEach((stop) => stop());
     },
   };

@@ -23,10 +23,12 @@ import {
   type ScreenerResult,
 } from '@/domain/screener/screenerResult';
 
+import { createAppLockValues, type AppLockValues } from './appLockValues';
 import { createBackupValues, type BackupValues } from './backupValues';
 import { createChatValues, type ChatValues } from './chatValues';
 import { createCollection, type Collection } from './collection';
 import { createDatedCollection, type DatedCollection } from './datedCollection';
+import { createHealthImportValues, type HealthImportValues } from './healthImportValues';
 import { createLearnValues, type LearnValues } from './learnValues';
 import { createLocalValue, type LocalValue } from './localValue';
 import { createProValues, type ProValues } from './proValues';
@@ -40,7 +42,15 @@ const PROFILE_COLLECTION_NAME = 'profiles';
 
 /** Everything that the app stores. A collection's `name` is part of the stored format. */
 export interface Database
-  extends BackupValues, ChatValues, LearnValues, ProValues, ReminderCollections, ReportValues {
+  extends
+    BackupValues,
+    AppLockValues,
+    ChatValues,
+    HealthImportValues,
+    LearnValues,
+    ProValues,
+    ReminderCollections,
+    ReportValues {
   /** Null when signed out. Only the account service writes it. */
   account: LocalValue<Account | null>;
   actionLogs: DatedCollection<ActionLog>;
@@ -70,7 +80,9 @@ export function createDatabase(context: StorageContext): Database {
 
   const database: Database = {
     ...createBackupValues(context),
+    ...createAppLockValues(context),
     ...createChatValues(context),
+    ...createHealthImportValues(context),
     ...createLearnValues(context),
     ...createProValues(context),
     ...createReminderCollections(context),

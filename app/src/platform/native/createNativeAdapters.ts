@@ -9,9 +9,11 @@ import { nativeCipher } from './cipher';
 import { nativeCryptography } from './cryptography';
 import { NativeDateTimePicker } from './DateTimePicker';
 import { getNativeLocale } from './deviceLocale';
+import { createNativeDeviceLock } from './deviceLock';
 import { nativeFilePicker } from './filePicker';
 import { nativeFileSharing } from './fileSharing';
 import { nativeHaptics } from './haptics';
+import { createNativeHealthApp } from './healthApp';
 import { nativeKeyValueStoreFactory } from './keyValueStoreFactory';
 import { nativeNetwork } from './network';
 import { createNativeNotifications } from './notifications';
@@ -30,9 +32,11 @@ export function createNativeAdapters({ serverUrl }: { serverUrl: string }): Adap
     clock: { getNow: () => new Date() },
     cryptography: nativeCryptography,
     DateTimePicker: NativeDateTimePicker,
+    deviceLock: createNativeDeviceLock(),
     filePicker: nativeFilePicker,
     fileSharing: nativeFileSharing,
     haptics: nativeHaptics,
+    healthApp: createNativeHealthApp(),
     keyValueStoreFactory: nativeKeyValueStoreFactory,
     locale: getNativeLocale(),
     network: nativeNetwork,

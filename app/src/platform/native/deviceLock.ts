@@ -1,0 +1,5 @@
+import type { DeviceLock } from '../deviceLock';
+
+export function createNativeDeviceLock(): DeviceLock {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { HealthApp } from '../healthApp';
+
+export function createNativeHealthApp(): HealthApp {
+  return {};
+}

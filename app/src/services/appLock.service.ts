@@ -1,0 +1,7 @@
+export interface AppLockService {
+  start(): () => void;
+}
+
+export function createAppLockService(_: unknown): AppLockService {
+  return { start: () => () => undefined };
+}

@@ -1,0 +1,5 @@
+export interface CsvImportService {}
+
+export function createCsvImportService(_: unknown): CsvImportService {
+  return {};
+}

@@ -1,0 +1,7 @@
+export interface HealthImportService {
+  start(): () => void;
+}
+
+export function createHealthImportService(_: unknown): HealthImportService {
+  return { start: () => () => undefined };
+}

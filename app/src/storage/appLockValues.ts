@@ -1,0 +1,5 @@
+export interface AppLockValues {}
+
+export function createAppLockValues(_: unknown): AppLockValues {
+  return {};
+}

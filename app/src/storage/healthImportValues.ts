@@ -1,0 +1,5 @@
+export interface HealthImportValues {}
+
+export function createHealthImportValues(_: unknown): HealthImportValues {
+  return {};
+}
