@@ -1,4 +1,5 @@
 import { Dialog } from 'heroui-native/dialog';
+import { useToast } from 'heroui-native/toast';
 import {
   createContext,
   use,
