@@ -41,6 +41,11 @@ export interface DatedCollection<T extends DatedRecord>
   save(draft: Draft<T> & { localDate: LocalDate }): T;
   /** Saves with one write per month. */
   saveMany(drafts: (Draft<T> & { localDate: LocalDate })[]): void;
+  /**
+   * Inserts the drafts whose id was never stored in any month, and returns their count. An edit or
+   * deletion of the same id on another device wins the merge, even if it was made earlier.
+   */
+  insertMissing(drafts: (Draft<T> & { id: string; localDate: LocalDate })[]): number;
   /** Replaces the record at `key`. `draft` may have another `localDate`. */
   replace(key: RecordKey, draft: Draft<T> & { localDate: LocalDate }): T;
   remove(key: RecordKey): void;
@@ -126,6 +131,7 @@ export function createDatedCollection<T extends DatedRecord>(
         table.saveRecords(monthDrafts, month);
       }
     },
+    insertMissing: table.insertMissingRecords,
     replace: (key, draft) =>
       table.saveRecord(
         { ...draft, id: key.id },

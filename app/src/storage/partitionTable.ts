@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { groupItems } from '@/domain/lists/groupItems';
 import {
   getNextUpdatedAt,
   isTombstone,
@@ -13,6 +14,9 @@ import { createPartitionStore } from './partitionStore';
 import type { StorageContext } from './storageContext';
 import { createSyncedTable } from './syncedTable';
 
+/** Precedes every edit and deletion, so that either wins a merge against an inserted record. */
+const INSERTED_UPDATED_AT = new Date(0).toISOString();
+
 /** The local reads and writes of one collection. Creating it adds the collection to the record set. */
 export interface PartitionTable<T extends SyncedRecord> {
   /** Returns the partition names in ascending order. */
@@ -24,6 +28,8 @@ export interface PartitionTable<T extends SyncedRecord> {
   saveRecord(draft: Draft<T>, partition: string, sourcePartition?: string): T;
   /** Inserts or replaces records in one write. */
   saveRecords(drafts: Draft<T>[], partition: string): void;
+  /** Inserts the drafts whose id no partition holds, as a record or a tombstone. Returns their count. */
+  insertMissingRecords(drafts: (Draft<T> & { id: string })[]): number;
   /** Replaces a record with a tombstone. Does nothing if there is no such record. */
   removeRecord(id: string, partition: string): void;
 }
@@ -52,6 +58,15 @@ export function createPartitionTable<T extends SyncedRecord>(
   function createRecord(draft: Draft<T>, previousEntry: SyncedRecord | undefined): T {
     const updatedAt = getNextUpdatedAt(context.clock.getNow(), previousEntry?.updatedAt);
     return schema.parse({ ...draft, id: draft.id ?? context.createId(), updatedAt });
+  }
+
+  function omitStoredRecords(records: T[], partitions: Iterable<string>): T[] {
+    const recordsById = new Map(records.map((record) => [record.id, record]));
+    for (const partition of partitions) {
+      if (recordsById.size === 0) break;
+      for (const { id } of store.listEntries(partition)) recordsById.delete(id);
+    }
+    return [...recordsById.values()];
   }
 
   return {
@@ -90,6 +105,23 @@ export function createPartitionTable<T extends SyncedRecord>(
       );
       store.upsertEntries(partition, records);
       onChange();
+    },
+
+    insertMissingRecords(drafts) {
+      const records = drafts.map((draft) =>
+        schema.parse({ ...draft, updatedAt: INSERTED_UPDATED_AT }),
+      );
+      // The records' own partitions come first, so that a repeated insert reads no other.
+      const partitions = new Set([...records.map(getPartition), ...store.listPartitions()]);
+      const missingRecords = omitStoredRecords(records, partitions);
+      try {
+        for (const [partition, group] of groupItems(missingRecords, getPartition)) {
+          store.upsertEntries(partition, group);
+        }
+      } finally {
+        if (missingRecords.length > 0) onChange();
+      }
+      return missingRecords.length;
     },
 
     removeRecord(id, partition) {
