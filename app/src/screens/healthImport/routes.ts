@@ -1,1 +1,3 @@
-export const HEALTH_IMPORT_ROUTES = {};
+import { HealthImportScreen } from './HealthImport.screen';
+
+export const HEALTH_IMPORT_ROUTES = { HealthImport: HealthImportScreen };

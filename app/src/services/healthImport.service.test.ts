@@ -1,0 +1,123 @@
+import type { FakeHealthSample } from '@dev/fakes/fakeHealthApp';
+import { openTestStore, type TestStore } from '@dev/testing/openTestStore';
+
+import { addDays } from '@/domain/dates/localDate';
+
+import { createHealthImportService, type HealthImportService } from './healthImport.service';
+
+const WEIGHT: FakeHealthSample = { kind: 'weight', takenAt: '2027-01-14T08:00', value1: 82 };
+const OLD_WEIGHT: FakeHealthSample = { ...WEIGHT, takenAt: '2020-03-01T08:00', value1: 90 };
+/** Three pages of the fake health app. */
+const DAILY_WEIGHTS = Array.from({ length: 120 }, (_, index) => ({
+  ...WEIGHT,
+  takenAt: `${addDays('2026-01-01', index)}T08:00`,
+}));
+
+interface TestDevice extends TestStore {
+  service: HealthImportService;
+}
+
+async function openDevice(samples: FakeHealthSample[]): Promise<TestDevice> {
+  const store = await openTestStore();
+  store.adapters.healthApp.addSamples(samples);
+  const service = createHealthImportService({ ...store.adapters, database: store.database });
+  return { ...store, service };
+}
+
+function listWeights({ database }: TestDevice): number[] {
+  return database.measurements.weight.listAll().map(({ value1 }) => value1);
+}
+
+async function runStartupImport({ service }: TestDevice): Promise<void> {
+  service.start();
+  await new Promise((resolve) => setImmediate(resolve));
+}
+
+test('start imports nothing before the user opts in', async () => {
+  const device = await openDevice([WEIGHT]);
+  await device.adapters.healthApp.requestReadPermission(['weight']);
+
+  await runStartupImport(device);
+
+  expect(listWeights(device)).toEqual([]);
+});
+
+test('importAll reads every page', async () => {
+  const device = await openDevice(DAILY_WEIGHTS);
+
+  await device.service.importAll();
+
+  expect(listWeights(device)).toHaveLength(120);
+});
+
+test('two devices that import the same sample hold it once after a merge', async () => {
+  const first = await openDevice([WEIGHT]);
+  const second = await openDevice([WEIGHT]);
+  await first.service.importAll();
+  await second.service.importAll();
+
+  await first.database.records.merge((await second.database.records.readSnapshot()).recordSet);
+
+  expect(listWeights(first)).toEqual([82]);
+});
+
+test('importAll keeps an edit of an imported measurement', async () => {
+  const device = await openDevice([WEIGHT]);
+  await device.service.importAll();
+  const { weight } = device.database.measurements;
+  weight.saveMany(weight.listAll().map((measurement) => ({ ...measurement, value1: 81 })));
+
+  await device.service.importAll();
+
+  expect(listWeights(device)).toEqual([81]);
+});
+
+test('start reads back 30 days before the checkpoint, and no further', async () => {
+  const device = await openDevice([WEIGHT]);
+  await device.service.importAll();
+  device.adapters.healthApp.addSamples([
+    OLD_WEIGHT,
+    { ...WEIGHT, takenAt: '2026-12-16T09:00', value1: 83 },
+  ]);
+
+  await runStartupImport(device);
+
+  expect(listWeights(device)).toEqual([83, 82]);
+});
+
+test('start reads the whole history after a concealed denial is lifted', async () => {
+  const device = await openDevice([OLD_WEIGHT]);
+  device.adapters.healthApp.setState({ name: 'Apple Health', deniedKinds: ['weight'] });
+  await device.service.importAll();
+  device.adapters.healthApp.setState({ deniedKinds: [] });
+
+  await runStartupImport(device);
+
+  expect(listWeights(device)).toEqual([90]);
+});
+
+test('start completes an import that was disabled after its first page and enabled again', async () => {
+  const device = await openDevice(DAILY_WEIGHTS);
+  const { healthImportSettings, measurements } = device.database;
+  const unsubscribe = measurements.weight.subscribe(device.service.disable);
+  await device.service.importAll();
+  unsubscribe();
+  expect(listWeights(device)).toHaveLength(50);
+  healthImportSettings.setValue({ ...healthImportSettings.getSnapshot(), isEnabled: true });
+
+  await runStartupImport(device);
+
+  expect(listWeights(device)).toHaveLength(120);
+});
+
+test('a page that arrives after all data was erased is not written', async () => {
+  const device = await openDevice([]);
+  jest.spyOn(device.adapters.healthApp, 'readSamplePage').mockImplementationOnce(async () => {
+    await device.connection.erase();
+    return { samples: [{ ...WEIGHT, takenAt: new Date(WEIGHT.takenAt) }] };
+  });
+
+  await device.service.importAll();
+
+  expect(listWeights(device)).toEqual([]);
+});
