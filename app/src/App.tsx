@@ -4,12 +4,13 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { HeroUINativeProvider, type HeroUINativeConfig } from 'heroui-native/provider';
 import type { ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useUniwind } from 'uniwind';
 
 import { DialogProvider } from './components/feedback/DialogProvider';
+import { UnlockedOnly } from './components/layout/UnlockedOnly';
 import { Launch } from './navigation/Launch';
 import { RecoveryScreen } from './screens/recovery/Recovery.screen';
 import type { Services } from './services/createServices';
@@ -20,9 +21,22 @@ import { FONT_ASSETS } from './theme/fonts';
 
 const HERO_UI_CONFIG: HeroUINativeConfig = {
   devInfo: { stylingPrinciples: false },
-  // The inset keeps a toast above the tab bar and a screen's footer button.
-  toast: { insets: { bottom: 100, left: 16, right: 16 }, maxVisibleToasts: 1 },
+  toast: {
+    contentWrapper: (toasts) => <UnlockedOnly>{toasts}</UnlockedOnly>,
+    // The inset keeps a toast above the tab bar and a screen's footer button.
+    insets: { bottom: 100, left: 16, right: 16 },
+    maxVisibleToasts: 1,
+  },
 };
+
+/** Has its own dialog queue, so that an error cannot reveal a dialog that the app lock suspended. */
+function ErrorFallback(props: FallbackProps): ReactElement {
+  return (
+    <DialogProvider>
+      <RecoveryScreen {...props} />
+    </DialogProvider>
+  );
+}
 
 /** The entry point must supply the safe-area insets above this component. */
 export function App({ services }: { services: Services }): ReactElement | null {
@@ -36,14 +50,12 @@ export function App({ services }: { services: Services }): ReactElement | null {
         <GestureHandlerRootView>
           <KeyboardProvider>
             <HeroUINativeProvider config={HERO_UI_CONFIG}>
-              <DialogProvider>
-                <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
-                <ErrorBoundary FallbackComponent={RecoveryScreen}>
-                  <QueryProvider>
-                    <Launch />
-                  </QueryProvider>
-                </ErrorBoundary>
-              </DialogProvider>
+              <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
+              <ErrorBoundary FallbackComponent={ErrorFallback}>
+                <QueryProvider>
+                  <Launch />
+                </QueryProvider>
+              </ErrorBoundary>
             </HeroUINativeProvider>
           </KeyboardProvider>
         </GestureHandlerRootView>

@@ -5,6 +5,7 @@ import { Uniwind } from 'uniwind';
 import { usePreferences } from '@/stores/useProfile';
 import { useServices } from '@/stores/useServices';
 
+import { AppLockGate } from './AppLockGate';
 import { RootNavigation } from './RootNavigation';
 
 function OpenedApp(): ReactElement {
@@ -12,7 +13,11 @@ function OpenedApp(): ReactElement {
   const { theme } = usePreferences();
   useEffect(() => services.start(), [services]);
   useLayoutEffect(() => Uniwind.setTheme(theme), [theme]);
-  return <RootNavigation />;
+  return (
+    <AppLockGate>
+      <RootNavigation />
+    </AppLockGate>
+  );
 }
 
 /** Renders nothing, behind the splash screen, until the store is open. */

@@ -1,5 +1,25 @@
-export interface AppLockValues {}
+import { z } from 'zod';
 
-export function createAppLockValues(_: unknown): AppLockValues {
-  return {};
+import { createLocalValue, type LocalValue } from './localValue';
+import type { StorageContext } from './storageContext';
+
+const appLockSettingsSchema = z.object({
+  isEnabled: z.boolean(),
+  /** The time in the background after which the app locks. */
+  timeoutMinutes: z.number().int().nonnegative(),
+});
+
+export interface AppLockValues {
+  /** Only the app lock service writes it. */
+  appLockSettings: LocalValue<z.infer<typeof appLockSettingsSchema>>;
+}
+
+export function createAppLockValues(context: StorageContext): AppLockValues {
+  return {
+    appLockSettings: createLocalValue(context, {
+      name: 'appLockSettings',
+      schema: appLockSettingsSchema,
+      defaultValue: { isEnabled: false, timeoutMinutes: 1 },
+    }),
+  };
 }

@@ -40,7 +40,16 @@ export function useConfirm(): Confirm {
   return confirm;
 }
 
-export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
+interface DialogProviderProps {
+  /** While true, no dialog is shown and requests stay queued. */
+  isSuspended?: boolean;
+  children: ReactNode;
+}
+
+export function DialogProvider({
+  isSuspended = false,
+  children,
+}: DialogProviderProps): ReactElement {
   const [queue] = useState(() => createStore<DialogState[]>(() => []));
   const dialog = useStore(queue, (dialogs) => dialogs[0]);
   const { toast } = useToast();
@@ -68,7 +77,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {dialog && (
+      {dialog && !isSuspended && (
         <Dialog isOpen onOpenChange={() => closeDialog(false)}>
           <Dialog.Portal unstable_accessibilityContainerViewIsModal>
             <Dialog.Overlay />

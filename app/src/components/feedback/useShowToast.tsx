@@ -1,9 +1,10 @@
 import { Toast, useToast } from 'heroui-native/toast';
 import { useCallback } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { Pressable } from '../Pressable';
 import { Text } from '../Text';
+import { useAnnounce } from './useAnnounce';
 import { useRunWrite } from './useRunWrite';
 
 const TOAST_DURATION_MILLISECONDS = 5000;
@@ -14,11 +15,12 @@ type ShowToast = (message: string, options?: { undo?(): void }) => void;
 /** A new toast replaces the visible one, so Undo always refers to the latest action. */
 export function useShowToast(): ShowToast {
   const { toast } = useToast();
+  const announce = useAnnounce();
   const runWrite = useRunWrite();
 
   return useCallback<ShowToast>(
     (message, { undo } = {}) => {
-      AccessibilityInfo.announceForAccessibility(message);
+      announce(message);
       // The keyboard would cover the toast.
       Keyboard.dismiss();
       toast.hide('all');
@@ -48,6 +50,6 @@ export function useShowToast(): ShowToast {
         ),
       });
     },
-    [runWrite, toast],
+    [announce, runWrite, toast],
   );
 }

@@ -19,24 +19,28 @@ export function HeaderSurface({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
+function BackButton({ onPress }: { onPress(): void }): ReactElement {
+  return <IconButton icon={ChevronLeft} accessibleLabel="Back" onPress={onPress} />;
+}
+
+function NavigationBackButton(): ReactElement {
+  const navigation = useNavigation();
+  return <BackButton onPress={() => navigation.goBack()} />;
+}
+
 interface HeaderProps {
   title: string;
   /** Icon buttons at the trailing edge. */
   actions?: ReactNode;
-  /** Replaces the default, which returns to the previous screen. */
+  /** Replaces the default, which returns to the previous screen and needs a navigator. */
   onBack?(): void;
 }
 
 /** The header of a screen above the tabs. */
 export function Header({ title, actions, onBack }: HeaderProps): ReactElement {
-  const navigation = useNavigation();
   return (
     <HeaderSurface>
-      <IconButton
-        icon={ChevronLeft}
-        accessibleLabel="Back"
-        onPress={onBack ?? (() => navigation.goBack())}
-      />
+      {onBack ? <BackButton onPress={onBack} /> : <NavigationBackButton />}
       <Text variant="heading" role="heading" numberOfLines={2} className="flex-1">
         {title}
       </Text>

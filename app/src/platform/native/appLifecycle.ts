@@ -1,7 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import { getCalendars } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import type { AppLifecycle } from '../appLifecycle';
 
@@ -9,9 +9,9 @@ function getTimeZone(): string | null {
   return getCalendars()[0].timeZone;
 }
 
-function addActiveListener(listener: () => void): () => void {
+function addStateListener(expectedState: AppStateStatus, listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') listener();
+    if (state === expectedState) listener();
   });
   return () => subscription.remove();
 }
@@ -22,12 +22,14 @@ export function createNativeAppLifecycle(): AppLifecycle {
 
   // Hermes caches the UTC offset for the life of its runtime, and React Native never resets it.
   const launchTimeZone = getTimeZone();
-  addActiveListener(() => {
+  addStateListener('active', () => {
     if (getTimeZone() !== launchTimeZone) void reloadAppAsync('The time zone changed');
   });
 
   return {
-    addForegroundListener: addActiveListener,
+    addBackgroundListener: (listener) => addStateListener('background', listener),
+    addForegroundListener: (listener) => addStateListener('active', listener),
     hideSplashScreen: () => SplashScreen.hide(),
+    isInBackground: () => AppState.currentState === 'background',
   };
 }

@@ -1,1 +1,3 @@
-export const APP_LOCK_ROUTES = {};
+import { AppLockScreen } from './AppLock.screen';
+
+export const APP_LOCK_ROUTES = { AppLock: AppLockScreen };

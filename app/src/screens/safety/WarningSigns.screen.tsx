@@ -24,10 +24,11 @@ const SECTION_APPEARANCES: Record<WarningSignsSection['id'], { icon: LucideIcon;
   alcoholWithdrawal: { icon: Wine, tone: 'violet' },
 };
 
-export function WarningSignsScreen(): ReactElement {
+/** With `onBack`, it renders outside a navigator, as on the lock screen. */
+export function WarningSignsPage({ onBack }: { onBack?(): void }): ReactElement {
   const { introduction, sections, closingNote, sources } = WARNING_SIGNS;
   return (
-    <Screen header={<Header title="Warning signs" />}>
+    <Screen header={<Header title="Warning signs" onBack={onBack} />}>
       <Text className="px-1 text-muted">{introduction}</Text>
       {sections.map((section) => {
         const { icon, tone } = SECTION_APPEARANCES[section.id];
@@ -47,4 +48,8 @@ export function WarningSignsScreen(): ReactElement {
       </Text>
     </Screen>
   );
+}
+
+export function WarningSignsScreen(): ReactElement {
+  return <WarningSignsPage />;
 }

@@ -1,0 +1,109 @@
+import { createTestAdapters } from '@dev/testing/createTestAdapters';
+import { addSeconds } from 'date-fns/addSeconds';
+
+import type { AuthenticationResult } from '@/platform/deviceLock';
+
+import { createServices } from './createServices';
+
+function flushPromises(): Promise<void> {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+async function createDevice(timeoutMinutes = 1) {
+  const adapters = createTestAdapters();
+  const { appLock, connection, database } = createServices(adapters);
+  await connection.open();
+  database.appLockSettings.setValue({ isEnabled: true, timeoutMinutes });
+  return { ...adapters, appLock, connection };
+}
+
+async function createUnlockedDevice(timeoutMinutes?: number) {
+  const device = await createDevice(timeoutMinutes);
+  device.appLock.start();
+  await flushPromises();
+  return device;
+}
+
+beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => undefined));
+
+test.each([
+  [59, 'unlocked'],
+  [60, 'locked'],
+  [-1, 'locked'],
+])('a return after %d seconds with a 1-minute timeout is %s', async (seconds, expectedStatus) => {
+  const { appLifecycle, appLock, clock } = await createUnlockedDevice();
+
+  appLifecycle.emitBackground();
+  clock.setNow(addSeconds(clock.getNow(), seconds));
+  appLifecycle.emitForeground();
+
+  expect(appLock.status.getSnapshot()).toBe(expectedStatus);
+});
+
+test('a launch in the background prompts at the first foreground event', async () => {
+  const { appLifecycle, appLock, deviceLock } = await createDevice();
+  appLifecycle.emitBackground();
+  appLock.start();
+  expect(deviceLock.getPromptCount()).toBe(0);
+
+  appLifecycle.emitForeground();
+
+  expect(deviceLock.getPromptCount()).toBe(1);
+});
+
+test('the foreground event after a cancelled iOS prompt does not prompt again', async () => {
+  const { appLifecycle, appLock, deviceLock } = await createDevice();
+  deviceLock.setResult('cancelled');
+  appLock.start();
+  await flushPromises();
+
+  appLifecycle.emitForeground();
+
+  expect(deviceLock.getPromptCount()).toBe(1);
+});
+
+test.each<[AuthenticationResult, string]>([
+  ['authenticated', 'unlocked'],
+  ['cancelled', 'locked'],
+])('a prompt in another activity that ends as %s does not repeat', async (result, expected) => {
+  const { appLifecycle, appLock, deviceLock } = await createDevice(0);
+  deviceLock.setResult(result);
+  appLock.start();
+
+  appLifecycle.emitBackground();
+  await flushPromises();
+  appLifecycle.emitForeground();
+
+  expect(appLock.status.getSnapshot()).toBe(expected);
+  expect(deviceLock.getPromptCount()).toBe(1);
+});
+
+test('a rejected prompt leaves the app locked', async () => {
+  const { appLock, deviceLock } = await createDevice();
+  jest.spyOn(deviceLock, 'authenticate').mockRejectedValue(new Error('Missing activity'));
+
+  appLock.start();
+  await flushPromises();
+
+  expect(appLock.status.getSnapshot()).toBe('locked');
+});
+
+test('a device without a passcode unlocks even if the write fails', async () => {
+  const { appLock, deviceLock, keyValueStoreFactory } = await createDevice();
+  deviceLock.setResult('noPasscode');
+  appLock.start();
+  await flushPromises();
+  keyValueStoreFactory.failWritesAfter(0);
+
+  expect(await appLock.setEnabled(false)).toBe('saveFailed');
+  expect(appLock.status.getSnapshot()).toBe('unlocked');
+});
+
+test('erasing the store restores the preview', async () => {
+  const { connection, deviceLock } = await createUnlockedDevice();
+  expect(deviceLock.isPreviewHidden()).toBe(true);
+
+  await connection.erase();
+
+  expect(deviceLock.isPreviewHidden()).toBe(false);
+});
