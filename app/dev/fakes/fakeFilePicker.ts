@@ -1,21 +1,27 @@
-import type { FilePicker } from '@/platform/filePicker';
+import type { FilePicker, PickedFile } from '@/platform/filePicker';
 
 export interface FakeFilePicker extends FilePicker {
   /** Sets the file that the next `pickFile` call returns. Without one, the call is cancelled. */
-  setNextFile(text: string, options?: { byteCount?: number }): void;
+  setNextFile(content: string | Uint8Array, options?: { byteCount?: number }): void;
 }
 
 export function createFakeFilePicker(): FakeFilePicker {
-  let nextFile: { text: string; byteCount: number } | null = null;
+  let nextFile: PickedFile | null = null;
   return {
-    setNextFile(text, { byteCount = new TextEncoder().encode(text).length } = {}) {
-      nextFile = { text, byteCount };
+    setNextFile(content, { byteCount } = {}) {
+      const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+      nextFile = {
+        byteCount: byteCount ?? bytes.length,
+        readBytes: async () => bytes,
+        readText: async () =>
+          typeof content === 'string' ? content : new TextDecoder().decode(bytes),
+        deleteCopy: () => undefined,
+      };
     },
     async pickFile() {
-      if (!nextFile) return null;
-      const { text, byteCount } = nextFile;
+      const file = nextFile;
       nextFile = null;
-      return { byteCount, readText: async () => text, deleteCopy: () => undefined };
+      return file;
     },
   };
 }

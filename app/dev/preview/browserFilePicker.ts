@@ -19,7 +19,12 @@ export function createBrowserFilePicker(): FakeFilePicker {
       if (presetFile) return presetFile;
       const file = await openFileDialog();
       if (!file) return null;
-      return { byteCount: file.size, readText: () => file.text(), deleteCopy: () => undefined };
+      return {
+        byteCount: file.size,
+        readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+        readText: () => file.text(),
+        deleteCopy: () => undefined,
+      };
     },
   };
 }

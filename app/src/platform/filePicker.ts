@@ -1,5 +1,6 @@
 export interface PickedFile {
   byteCount: number;
+  readBytes(): Promise<Uint8Array>;
   /** Decodes the file as UTF-8. */
   readText(): Promise<string>;
   /** Deletes the unencrypted copy that the picker made, if any. The original is not touched. */

@@ -5,11 +5,12 @@ import type { FilePicker } from '../filePicker';
 
 export const nativeFilePicker: FilePicker = {
   async pickFile() {
-    // No type filter: Android's storage providers report several MIME types for a JSON file.
+    // No type filter: Android's storage providers report several MIME types for a JSON or CSV file.
     const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' });
     if (!file) return null;
     return {
       byteCount: file.size,
+      readBytes: () => file.bytes(),
       readText: () => file.text(),
       deleteCopy() {
         // iOS returns a copy. On Android, `file` is the user's original.

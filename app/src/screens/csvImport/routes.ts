@@ -1,1 +1,5 @@
-export const CSV_IMPORT_ROUTES = {};
+import { CsvImportScreen } from './CsvImport.screen';
+
+export const CSV_IMPORT_ROUTES = {
+  CsvImport: CsvImportScreen,
+};

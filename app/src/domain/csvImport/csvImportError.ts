@@ -1,0 +1,27 @@
+export const MAX_CSV_BYTE_COUNT = 20 * 1024 * 1024;
+
+export type CsvImportErrorCode =
+  'tooLarge' | 'unreadable' | 'notText' | 'noTable' | 'invalidQuotes';
+
+/** A problem with the whole file. A problem with one row is a RejectedRow. */
+export class CsvImportError extends Error {
+  readonly code: CsvImportErrorCode;
+  /** Set for `invalidQuotes`. */
+  readonly rowNumber?: number;
+
+  constructor(
+    code: CsvImportErrorCode,
+    message: string,
+    options: ErrorOptions & { rowNumber?: number } = {},
+  ) {
+    super(message, options);
+    this.name = 'CsvImportError';
+    this.code = code;
+    this.rowNumber = options.rowNumber;
+  }
+}
+
+export function checkByteCount(byteCount: number): void {
+  if (byteCount <= MAX_CSV_BYTE_COUNT) return;
+  throw new CsvImportError('tooLarge', `byteCount ${byteCount} exceeds ${MAX_CSV_BYTE_COUNT}`);
+}

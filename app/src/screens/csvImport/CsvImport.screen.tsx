@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { Notice } from '@/components/Notice';
+
+import { AmbiguityQuestion } from './components/AmbiguityQuestion';
+import { ColumnList } from './components/ColumnList';
+import { ImportPreview } from './components/ImportPreview';
+import { ImportProgress } from './components/ImportProgress';
+import { ImportResult } from './components/ImportResult';
+import { Introduction } from './components/Introduction';
+import { useCsvImport } from './hooks/useCsvImport';
+
+/** Each step has its own `key`, so that it starts scrolled to the top. */
+export function CsvImportScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { review, result, failure, progress, chooseFile, applyCorrections, saveMeasurements } =
+    useCsvImport();
+  const header = <Header title="Import a CSV file" />;
+
+  if (progress && progress.task !== 'correcting') {
+    return (
+      <Screen key="progress" header={header}>
+        <ImportProgress
+          label={progress.task === 'saving' ? 'Saving your readings' : 'Reading your file'}
+          percentage={progress.percentage}
+        />
+      </Screen>
+    );
+  }
+
+  if (!review) {
+    return (
+      <Screen
+        key={failure?.title}
+        header={header}
+        footer={<Button label="Choose a file" onPress={chooseFile} />}
+      >
+        {failure && <Notice tone="danger" {...failure} />}
+        <Introduction />
+      </Screen>
+    );
+  }
+
+  const { ambiguity, layout, newMeasurements } = review.preview;
+  if (result) {
+    return (
+      <Screen
+        key="result"
+        header={header}
+        footer={
+          <Button
+            label="Go to Track"
+            onPress={() => navigation.navigate('Tabs', { screen: 'Track' }, { pop: true })}
+          />
+        }
+      >
+        <ImportResult result={result} measurements={newMeasurements} />
+        <Button variant="text" isCompact label="Import another file" onPress={chooseFile} />
+      </Screen>
+    );
+  }
+
+  if (ambiguity) {
+    return (
+      <Screen
+        key={ambiguity.type}
+        header={header}
+        footer={
+          <Button
+            variant="secondary"
+            label="Choose another file"
+            isLoading={progress !== undefined}
+            onPress={chooseFile}
+          />
+        }
+      >
+        <AmbiguityQuestion ambiguity={ambiguity} onCorrect={applyCorrections} />
+        {ambiguity.type === 'columns' && (
+          <ColumnList columns={layout.columns} isInitiallyExpanded onCorrect={applyCorrections} />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <ImportPreview
+      header={header}
+      review={review}
+      failure={failure}
+      isUpdating={progress !== undefined}
+      onCorrect={applyCorrections}
+      onChooseFile={chooseFile}
+      onSave={saveMeasurements}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/Card';
+import { ProgressRing } from '@/components/ProgressRing';
+import { Text } from '@/components/Text';
+
+export function ImportProgress({
+  label,
+  percentage,
+}: {
+  label: string;
+  percentage: number;
+}): ReactElement {
+  return (
+    <Card
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      className="items-center py-8"
+    >
+      <ProgressRing progress={percentage / 100}>
+        <Text variant="label" maxFontSizeMultiplier={1.2}>
+          {percentage}%
+        </Text>
+      </ProgressRing>
+      <Text variant="label" className="text-center">
+        {label}
+      </Text>
+    </Card>
+  );
+}
