@@ -9,6 +9,7 @@ import { createMeasurements } from './sampleMeasurements';
 import { createProfile } from './samplePerson';
 import { createReminders } from './sampleReminders';
 import { createBloodTests, createCalculations, createScreenerResults } from './sampleResults';
+import { createSupplyCounts } from './sampleSupplies';
 import { createTimeline } from './timeline';
 
 const SEED = 20_140_917;
@@ -35,6 +36,7 @@ export function loadSampleData(
   const { versions, events, medicationLogs } = createReminders(timeline);
   database.adherenceEvents.saveMany(events);
   versions.forEach((version) => database.reminderVersions.save(version));
+  createSupplyCounts(now).forEach((count) => database.supplyEntries.save(count));
 
   // A day's logs are listed in insertion order.
   database.actionLogs.saveMany(

@@ -8,6 +8,7 @@ import {
   reminderSettingsSchema,
   type ReminderSettings,
 } from '@/domain/reminders/reminderSettings';
+import { supplyEntrySchema, type SupplyEntry } from '@/domain/reminders/supplyEntry';
 import { timeZoneSampleSchema, type TimeZoneSample } from '@/domain/reminders/timeZoneSample';
 
 import { createCollection, type Collection } from './collection';
@@ -25,6 +26,7 @@ export interface ReminderCollections {
   /** The time zone in which the user last saw the schedule. */
   reminderTimeZone: LocalValue<TimeZoneSample | null>;
   reminderVersions: Collection<ReminderVersion>;
+  supplyEntries: Collection<SupplyEntry>;
 }
 
 export function createReminderCollections(context: StorageContext): ReminderCollections {
@@ -57,5 +59,6 @@ export function createReminderCollections(context: StorageContext): ReminderColl
       name: 'reminderVersions',
       schema: reminderVersionSchema,
     }),
+    supplyEntries: createCollection(context, { name: 'supplyEntries', schema: supplyEntrySchema }),
   };
 }

@@ -39,6 +39,17 @@ export function createDayBeforeContent(
   };
 }
 
+export function createRefillContent(
+  items: ReminderDetails[],
+  showsNames: boolean,
+): NotificationContent {
+  return {
+    title: 'Something may be running low',
+    body: formatBody(items, 'Open Sorrel to check what’s left.', showsNames),
+    categoryId: null,
+  };
+}
+
 export function createExpiryNotice(at: Date): NotificationRequest {
   return {
     id: 'expiry-notice',

@@ -5,14 +5,17 @@ import { MILLISECONDS_PER_MINUTE } from './dose';
 import { createUpcomingDoseReader, listNextDoses } from './doseQueries';
 import { createExpiryNotice } from './notificationContent';
 import type { NotificationRequest } from './notificationRequest';
+import { createRefillRequest, listRefillAlerts } from './refillAlerts';
 import { groupVersions, hasDayBeforeAlert, type Reminder } from './reminder';
-import type { ReminderRecords } from './reminderRecords';
+import type { SupplyRecords } from './reminderRecords';
 import { planRepeatingRequests, type PlanContext } from './repeatingRequests';
 
 /** iOS keeps 64 pending requests and evicts the rest silently. Four stay free for other uses. */
 const REQUEST_BUDGET = 60;
 /** Reserved for one-off dates, so that frequent doses do not displace a distant appointment. */
 const MAX_RESERVED_ONE_OFF_ALERTS = 8;
+/** Reserved for the earliest refill warnings. */
+const MAX_REFILL_ALERTS = 4;
 /** Exceeds REQUEST_BUDGET, so a schedule that does not fit always has an omitted alert. */
 const DATED_DATE_COUNT = REQUEST_BUDGET + 5;
 /** Yesterday and today, which can hold a snooze or a dose retained from an earlier version. */
@@ -70,7 +73,7 @@ function getExpiryNoticeTime(expiresAt: Date, now: Date): Date {
 
 /** Returns every request that should be pending at `now`. */
 export function planNotifications(
-  records: ReminderRecords,
+  records: SupplyRecords,
   { now, showsNames }: { now: Date; showsNames: boolean },
 ): NotificationPlan {
   const context = { now, showsNames, readDoses: createUpcomingDoseReader(records, now) };
@@ -88,9 +91,17 @@ export function planNotifications(
     if (courseEnd) deadlines.push(courseEnd);
   }
 
+  const refillAlerts = listRefillAlerts(records, now);
+  const refillRequests = refillAlerts
+    .slice(0, MAX_REFILL_ALERTS)
+    .map((alert) => createRefillRequest(alert, showsNames));
+  const firstOmittedRefillAlert = refillAlerts[MAX_REFILL_ALERTS];
+  if (firstOmittedRefillAlert) deadlines.push(firstOmittedRefillAlert.at);
+
   const alerts = mergeAlerts(reminderAlerts);
   const expiryNoticeCount = 1;
-  const capacity = REQUEST_BUDGET - repeatingRequests.length - expiryNoticeCount;
+  const capacity =
+    REQUEST_BUDGET - repeatingRequests.length - refillRequests.length - expiryNoticeCount;
   const selectedAlerts = selectAlerts(alerts, capacity);
   const firstOmittedAlert = alerts.find((alert) => !selectedAlerts.has(alert));
   if (firstOmittedAlert) deadlines.push(firstOmittedAlert.at);
@@ -101,6 +112,7 @@ export function planNotifications(
     requests: [
       ...repeatingRequests,
       ...[...selectedAlerts].map((alert) => createDatedRequest(alert, showsNames)),
+      ...refillRequests,
       ...(expiresAt ? [createExpiryNotice(getExpiryNoticeTime(expiresAt, now))] : []),
     ],
   };

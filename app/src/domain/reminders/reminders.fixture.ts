@@ -5,7 +5,7 @@ import { addDays, isInRange, toInstant, type LocalDate } from '../dates/localDat
 import type { AdherenceEvent, DoseSlot } from './adherenceEvent';
 import { findDose, listDosesOnDate } from './doseQueries';
 import type { ReminderDetails, ReminderState, ReminderVersion } from './reminder';
-import type { ReminderRecords } from './reminderRecords';
+import type { SupplyRecords } from './reminderRecords';
 import { createReminderVersion } from './reminderRevision';
 import { SCHEDULE_KINDS, type Schedule } from './schedule';
 
@@ -35,7 +35,7 @@ export function createDailyDetails(...times: string[]): ReminderDetails {
 }
 
 /** In-memory records. Each `now` is a local date and time, such as "2027-06-01T07:00". */
-export interface TestRecords extends ReminderRecords {
+export interface TestRecords extends SupplyRecords {
   versions: ReminderVersion[];
   events: AdherenceEvent[];
   saveVersion(
@@ -55,6 +55,7 @@ export function createTestRecords(): TestRecords {
     versions,
     events,
     reminderVersions: { listAll: () => versions },
+    supplyEntries: { listAll: () => [] },
     adherenceEvents: {
       listRange: (range) => events.filter(({ localDate }) => isInRange(localDate, range)),
     },

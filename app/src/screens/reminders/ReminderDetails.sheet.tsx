@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
+import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -12,7 +13,9 @@ import { useShowToast } from '@/components/feedback/useShowToast';
 import { FieldRow } from '@/components/fields/FieldRow';
 import { Sheet } from '@/components/layout/Sheet';
 import type { ReminderSummary } from '@/domain/reminders/reminderQueries';
+import { formatRemainder } from '@/domain/reminders/supplyText';
 import { useServices } from '@/stores/useServices';
+import { useSupplySummaries } from '@/stores/useSupplySummaries';
 
 import { ReminderFacts } from './components/ReminderFacts';
 import { useShowSavedReminder } from './hooks/useShowSavedReminder';
@@ -33,10 +36,16 @@ export function ReminderDetailsSheet({
   const showToast = useShowToast();
   const showSavedReminder = useShowSavedReminder();
   const { id, details, state } = reminder;
+  const supply = useSupplySummaries().find((summary) => summary.reminder.id === id);
 
   function editReminder(): void {
     onClose();
     navigation.navigate('ReminderForm', { id, details });
+  }
+
+  function openSupply(): void {
+    onClose();
+    navigation.navigate('Supply', { reminderId: id });
   }
 
   function pauseReminder(): void {
@@ -82,6 +91,14 @@ export function ReminderDetailsSheet({
             <Button label="Resume" icon={Play} variant="secondary" onPress={resumeReminder} />
           )}
         </FieldRow>
+        {details.type === 'medication' && (
+          <Button
+            label={supply ? `Supply: ${formatRemainder(supply)}` : 'Track supply'}
+            icon={PillBottle}
+            variant="secondary"
+            onPress={openSupply}
+          />
+        )}
         <Button label="Delete reminder" variant="dangerText" onPress={deleteReminder} />
       </View>
     </Sheet>

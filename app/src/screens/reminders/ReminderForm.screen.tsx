@@ -1,5 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { useDiscardGuard } from '@/components/feedback/useDiscardGuard';
@@ -9,11 +10,14 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { SectionHeading } from '@/components/SectionHeading';
 import type { ReminderDetails } from '@/domain/reminders/reminder';
+import type { SupplyCount } from '@/domain/reminders/supplyEntry';
 import { useServices } from '@/stores/useServices';
 
 import { OptionFields } from './components/OptionFields';
 import { ScheduleFields } from './components/ScheduleFields';
 import { SubjectFields } from './components/SubjectFields';
+import { SupplyOption } from './components/SupplyOption';
+import { useCountForm } from './hooks/useCountForm';
 import { useReminderForm } from './hooks/useReminderForm';
 import { useShowSavedReminder } from './hooks/useShowSavedReminder';
 
@@ -28,9 +32,15 @@ export function ReminderFormScreen({
   const showToast = useShowToast();
   const showSavedReminder = useShowSavedReminder();
   const { form, context } = useReminderForm(reminder?.details);
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const countForm = useCountForm();
+  const [isSupplyOn, setIsSupplyOn] = useState(false);
+  const type = useWatch({ control: form.control, name: 'type' });
+  // The supply of a saved reminder has its own screen.
+  const offersSupply = !reminder && type === 'medication';
+  const hasCount = offersSupply && isSupplyOn;
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty || hasCount);
 
-  function saveReminder(details: ReminderDetails): void {
+  function saveReminder(details: ReminderDetails, count?: SupplyCount): void {
     // A second press during the closing transition would create a duplicate.
     if (!navigation.isFocused()) return;
     runWrite(() => {
@@ -41,12 +51,23 @@ export function ReminderFormScreen({
       showSavedReminder('Saved', savedReminder);
       allowLeaving();
       navigation.goBack();
+      // Last, so that a failure cannot leave the form open to create the reminder again.
+      if (count) reminders.supplies.recordCount(savedReminder.id, count);
     });
   }
 
   // The invalid field can be outside the viewport.
-  const submitForm = form.handleSubmit(saveReminder, () =>
-    showToast('Not saved. Check the marked fields.'),
+  function reportInvalidInput(): void {
+    showToast('Not saved. Check the marked fields.');
+  }
+
+  async function submitCount(details: ReminderDetails): Promise<void> {
+    await countForm.handleSubmit((count) => saveReminder(details, count), reportInvalidInput)();
+  }
+
+  const submitForm = form.handleSubmit(
+    (details) => (hasCount ? submitCount(details) : saveReminder(details)),
+    reportInvalidInput,
   );
 
   return (
@@ -58,6 +79,7 @@ export function ReminderFormScreen({
       <SectionHeading>When</SectionHeading>
       <ScheduleFields form={form} context={context} />
       <OptionFields form={form} />
+      {offersSupply && <SupplyOption form={countForm} isOn={isSupplyOn} onChange={setIsSupplyOn} />}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { LowSupplyNotice } from '@/components/reminders/LowSupplyNotice';
 import { TimeZoneNotice } from '@/components/reminders/TimeZoneNotice';
 import { SectionHeading } from '@/components/SectionHeading';
 import { toLocalDate } from '@/domain/dates/localDate';
@@ -29,6 +30,7 @@ import { AdherenceHero } from './components/AdherenceHero';
 import { DoseList } from './components/DoseList';
 import { NotificationProblemNotice } from './components/NotificationProblemNotice';
 import { ReminderList } from './components/ReminderList';
+import { SupplyList } from './components/SupplyList';
 
 function formatCaption(todayDoses: Dose[]): string {
   const medicationDoses = todayDoses.filter(isMedicationDose);
@@ -55,6 +57,7 @@ export function RemindersScreen(): ReactElement {
     <Screen header={<TabHeader title="Reminders" caption={formatCaption(todayDoses)} />}>
       <NotificationProblemNotice />
       <TimeZoneNotice />
+      <LowSupplyNotice />
       {hasMedicationHistory && <AdherenceHero />}
       {todayDoses.length > 0 && (
         <>
@@ -66,6 +69,7 @@ export function RemindersScreen(): ReactElement {
         <>
           <ReminderList reminders={reminders} />
           <Button {...addButtonProps} variant="secondary" />
+          <SupplyList />
         </>
       ) : (
         <EmptyState

@@ -8,6 +8,7 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { HouseAdCard } from '@/components/pro/HouseAdCard';
+import { LowSupplyNotice } from '@/components/reminders/LowSupplyNotice';
 import { TimeZoneNotice } from '@/components/reminders/TimeZoneNotice';
 import { useToday } from '@/stores/clock';
 import { useServices } from '@/stores/useServices';
@@ -30,6 +31,7 @@ export function TodayScreen(): ReactElement {
       <ActionGrid date={today} />
       <WithdrawalNotice date={today} />
       <NextDoseCard />
+      <LowSupplyNotice />
       <FeedbackCard />
       <HouseAdCard />
       <ListGroup>

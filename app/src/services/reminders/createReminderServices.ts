@@ -7,6 +7,7 @@ import {
 } from './notificationResponse.service';
 import { createReminderService, type ReminderService } from './reminder.service';
 import type { ReminderDependencies } from './reminderDependencies';
+import { createSupplyService, type SupplyService } from './supply.service';
 import { createTimeZoneNoticeService, type TimeZoneNoticeService } from './timeZoneNotice.service';
 
 export interface ReminderServices {
@@ -14,6 +15,7 @@ export interface ReminderServices {
   notifications: NotificationService;
   responses: NotificationResponseService;
   schedules: ReminderService;
+  supplies: SupplyService;
   timeZoneNotice: TimeZoneNoticeService;
   /** Requires an open store. Resolves after the first reconciliation. Listeners are added once. */
   start(): Promise<void>;
@@ -39,8 +41,8 @@ export function createReminderServices(dependencies: ReminderDependencies): Remi
 
   function addListeners(): void {
     // Observing the data covers every writer: the services, a restore and an erase.
-    const { reminderVersions, adherenceEvents, reminderSettings } = database;
-    for (const source of [reminderVersions, adherenceEvents, reminderSettings]) {
+    const { reminderVersions, adherenceEvents, reminderSettings, supplyEntries } = database;
+    for (const source of [reminderVersions, adherenceEvents, reminderSettings, supplyEntries]) {
       source.subscribe(() => void notifications.reconcileRequests());
     }
     appLifecycle.addForegroundListener(() => void refreshState());
@@ -52,6 +54,7 @@ export function createReminderServices(dependencies: ReminderDependencies): Remi
     notifications,
     responses,
     schedules,
+    supplies: createSupplyService(dependencies),
     timeZoneNotice,
 
     start() {

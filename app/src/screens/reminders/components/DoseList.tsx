@@ -4,6 +4,7 @@ import { useSinglePress } from '@/components/feedback/useSinglePress';
 import { ListGroup } from '@/components/ListGroup';
 import type { LocalDate } from '@/domain/dates/localDate';
 import type { Dose } from '@/domain/reminders/dose';
+import { useSupplySummaries } from '@/stores/useSupplySummaries';
 
 import { CorrectDoseSheet } from '../CorrectDose.sheet';
 import { DoseRow } from './DoseRow';
@@ -13,6 +14,7 @@ export function DoseList({ doses, date }: { doses: Dose[]; date: LocalDate }): R
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const selectedDose = doses.find(({ key }) => key === selectedKey);
   const guardPress = useSinglePress();
+  const supplies = useSupplySummaries();
 
   return (
     <>
@@ -21,6 +23,7 @@ export function DoseList({ doses, date }: { doses: Dose[]; date: LocalDate }): R
           <DoseRow
             key={dose.key}
             dose={dose}
+            supply={supplies.find(({ reminder }) => reminder.id === dose.reminderId)}
             listDate={date}
             guardPress={guardPress}
             onPress={() => setSelectedKey(dose.key)}

@@ -12,9 +12,11 @@ import {
 import { useDoseActions } from '@/components/reminders/useDoseActions';
 import { Text } from '@/components/Text';
 import { toLocalTime, type LocalDate } from '@/domain/dates/localDate';
-import { isDoseDue, type Dose } from '@/domain/reminders/dose';
+import { isDoseDue, isDosePending, type Dose } from '@/domain/reminders/dose';
 import { formatReminderName } from '@/domain/reminders/reminder';
 import { splitDayPeriod } from '@/domain/reminders/reminderText';
+import type { Supply } from '@/domain/reminders/supply';
+import { formatRemainder } from '@/domain/reminders/supplyText';
 import { useServices } from '@/stores/useServices';
 
 /** The window width, in points at 100% text, that fits the time, title and status on one line. */
@@ -22,6 +24,8 @@ const MIN_SINGLE_LINE_WIDTH = 375;
 
 interface DoseRowProps {
   dose: Dose;
+  /** A pending dose shows its remainder. */
+  supply: Supply | undefined;
   /** The date of the list. A dose with a different `localDate` shows its day in the caption. */
   listDate: LocalDate;
   /** Shared by the list, because the next row moves up when a recorded dose loses its buttons. */
@@ -76,15 +80,23 @@ function TimeColumn({ timeText }: { timeText: string }): ReactElement {
   );
 }
 
-export function DoseRow({ dose, listDate, guardPress, onPress }: DoseRowProps): ReactElement {
+export function DoseRow({
+  dose,
+  supply,
+  listDate,
+  guardPress,
+  onPress,
+}: DoseRowProps): ReactElement {
   const { dateFormatter } = useServices();
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
   const { details } = dose.version;
   const timeText = dateFormatter.formatTime(dose.time);
   const doseName = `${formatReminderName(details)}, ${timeText}`;
+  const remainderText = supply && isDosePending(dose) && formatRemainder(supply);
   const caption = [
     details.dose,
+    remainderText,
     dose.localDate !== listDate && dateFormatter.formatRelativeDay(dose.localDate, listDate),
     dose.status === 'snoozed' &&
       dose.snoozedUntil &&
@@ -103,7 +115,9 @@ export function DoseRow({ dose, listDate, guardPress, onPress }: DoseRowProps): 
   return (
     <View>
       <Pressable
-        aria-label={`${doseName}, ${formatDoseStatus(dose, dateFormatter)}`}
+        aria-label={[doseName, formatDoseStatus(dose, dateFormatter), remainderText]
+          .filter(Boolean)
+          .join(', ')}
         accessibilityHint="Changes what is recorded"
         className={cn(
           'min-h-16 flex-row items-center gap-x-2.5 gap-y-1 py-3',
