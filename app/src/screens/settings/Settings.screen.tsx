@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Bell from 'lucide-react-native/icons/bell';
-import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Siren from 'lucide-react-native/icons/siren';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -26,7 +24,7 @@ import { formatQuantity, getUnit } from '@/domain/units/quantity';
 import { useAccount } from '@/stores/useAccount';
 import { useProfile } from '@/stores/useProfile';
 
-import { BackupSettingsRow } from './components/BackupSettingsRow';
+import { DataSettings } from './components/DataSettings';
 import { ThemeSetting } from './components/ThemeSetting';
 import { UnitSettings } from './components/UnitSettings';
 
@@ -82,22 +80,7 @@ export function SettingsScreen(): ReactElement {
         />
       </ListGroup>
       <SectionHeading>Your data</SectionHeading>
-      <ListGroup>
-        <BackupSettingsRow />
-        <ListRow
-          icon={Download}
-          title="Export and import"
-          description="Your whole record as a file"
-          onPress={() => navigation.navigate('ExportData')}
-        />
-        <ListRow
-          icon={ShieldCheck}
-          tone="success"
-          title="Privacy"
-          description="What is stored, and where"
-          onPress={() => navigation.navigate('Privacy')}
-        />
-      </ListGroup>
+      <DataSettings />
       <SectionHeading>Units</SectionHeading>
       <UnitSettings />
       <SectionHeading>Theme</SectionHeading>
