@@ -95,14 +95,12 @@ test('alcohol replaces an alcohol-free day, and zero units do not', async () => 
 test('a file above 20 MiB is refused without being read', async () => {
   const device = await openDevice();
   const readBytes = jest.fn();
-  jest
-    .spyOn(device.adapters.filePicker, 'pickFile')
-    .mockResolvedValue({
-      byteCount: 20_971_521,
-      readBytes,
-      readText: jest.fn(),
-      deleteCopy: jest.fn(),
-    });
+  jest.spyOn(device.adapters.filePicker, 'pickFile').mockResolvedValue({
+    byteCount: 20_971_521,
+    readBytes,
+    readText: jest.fn(),
+    deleteCopy: jest.fn(),
+  });
 
   await expect(device.csvImport.pickFile()).rejects.toMatchObject({ code: 'tooLarge' });
   expect(readBytes).not.toHaveBeenCalled();

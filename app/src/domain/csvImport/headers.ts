@@ -4,6 +4,8 @@ import type { MeasurementKind } from '../measurements/measurement';
 const ROLE_PATTERNS = {
   date: /^(date( ?(and )?time)?|day|datum( uhrzeit)?|fecha|data|timestamp( ?unix ?ms)?|(measured|recorded|taken) at)$/,
   time: /^(time( of day)?|uhrzeit|zeit|heure|hora|ora|tijd)$/,
+  /** AM or PM, in the column after a time. */
+  dayPeriod: /^am pm$/,
   weight: /^((body ?)?weight|body mass|gewicht|poids|peso)$/,
   /** The second of two columns that hold stones and pounds. Only its position identifies it. */
   remainingPounds: null,

@@ -103,6 +103,12 @@ describe('spreadsheets', () => {
     });
   });
 
+  test('an AM/PM column applies to the time before it', () => {
+    expect(parseCsv('Date,Time,AM/PM,Pulse\n2027-01-10,7:05,PM,60')).toMatchObject({
+      measurements: [{ localTime: '19:05' }],
+    });
+  });
+
   test('a UTC time is converted to the time zone of the device', () => {
     expect(parseCsv('Date,Pulse\n2026-07-01T23:30:00Z,60')).toMatchObject({
       measurements: [{ localDate: '2026-07-02', localTime: '00:30' }],

@@ -41,6 +41,12 @@ function hasShiftedCells({ cells }: Row, columns: Column[]): boolean {
   return hasNumericNote || cells.slice(columns.length).some(Boolean);
 }
 
+function getTimeText(row: Row, { index }: Column, columns: Column[]): string {
+  const text = getCell(row, index);
+  const hasDayPeriod = text !== '' && columns[index + 1]?.role === 'dayPeriod';
+  return hasDayPeriod ? `${text} ${getCell(row, index + 1)}`.trim() : text;
+}
+
 /** Returns a function to call with each row in order, and the readings listed from it. */
 export function createRowParser({
   columns,
@@ -62,7 +68,7 @@ export function createRowParser({
     column: Column,
   ): { time: ReadingTime } | { reason: string } {
     const timeColumn = timeColumns.findLast(({ index }) => index < column.index) ?? timeColumns[0];
-    const text = getCell(row, timeColumn?.index);
+    const text = timeColumn ? getTimeText(row, timeColumn, columns) : '';
     const localTime = parseTime(text);
     if (text !== '' && localTime === null)
       return { reason: `“${text}” isn’t a time that Sorrel can read.` };

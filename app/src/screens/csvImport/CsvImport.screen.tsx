@@ -19,7 +19,7 @@ export function CsvImportScreen(): ReactElement {
   const navigation = useNavigation();
   const { review, result, failure, progress, chooseFile, applyCorrections, saveMeasurements } =
     useCsvImport();
-  const header = <Header title="Import a CSV file" />;
+  const header = <Header title="CSV import" />;
 
   if (progress && progress.task !== 'correcting') {
     return (
@@ -66,22 +66,18 @@ export function CsvImportScreen(): ReactElement {
 
   if (ambiguity) {
     return (
-      <Screen
-        key={ambiguity.type}
-        header={header}
-        footer={
-          <Button
-            variant="secondary"
-            label="Choose another file"
-            isLoading={progress !== undefined}
-            onPress={chooseFile}
-          />
-        }
-      >
+      <Screen key={ambiguity.type} header={header}>
         <AmbiguityQuestion ambiguity={ambiguity} onCorrect={applyCorrections} />
         {ambiguity.type === 'columns' && (
           <ColumnList columns={layout.columns} isInitiallyExpanded onCorrect={applyCorrections} />
         )}
+        <Button
+          variant="text"
+          isCompact
+          label="Choose another file"
+          isLoading={progress !== undefined}
+          onPress={chooseFile}
+        />
       </Screen>
     );
   }

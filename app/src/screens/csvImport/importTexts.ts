@@ -11,6 +11,7 @@ export interface FailureText {
 export const ROLE_LABELS: Record<ColumnRole, string> = {
   date: 'Date',
   time: 'Time',
+  dayPeriod: 'AM or PM',
   weight: 'Weight',
   remainingPounds: 'Pounds after stones',
   bloodPressure: 'Blood pressure',

@@ -37,7 +37,7 @@ export function AmbiguityQuestion({ ambiguity, onCorrect }: AmbiguityQuestionPro
         <EmptyState
           icon={CalendarDays}
           title={`Which date is ${exampleText}?`}
-          body="Your answer applies to every date in the file."
+          body="This applies to the whole file."
         />
         <ListGroup>
           {options.map(({ order, date }) => (

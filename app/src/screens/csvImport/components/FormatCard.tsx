@@ -1,17 +1,25 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
-import { ChoiceChips } from '@/components/fields/ChoiceChips';
+import { ChoiceChips, type ChoiceOption } from '@/components/fields/ChoiceChips';
 import { Field } from '@/components/fields/Field';
 import { SectionHeading } from '@/components/SectionHeading';
 import { Text } from '@/components/Text';
-import { DATE_ORDERS } from '@/domain/csvImport/dateCells';
+import { DATE_ORDERS, type DateOrder } from '@/domain/csvImport/dateCells';
+import type { DateOrderChoice } from '@/domain/csvImport/dateOrder';
 import type { CsvCorrections, CsvLayout } from '@/domain/csvImport/parseMeasurementsCsv';
 import { MEASUREMENT_QUANTITIES } from '@/domain/measurements/measurement';
 
 import { DATE_ORDER_LABELS } from '../importTexts';
 
-const DATE_ORDER_OPTIONS = DATE_ORDERS.map((value) => ({ value, label: DATE_ORDER_LABELS[value] }));
+/** Only a two-digit year can come first. */
+function listDateOrderOptions({ options }: DateOrderChoice): ChoiceOption<DateOrder>[] {
+  const canYearComeFirst = options.some(({ order }) => order === 'yearFirst');
+  return DATE_ORDERS.filter((order) => order !== 'yearFirst' || canYearComeFirst).map((value) => ({
+    value,
+    label: DATE_ORDER_LABELS[value],
+  }));
+}
 
 interface FormatCardProps {
   layout: CsvLayout;
@@ -50,7 +58,7 @@ export function FormatCard({
           <Field label="Dates" hint={`such as ${dateOrder.exampleText}`}>
             <ChoiceChips
               accessibleLabel="Dates"
-              options={DATE_ORDER_OPTIONS}
+              options={listDateOrderOptions(dateOrder)}
               value={dateOrder.order}
               onChange={(order) => onCorrect({ dateOrder: order })}
             />

@@ -23,7 +23,7 @@ export function ImportResult({ result, measurements }: ImportResultProps): React
         icon={CircleCheck}
         tone="success"
         title={`${formatCount(addedCount, 'reading')} imported`}
-        body="You can see, change or delete them in Track."
+        body="You’ll find them in Track."
       />
       {replacedAlcoholFreeDayCount > 0 && (
         <Notice

@@ -10,7 +10,7 @@ export function RejectedRowItem({ row }: { row: RejectedRow }): ReactElement {
       <Text variant="label">
         Row {row.rowNumber}: {row.isPartial ? 'partly left out' : 'left out'}
       </Text>
-      <Text variant="caption" className="text-warning" numberOfLines={12}>
+      <Text variant="caption" className="text-warning">
         {row.reason}
       </Text>
       <Text variant="caption" numberOfLines={2}>
