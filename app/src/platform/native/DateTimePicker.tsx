@@ -27,7 +27,10 @@ function AndroidPicker({
       onDismiss,
     }),
   );
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
   return null;
 }
 

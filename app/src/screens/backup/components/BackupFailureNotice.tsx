@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useAnnounce } from '@/components/feedback/useAnnounce';
 import { Notice } from '@/components/Notice';
 import { describeBackupFailure } from '@/domain/backup/backupFailure';
 
@@ -13,7 +14,8 @@ export function BackupFailureNotice({
   children?: ReactNode;
 }): ReactElement {
   const { title, body } = describeBackupFailure(error);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  const announce = useAnnounce();
+  useEffect(() => announce(title), [announce, title]);
   return (
     <View role="alert">
       <Notice title={title} body={body}>

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
+import { useAnnounce } from '@/components/feedback/useAnnounce';
 import type { TimelineItem } from '@/domain/chat/timeline';
 
 /** Tells a screen reader about a new reply and a failed message. `items` must be newest first. */
@@ -11,6 +11,7 @@ export function useAnnounceChanges(items: readonly TimelineItem[]): void {
   const failedCount = items.filter(({ state }) => state === 'failed').length;
   const previousRef = useRef({ lastSentKey, failedCount });
 
+  const announce = useAnnounce();
   useEffect(() => {
     const previous = previousRef.current;
     previousRef.current = { lastSentKey, failedCount };
@@ -18,10 +19,10 @@ export function useAnnounceChanges(items: readonly TimelineItem[]): void {
     const hasNewMessage =
       previous.lastSentKey !== undefined && lastSentKey !== previous.lastSentKey;
     if (hasNewMessage && clinicianName) {
-      AccessibilityInfo.announceForAccessibility(`New reply from ${clinicianName}`);
+      announce(`New reply from ${clinicianName}`);
     }
     if (failedCount > previous.failedCount) {
-      AccessibilityInfo.announceForAccessibility('Your message wasn’t sent');
+      announce('Your message wasn’t sent');
     }
-  }, [clinicianName, failedCount, lastSentKey]);
+  }, [announce, clinicianName, failedCount, lastSentKey]);
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { useConfirm } from '@/components/feedback/DialogProvider';
+import { useAnnounce } from '@/components/feedback/useAnnounce';
 import type { RestoreOutcome } from '@/services/pro.service';
 import { useServices } from '@/stores/useServices';
 
@@ -44,6 +44,7 @@ export interface StoreRequests {
 /** Runs a purchase or a restore, and tells the user its outcome. */
 export function useStoreRequests(): StoreRequests {
   const { haptics, pro } = useServices();
+  const announce = useAnnounce();
   const confirm = useConfirm();
   const [activeKind, setActiveKind] = useState<RequestKind | null>(null);
   const [isPurchaseCancelled, setIsPurchaseCancelled] = useState(false);
@@ -58,7 +59,7 @@ export function useStoreRequests(): StoreRequests {
 
     if (outcome === 'owned') {
       haptics.playSuccess();
-      AccessibilityInfo.announceForAccessibility('Sorrel Pro is unlocked');
+      announce('Sorrel Pro is unlocked');
     }
     const dialog = OUTCOME_DIALOGS[kind][outcome];
     if (dialog) await confirm({ ...dialog, confirmLabel: 'OK', cancelLabel: null });
