@@ -107,3 +107,17 @@ test('erasing the store restores the preview', async () => {
 
   expect(deviceLock.isPreviewHidden()).toBe(false);
 });
+
+test('a restart hides the preview after the stop failed for a destroyed activity', async () => {
+  const { appLock, deviceLock } = await createDevice();
+  const stopAppLock = appLock.start();
+  const setPreviewHidden = jest
+    .spyOn(deviceLock, 'setPreviewHidden')
+    .mockRejectedValueOnce(new Error('Missing activity'));
+  stopAppLock();
+  await flushPromises();
+
+  appLock.start();
+
+  expect(setPreviewHidden).toHaveBeenLastCalledWith(true);
+});

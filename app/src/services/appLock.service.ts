@@ -40,15 +40,16 @@ export function createAppLockService({
   const unlockResult = createStore<AuthenticationResult | null>(() => null);
   let cover = { startTime: 0, timeoutMilliseconds: 0 };
   let isAuthenticating = false;
-  let isPreviewHidden = false;
+  let isPreviewHidden: boolean | undefined = false;
   let shouldPromptOnForeground = false;
 
   function setPreviewHidden(isHidden: boolean): void {
     if (isHidden === isPreviewHidden) return;
     isPreviewHidden = isHidden;
     deviceLock.setPreviewHidden(isHidden).catch((error: unknown) => {
-      // The next foreground event retries.
-      isPreviewHidden = !isHidden;
+      // The state is unknown: a destroyed Android activity rejects the call and loses FLAG_SECURE.
+      // The next foreground event sets it again.
+      isPreviewHidden = undefined;
       console.warn(`setPreviewHidden(${isHidden}) failed`, error);
     });
   }
