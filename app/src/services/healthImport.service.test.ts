@@ -121,3 +121,28 @@ test('a page that arrives after all data was erased is not written', async () =>
 
   expect(listWeights(device)).toEqual([]);
 });
+
+test('a kind whose read fails does not block the later kinds', async () => {
+  const device = await openDevice([{ kind: 'glucose', takenAt: '2027-01-14T08:00', value1: 90 }]);
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  jest
+    .spyOn(device.adapters.healthApp, 'readSamplePage')
+    .mockRejectedValueOnce(new Error('Invalid weight record'));
+
+  await device.service.importAll();
+
+  expect(device.database.measurements.glucose.listAll()).toHaveLength(1);
+  expect(device.service.run.getSnapshot().status).toBe('failed');
+});
+
+test('start imports new samples if the checkpoint is later than the clock', async () => {
+  const device = await openDevice([WEIGHT]);
+  device.adapters.clock.setNow(new Date('2028-01-15T09:00'));
+  await device.service.importAll();
+  device.adapters.clock.setNow(new Date('2027-01-16T09:00'));
+  device.adapters.healthApp.addSamples([{ ...WEIGHT, takenAt: '2027-01-16T08:00', value1: 83 }]);
+
+  await runStartupImport(device);
+
+  expect(listWeights(device)).toEqual([82, 83]);
+});

@@ -48,8 +48,9 @@ export function createHealthImportService({
   }
 
   async function importKind(kind: HealthKind, scope: ImportScope): Promise<void> {
-    const checkpoint = clock.getNow().toISOString();
-    const startTime = getReadStartTime(getSettings(), kind, scope);
+    const now = clock.getNow();
+    const checkpoint = now.toISOString();
+    const startTime = getReadStartTime(getSettings(), { kind, scope, now });
     let counts = ZERO_COUNTS;
     let pageToken: string | undefined;
 
@@ -89,9 +90,13 @@ export function createHealthImportService({
     if (readableKinds.length === 0) return;
 
     if (scope === 'full') updateSettings({ isEnabled: true });
+    // A kind that fails on every read must not block the kinds after it.
+    const errors: unknown[] = [];
     for (const kind of readableKinds) {
-      if (getSettings().isEnabled) await importKind(kind, scope);
+      if (!getSettings().isEnabled) break;
+      await importKind(kind, scope).catch((error: unknown) => errors.push(error));
     }
+    if (errors.length > 0) throw errors[0];
     if (getSettings().isEnabled) updateSettings({ lastImportAt: clock.getNow().toISOString() });
   }
 

@@ -28,10 +28,11 @@ export type ImportScope = 'full' | 'recent';
 
 export function getReadStartTime(
   { checkpoints }: ImportSettings,
-  kind: HealthKind,
-  scope: ImportScope,
+  { kind, scope, now }: { kind: HealthKind; scope: ImportScope; now: Date },
 ): Date {
   const checkpoint = checkpoints[kind];
   if (scope === 'full' || checkpoint === undefined) return new Date(0);
-  return new Date(Date.parse(checkpoint) - OVERLAP_DAY_COUNT * MILLISECONDS_PER_DAY);
+  // A checkpoint saved while the clock was ahead would exclude every new sample.
+  const checkpointTime = Math.min(Date.parse(checkpoint), now.getTime());
+  return new Date(checkpointTime - OVERLAP_DAY_COUNT * MILLISECONDS_PER_DAY);
 }
