@@ -16,6 +16,7 @@ import { useServices } from '@/stores/useServices';
 import { OptionFields } from './components/OptionFields';
 import { ScheduleFields } from './components/ScheduleFields';
 import { SubjectFields } from './components/SubjectFields';
+import { SupplyDoseNotice } from './components/SupplyDoseNotice';
 import { SupplyOption } from './components/SupplyOption';
 import { useCountForm } from './hooks/useCountForm';
 import { useReminderForm } from './hooks/useReminderForm';
@@ -38,6 +39,7 @@ export function ReminderFormScreen({
   // The supply of a saved reminder has its own screen.
   const offersSupply = !reminder && type === 'medication';
   const hasCount = offersSupply && isSupplyOn;
+  const isDoseEdited = type === 'medication' && form.formState.dirtyFields.dose === true;
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty || hasCount);
 
   function saveReminder(details: ReminderDetails, count?: SupplyCount): void {
@@ -76,6 +78,7 @@ export function ReminderFormScreen({
       footer={<Button label="Save" onPress={submitForm} />}
     >
       <SubjectFields form={form} context={context} />
+      {reminder && isDoseEdited && <SupplyDoseNotice reminderId={reminder.id} />}
       <SectionHeading>When</SectionHeading>
       <ScheduleFields form={form} context={context} />
       <OptionFields form={form} />

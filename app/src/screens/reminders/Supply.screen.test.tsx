@@ -51,6 +51,17 @@ describe('the reminder form', () => {
     expect(screen.getByText('Enter a number from 0 to 9999.')).toBeOnTheScreen();
   });
 
+  test('shows the amount per dose when the dose of a tracked medicine is edited', async () => {
+    await openToday(9);
+    await pressControl('Reminders', 'tab');
+    await pressControl(/Every day/);
+    await pressControl(/^Edit/);
+
+    await fillField('Dose', '490 mg');
+
+    expect(screen.getByText('Your supply counts 1 tablet per dose')).toBeOnTheScreen();
+  });
+
   test('offers no supply for an appointment', async () => {
     await openFormWithSupply();
 
