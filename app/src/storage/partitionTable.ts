@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { groupItems } from '@/domain/lists/groupItems';
 import {
+  EPOCH_UPDATED_AT,
   getNextUpdatedAt,
   isTombstone,
   tombstoneSchema,
@@ -13,9 +14,6 @@ import {
 import { createPartitionStore } from './partitionStore';
 import type { StorageContext } from './storageContext';
 import { createSyncedTable } from './syncedTable';
-
-/** Precedes every edit and deletion, so that either wins a merge against an inserted record. */
-const INSERTED_UPDATED_AT = new Date(0).toISOString();
 
 /** The local reads and writes of one collection. Creating it adds the collection to the record set. */
 export interface PartitionTable<T extends SyncedRecord> {
@@ -109,7 +107,7 @@ export function createPartitionTable<T extends SyncedRecord>(
 
     insertMissingRecords(drafts) {
       const records = drafts.map((draft) =>
-        schema.parse({ ...draft, updatedAt: INSERTED_UPDATED_AT }),
+        schema.parse({ ...draft, updatedAt: EPOCH_UPDATED_AT }),
       );
       // The records' own partitions come first, so that a repeated insert reads no other.
       const partitions = new Set([...records.map(getPartition), ...store.listPartitions()]);

@@ -2,13 +2,11 @@ import { v5 as createUuidV5 } from 'uuid';
 
 import { groupItems } from '../lists/groupItems';
 import type { Measurement } from '../measurements/measurement';
-import { isTombstone, type Tombstone } from '../records/record';
+import { EPOCH_UPDATED_AT, isTombstone, type Tombstone } from '../records/record';
 import type { CsvMeasurement } from './validateReading';
 
 /** Part of the stored format: with another namespace, every file would import again. */
 const ID_NAMESPACE = '6f1c2b0e-5d47-4c58-9a3e-8b7d41e2c9a6';
-/** Older than any edit or deletion, so an import on a second device never undoes one at a sync. */
-const IMPORT_UPDATED_AT = '1970-01-01T00:00:00.000Z';
 /** In the canonical unit. It covers the rounding of a weight to 0.1 lb. */
 const VALUE_TOLERANCE = 0.025;
 
@@ -53,6 +51,6 @@ export function createDeduplicator(
     const id = createId(measurement);
     if (consumeMatchingRecord(measurement) || storedIds.has(id)) return null;
     const { sourceTime, ...draft } = measurement;
-    return { ...draft, id, updatedAt: IMPORT_UPDATED_AT };
+    return { ...draft, id, updatedAt: EPOCH_UPDATED_AT };
   };
 }

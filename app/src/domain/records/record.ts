@@ -6,6 +6,9 @@ import { localDateSchema } from '../dates/localDate';
 export const timestampSchema = z.iso.datetime({ precision: 3 });
 export type Timestamp = z.infer<typeof timestampSchema>;
 
+/** The `updatedAt` of an imported record. Any edit or deletion is later, so it wins a merge. */
+export const EPOCH_UPDATED_AT: Timestamp = '1970-01-01T00:00:00.000Z';
+
 /** The fields of every synced record. */
 export const recordSchema = z.object({ id: z.string().min(1), updatedAt: timestampSchema });
 export type SyncedRecord = z.infer<typeof recordSchema>;

@@ -5,11 +5,11 @@ import { Button } from '@/components/Button';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/Notice';
+import { ProgressCard } from '@/components/ProgressCard';
 
 import { AmbiguityQuestion } from './components/AmbiguityQuestion';
 import { ColumnList } from './components/ColumnList';
 import { ImportPreview } from './components/ImportPreview';
-import { ImportProgress } from './components/ImportProgress';
 import { ImportResult } from './components/ImportResult';
 import { Introduction } from './components/Introduction';
 import { useCsvImport } from './hooks/useCsvImport';
@@ -24,7 +24,7 @@ export function CsvImportScreen(): ReactElement {
   if (progress && progress.task !== 'correcting') {
     return (
       <Screen key="progress" header={header}>
-        <ImportProgress
+        <ProgressCard
           label={progress.task === 'saving' ? 'Saving your readings' : 'Reading your file'}
           percentage={progress.percentage}
         />

@@ -11,10 +11,10 @@ import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
+import { ProgressCard } from '@/components/ProgressCard';
 import { SectionHeading } from '@/components/SectionHeading';
 import { useServices } from '@/stores/useServices';
 
-import { ProgressCard } from './components/ProgressCard';
 import { useTransfer } from './hooks/useTransfer';
 
 export function ExportDataScreen(): ReactElement {

@@ -13,13 +13,13 @@ import { Footnote } from '@/components/Footnote';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/Notice';
+import { ProgressCard } from '@/components/ProgressCard';
 import { SectionHeading } from '@/components/SectionHeading';
 import type { Report } from '@/domain/reports/report';
 import type { ReportOptions } from '@/domain/reports/reportOptions';
 import { formatEmptySections } from '@/domain/reports/reportTexts';
 import { useServices } from '@/stores/useServices';
 
-import { ProgressCard } from './components/ProgressCard';
 import { SectionCard } from './components/SectionCard';
 import { SummaryCards } from './components/SummaryCards';
 import { useProgress } from './hooks/useProgress';
