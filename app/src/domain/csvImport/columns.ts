@@ -5,6 +5,8 @@ import { getCell, type Table } from './table';
 const POUNDS_PER_STONE = 14;
 /** A file can have several of each other role, such as a morning and an evening reading. */
 const SINGLE_COLUMN_ROLES: ColumnRole[] = ['date', 'kind', 'value', 'unit'];
+const DAY_PERIOD_PATTERN = /^[ap]\.?m\.?$/i;
+const BIRTH_DATE_HEADER_PATTERN = /birth|born|\bd\.?o\.?b\b/i;
 
 export interface Column extends Header {
   index: number;
@@ -13,18 +15,32 @@ export interface Column extends Header {
   exampleText: string;
 }
 
-function detectRole(column: Column, previousColumns: Column[], { rows }: Table): ColumnRole {
+/** Returns true if `column` has a reading between it and the previous date, and one after it. */
+function isBetweenReadings({ index }: Column, previousColumns: Column[], table: Table): boolean {
+  const dateIndex = previousColumns.findLastIndex(({ role }) => role === 'date');
+  return (
+    previousColumns.slice(dateIndex + 1).some(({ role }) => ROLE_KINDS[role]) &&
+    table.headers.slice(index + 1).some((header) => ROLE_KINDS[parseHeader(header).role])
+  );
+}
+
+function detectRole(column: Column, previousColumns: Column[], table: Table): ColumnRole {
   const { role, unitId, index, exampleText } = column;
   const isRemainingPounds =
     unitId === 'lb' &&
     previousColumns.at(-1)?.unitId === 'st' &&
-    rows.some((row) => parseFloat(getCell(row, index)) < POUNDS_PER_STONE);
+    table.rows.some((row) => parseFloat(getCell(row, index)) < POUNDS_PER_STONE);
   if (isRemainingPounds) return 'remainingPounds';
+
+  if (previousColumns.at(-1)?.role === 'time' && DAY_PERIOD_PATTERN.test(exampleText))
+    return 'dayPeriod';
 
   const hasDate = previousColumns.some((previous) => previous.role === 'date');
   if (role === 'time' && !hasDate && isDateCell(exampleText)) return 'date';
   // A "Day" column can hold weekdays or a counter.
   if (role === 'date' && /^day$/i.test(column.header) && !isDateCell(exampleText)) return 'ignored';
+  // Tables side by side have a date column each.
+  if (role === 'date' && isBetweenReadings(column, previousColumns, table)) return 'date';
 
   // A second column in another unit is a conversion of the first.
   const isRedundant = previousColumns.some(
@@ -57,13 +73,16 @@ export function detectColumns(
     columns.push({ ...column, role: detectRole(column, columns, table) });
   }
 
-  const dateColumn =
-    findColumn(columns, 'date') ??
-    columns.find(
-      ({ role, exampleText }) =>
-        role === 'ignored' && /\D/.test(exampleText) && isDateCell(exampleText),
-    );
-  if (dateColumn) dateColumn.role = 'date';
+  // Of several columns of dates with unknown headers, the user chooses one.
+  const [candidate, ...otherCandidates] = columns.filter(
+    ({ role, header, exampleText }) =>
+      role === 'ignored' &&
+      !BIRTH_DATE_HEADER_PATTERN.test(header) &&
+      /\D/.test(exampleText) &&
+      isDateCell(exampleText),
+  );
+  if (!findColumn(columns, 'date') && candidate && otherCandidates.length === 0)
+    candidate.role = 'date';
 
   return columns.map((column) => ({
     ...column,
@@ -86,6 +105,10 @@ export function createRoleCorrections(
   columnIndex: number,
   role: ColumnRole,
 ): Record<number, ColumnRole> {
-  const previousColumn = SINGLE_COLUMN_ROLES.includes(role) ? findColumn(columns, role) : undefined;
+  const previousColumns = SINGLE_COLUMN_ROLES.includes(role)
+    ? columns.filter((column) => column.role === role)
+    : [];
+  // Tables side by side have a date column each.
+  const [previousColumn] = previousColumns.length === 1 ? previousColumns : [];
   return { ...(previousColumn && { [previousColumn.index]: 'ignored' }), [columnIndex]: role };
 }

@@ -1,7 +1,9 @@
 export const MAX_CSV_BYTE_COUNT = 20 * 1024 * 1024;
+/** Ten rows a day for 27 years. A million rows fit in MAX_CSV_BYTE_COUNT, but not in a phone's memory. */
+export const MAX_CSV_ROW_COUNT = 100_000;
 
 export type CsvImportErrorCode =
-  'tooLarge' | 'unreadable' | 'notText' | 'noTable' | 'invalidQuotes';
+  'tooLarge' | 'tooManyRows' | 'unreadable' | 'notText' | 'noTable' | 'invalidQuotes';
 
 /** A problem with the whole file. A problem with one row is a RejectedRow. */
 export class CsvImportError extends Error {

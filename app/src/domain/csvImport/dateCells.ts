@@ -24,6 +24,8 @@ const MONTH_NAMES =
 
 const TIME_PATTERN =
   /^(\d{1,2})(?:[:.h](\d{2})(?:[:.]\d{2}(?:[.,]\d+)?)?)?\s*(?:([ap])\.?\s?m\.?)?$/i;
+/** A spreadsheet's unformatted time: 0.25 is 06:00, but TIME_PATTERN would read it as 00:25. */
+const DAY_FRACTION_PATTERN = /^0\.\d+$/;
 const TRAILING_TIME_PATTERN =
   /(?:T|,?\s+(?:at\s+)?)(\d{1,2}:\d{2}[\d:.,]*(?:\s*[ap]\.?\s?m\.?)?|\d{1,2}\s*[ap]m)\s*(Z|UTC|GMT|[+-]\d{2}(?::?\d{2})?)?$/i;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
@@ -42,6 +44,7 @@ function formatTime(hour: number, minute: number): LocalTime {
 }
 
 export function parseTime(text: string): LocalTime | null {
+  if (DAY_FRACTION_PATTERN.test(text)) return null;
   const [, hourText, minuteText, period] = TIME_PATTERN.exec(text) ?? [];
   if (!minuteText && !period) return null;
   const hour = Number(hourText);

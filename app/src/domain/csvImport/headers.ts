@@ -3,7 +3,7 @@ import type { MeasurementKind } from '../measurements/measurement';
 /** Each pattern must match a whole name, so that "Pulse pressure" and "Goal weight" match none. */
 const ROLE_PATTERNS = {
   date: /^(date( ?(and )?time)?|day|datum( uhrzeit)?|fecha|data|timestamp( ?unix ?ms)?|(measured|recorded|taken) at)$/,
-  time: /^(time( of day)?|uhrzeit|zeit|heure|hora|ora|tijd)$/,
+  time: /^((measured )?time( (of day|taken|measured|24 ?h(rs?|ours?)?))?|uhrzeit|zeit|heure|hora|ora|tijd)$/,
   /** AM or PM, in the column after a time. */
   dayPeriod: /^am pm$/,
   weight: /^((body ?)?weight|body mass|gewicht|poids|peso)$/,

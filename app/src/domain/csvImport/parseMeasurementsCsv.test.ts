@@ -136,6 +136,63 @@ describe('spreadsheets', () => {
   });
 });
 
+describe('dates, times and units in other columns', () => {
+  test('each of two tables side by side has its own date, time and note', () => {
+    expect(
+      parseCsv('Date,Time,Weight (kg),Note,,Date,Pulse\n2026-01-10,7:00,84,Tired,,2026-02-10,60'),
+    ).toMatchObject({
+      measurements: [
+        { localDate: '2026-01-10', localTime: '07:00', note: 'Tired' },
+        { localDate: '2026-02-10', localTime: '00:00', note: null },
+      ],
+    });
+  });
+
+  test('the longer of two tables side by side is read to its end', () => {
+    expect(parseCsv('Date,Weight (kg),Date,Pulse\n,,2026-02-10,60')).toMatchObject({
+      measurements: [{ kind: 'hr', localDate: '2026-02-10' }],
+      rejectedRows: [],
+    });
+  });
+
+  test('a date column after the last reading starts no table', () => {
+    expect(parseCsv('Date,Pulse,Timestamp,Note\n2026-01-10,60,2026-01-12,Tired')).toMatchObject({
+      measurements: [{ localDate: '2026-01-10', note: 'Tired' }],
+    });
+  });
+
+  test('a date of birth is not the date of a reading', () => {
+    expect(parseCsv('DOB,Measured on,Pulse\n1970-01-01,2027-01-10,60')).toMatchObject({
+      measurements: [{ localDate: '2027-01-10' }],
+    });
+  });
+
+  test('a column of AM and PM needs no header', () => {
+    expect(parseCsv('Date,Time,,Pulse\n2027-01-10,7:05,PM,60')).toMatchObject({
+      measurements: [{ localTime: '19:05' }],
+    });
+  });
+
+  test.each(['Measured time', 'Time taken', 'Time (24h)'])('%s is a time column', (header) => {
+    expect(parseCsv(`Date,${header},Pulse\n2027-01-10,19:05,60`)).toMatchObject({
+      measurements: [{ localTime: '19:05' }],
+    });
+  });
+
+  test('a unit in the kind cell applies to its row', () => {
+    expect(
+      parseCsv('Date,Type,Value\n2027-01-10,Weight (lb),200\n2027-01-11,Weight (kg),90'),
+    ).toMatchObject({ measurements: [{ value1: 90.718474 }, { value1: 90 }] });
+  });
+
+  test('alcohol is rejected if the unit column says ml', () => {
+    expect(parseCsv('Date,Alcohol,Unit\n2027-01-10,25,ml')).toMatchObject({
+      measurements: [],
+      rejectedRows: [{ reason: '“ml” isn’t a unit that Sorrel uses for alcohol.' }],
+    });
+  });
+});
+
 describe('ambiguities', () => {
   test.each([
     ['dateOrder', 'Date,Pulse\n01/02/2026,60'],
@@ -145,6 +202,8 @@ describe('ambiguities', () => {
     ['unit', 'Date,Glucose\n2027-01-10,30'],
     ['columns', 'Date,Alcohol (ml)\n2027-01-10,40'],
     ['columns', '2027-01-10,60'],
+    ['columns', 'Joined,Seen,Pulse\n2020-01-01,2027-01-10,60'],
+    ['dateOrder', 'Date,Pulse,Date,Pulse\n2026-01-10,60,01/02/2026,61'],
   ])('%s is asked about for %j', (type, text) => {
     expect(parseCsv(text)).toMatchObject({ ambiguity: { type } });
   });
@@ -183,6 +242,7 @@ describe('rejections', () => {
     ['2027-01-15,09:01,84,,', 'The date or time is in the future.'],
     ['2026-02-30,,84,,', '“2026-02-30” isn’t a date that Sorrel can read.'],
     ['2027-01-10,25:00,84,,', '“25:00” isn’t a time that Sorrel can read.'],
+    ['2027-01-10,0.25,84,,', '“0.25” isn’t a time that Sorrel can read.'],
     [',,84,,', 'The date is missing.'],
     ['2027-01-10,,,,Away', 'It has no reading that Sorrel tracks.'],
     [
@@ -193,6 +253,13 @@ describe('rejections', () => {
     expect(parseCsv(`Date,Time,Weight (kg),BP,Note\n\n${row}`)).toMatchObject({
       measurements: [],
       rejectedRows: [{ rowNumber: 3, reason }],
+    });
+  });
+
+  test('the decimals after an unquoted decimal comma are not read as the note', () => {
+    expect(parseCsv('Date,Weight (kg),Note\n2027-01-10,84,2')).toMatchObject({
+      measurements: [],
+      rejectedRows: [{ rowNumber: 2 }],
     });
   });
 

@@ -1,4 +1,4 @@
-import { detectColumns, findColumn, findMissingColumn, type Column } from './columns';
+import { detectColumns, findMissingColumn, type Column } from './columns';
 import type { DateOrder } from './dateCells';
 import { detectDateOrder, type DateOrderChoice } from './dateOrder';
 import type { ColumnRole } from './headers';
@@ -68,8 +68,10 @@ export function* parseMeasurementsCsvInSteps(
   }
 
   const readings = readingsByRow.flat();
-  const dateIndex = findColumn(columns, 'date')?.index;
-  const dateOrder = detectDateOrder(rows.map((row) => getCell(row, dateIndex)));
+  const dateColumns = columns.filter(({ role }) => role === 'date');
+  const dateOrder = detectDateOrder(
+    dateColumns.flatMap(({ index }) => rows.map((row) => getCell(row, index))),
+  );
   const units = UNIT_CHOICE_KINDS.flatMap((kind) => detectUnit(kind, readings, columns) ?? []);
   const layout: CsvLayout = {
     columns,

@@ -1,6 +1,6 @@
 import type { MeasurementKind } from '../measurements/measurement';
 import { findColumn, type Column } from './columns';
-import { parseHeader, parseUnitId, ROLE_KINDS } from './headers';
+import { parseHeader, parseUnitId, ROLE_KINDS, type Header } from './headers';
 import { getCell, type Row } from './table';
 
 const NUMBER_WITH_UNIT_PATTERN = /^([\d.,]+)\s*([a-z/][a-z/. ]*)$/i;
@@ -53,6 +53,8 @@ function getUnitText(row: Row, columns: Column[], column: Column): string {
   if (column.role === 'value') return text;
   // Beside several readings, a unit column describes only those that have a choice of units.
   const unitId = parseUnitId(text) ?? '';
+  // Without this, an amount in "ml" or "pints" would be read as alcohol units.
+  if (column.role === 'alcohol' && unitId === '' && /^[a-z]/i.test(text)) return text;
   if (column.role === 'weight' && ['kg', 'lb', 'st'].includes(unitId)) return text;
   return column.role === 'glucose' && ['mmol/L', 'mg/dL'].includes(unitId) ? text : '';
 }
@@ -61,17 +63,20 @@ function getUnitText(row: Row, columns: Column[], column: Column): string {
 export function createReadingLister(columns: Column[]): (row: Row) => ReadingCells[] {
   const kindIndex = findColumn(columns, 'kind')?.index;
   const valueColumns = columns.filter(({ role }) => role === 'value' || ROLE_KINDS[role]);
-  const kindsByName = new Map<string, MeasurementKind | undefined>();
+  const headersByName = new Map<string, Header>();
 
-  function getRowKind(row: Row): MeasurementKind | undefined {
+  /** The kind cell is spelled like a header, and can name a unit: "Weight (lb)". */
+  function parseKindCell(row: Row): Header {
     const name = getCell(row, kindIndex);
-    if (!kindsByName.has(name)) kindsByName.set(name, ROLE_KINDS[parseHeader(name).role]);
-    return kindsByName.get(name);
+    const header = headersByName.get(name) ?? parseHeader(name);
+    headersByName.set(name, header);
+    return header;
   }
 
   return (row) =>
     valueColumns.flatMap((column) => {
-      const kind = ROLE_KINDS[column.role] ?? getRowKind(row);
+      const kindCell = column.role === 'value' ? parseKindCell(row) : undefined;
+      const kind = ROLE_KINDS[kindCell?.role ?? column.role];
       if (!kind) return [];
       const secondColumn = findSecondColumn(columns, column, kind);
       const sourceText = getCell(row, column.index);
@@ -83,7 +88,7 @@ export function createReadingLister(columns: Column[]): (row: Row) => ReadingCel
         secondText = secondCell,
         unitText = secondColumn?.role === 'remainingPounds'
           ? 'st'
-          : getUnitText(row, columns, column),
+          : getUnitText(row, columns, column) || (kindCell?.unitId ?? ''),
       } = splitValue(kind, sourceText);
       return {
         kind,

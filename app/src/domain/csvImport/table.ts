@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { CsvImportError } from './csvImportError';
+import { CsvImportError, MAX_CSV_ROW_COUNT } from './csvImportError';
 import { isDateCell } from './dateCells';
 import { countHeaderRoles } from './headers';
 
@@ -80,6 +80,27 @@ function findTableStart(text: string, delimiter: string): TableStart | undefined
   };
 }
 
+/** Parses row by row, so that it stops at the first row beyond MAX_CSV_ROW_COUNT. */
+function parseRows(text: string, { delimiter, firstDataIndex }: TableStart): Row[] {
+  const rows: Row[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    step({ data, errors }) {
+      rowNumber += 1;
+      // An unbalanced quotation mark merges the following rows into one cell.
+      const quoteError = errors.find(({ type }) => type === 'Quotes');
+      if (quoteError) throw new CsvImportError('invalidQuotes', quoteError.message, { rowNumber });
+
+      const cells = trimCells(data);
+      if (rowNumber > firstDataIndex && cells.some(Boolean)) rows.push({ rowNumber, cells });
+      if (rows.length > MAX_CSV_ROW_COUNT)
+        throw new CsvImportError('tooManyRows', `text has more than ${MAX_CSV_ROW_COUNT} rows`);
+    },
+  });
+  return rows;
+}
+
 /** Papa Parse's own delimiter detection is misled by title rows and decimal commas. */
 export function parseTable(fileText: string): Table {
   const text = fileText.replace(/\r\n?/g, '\n');
@@ -88,19 +109,7 @@ export function parseTable(fileText: string): Table {
   );
   if (!start) throw new CsvImportError('noTable', 'text has no header row and no dated row');
 
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: start.delimiter });
-  // An unbalanced quotation mark merges the following rows into one cell.
-  const quoteError = errors.find(({ type }) => type === 'Quotes');
-  if (quoteError) {
-    throw new CsvImportError('invalidQuotes', quoteError.message, {
-      rowNumber: (quoteError.row ?? 0) + 1,
-    });
-  }
-
-  const rows = data
-    .map((cells, index) => ({ rowNumber: index + 1, cells: trimCells(cells) }))
-    .slice(start.firstDataIndex)
-    .filter(({ cells }) => cells.some(Boolean));
+  const rows = parseRows(text, start);
   if (rows.length === 0) throw new CsvImportError('noTable', 'text has no row below its header');
   return { headers: start.headers, rows };
 }

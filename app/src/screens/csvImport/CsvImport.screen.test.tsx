@@ -95,6 +95,12 @@ test('a file above 20 MiB is refused', async () => {
   expect(screen.getByText('That file is too large')).toBeOnTheScreen();
 });
 
+test('a file with more than 100,000 rows is refused', async () => {
+  await chooseFile(WEIGHTS_CSV + '\n2027-01-11,83'.repeat(100_000));
+
+  expect(screen.getByText(/up to 100,000 rows at a time/)).toBeOnTheScreen();
+});
+
 test('the result says that alcohol replaced an alcohol-free day', async () => {
   act(() => void app.services.habits.logAction('alcoholFree', '2027-01-10'));
   await chooseFile('Date,Alcohol units\n2027-01-10,3');

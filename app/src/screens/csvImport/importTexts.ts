@@ -1,5 +1,9 @@
 import type { Column } from '@/domain/csvImport/columns';
-import { CsvImportError, type CsvImportErrorCode } from '@/domain/csvImport/csvImportError';
+import {
+  CsvImportError,
+  MAX_CSV_ROW_COUNT,
+  type CsvImportErrorCode,
+} from '@/domain/csvImport/csvImportError';
 import type { DateOrder } from '@/domain/csvImport/dateCells';
 import type { ColumnRole } from '@/domain/csvImport/headers';
 
@@ -48,6 +52,10 @@ const READ_FAILURES: Record<CsvImportErrorCode, FailureText> = {
   tooLarge: {
     title: 'That file is too large',
     body: 'Sorrel can import up to 20 MB at a time. Split it into smaller files.',
+  },
+  tooManyRows: {
+    title: 'That file has too many rows',
+    body: `Sorrel can import up to ${formatCount(MAX_CSV_ROW_COUNT, 'row')} at a time. Split it into smaller files.`,
   },
   unreadable: {
     title: 'Sorrel couldn’t open that file',
