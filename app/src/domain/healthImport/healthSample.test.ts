@@ -56,3 +56,10 @@ test.each<[string, Partial<HealthSample>]>([
 ])('convertSample returns null for %s', (_, changes) => {
   expect(convertSample({ ...WEIGHT, ...changes }, OPTIONS)).toBeNull();
 });
+
+test('convertSample gives two blood pressures of the same second different ids', () => {
+  const first: HealthSample = { ...WEIGHT, kind: 'bp', value1: 142, value2: 91 };
+  const second: HealthSample = { ...first, value1: 135, value2: 86 };
+
+  expect(convertSample(first, OPTIONS)?.id).not.toBe(convertSample(second, OPTIONS)?.id);
+});

@@ -33,9 +33,12 @@ export type ImportedMeasurement = Draft<Measurement> & { id: string };
 /**
  * Derived from the kind and the second, because a health app's own id for a reading differs between
  * Android phones, between platforms and between two apps that wrote the same reading.
+ * A blood pressure adds its values: it is often repeated, and some monitors record only the minute.
  */
-function getMeasurementId({ kind, takenAt }: HealthSample): string {
-  return createUuidV5(`${kind}/${Math.floor(takenAt.getTime() / 1000)}`, SAMPLE_ID_NAMESPACE);
+function getMeasurementId({ kind, takenAt, value1, value2 }: HealthSample): string {
+  const parts = [kind, Math.floor(takenAt.getTime() / 1000)];
+  if (value2 !== undefined) parts.push(Math.round(value1), Math.round(value2));
+  return createUuidV5(parts.join('/'), SAMPLE_ID_NAMESPACE);
 }
 
 function getCanonicalValue({ kind, value1 }: HealthSample): number {

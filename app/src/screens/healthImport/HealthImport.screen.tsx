@@ -66,6 +66,11 @@ export function HealthImportScreen(): ReactElement {
       )}
       <SectionHeading>What to import</SectionHeading>
       <KindList run={run} settings={settings} />
+      {name === 'Health Connect' && (
+        <Footnote>
+          For readings older than 30 days, allow Sorrel to access past data in Health Connect.
+        </Footnote>
+      )}
       <Footnote icon={ShieldCheck}>
         {`Sorrel only reads from ${name} and never changes it. Readings you delete in Sorrel stay deleted. If you stop importing, you keep what was added.`}
       </Footnote>

@@ -29,7 +29,7 @@ export function OutcomeNotice({ outcome, hasDeniedKind }: OutcomeNoticeProps): R
     return (
       <Notice
         title="The import didn’t finish"
-        body="Readings already added are safe. Check that your phone has free storage, then try again."
+        body="Readings already added are safe. Try again. If it keeps happening, check your health app and your phone’s free storage."
       />
     );
   }
