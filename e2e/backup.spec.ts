@@ -41,6 +41,12 @@ async function setUpBackup(page: Page, { hasSampleData = false } = {}): Promise<
   return email;
 }
 
+// Playwright closes only the first device's context.
+test.afterEach(async ({ browser, context }) => {
+  const otherContexts = browser.contexts().filter((other) => other !== context);
+  await Promise.all(otherContexts.map((other) => other.close()));
+});
+
 /** Restores on a fresh install. Ends on Today. */
 async function restoreOnNewDevice(browser: Browser, email: string): Promise<Page> {
   const page = await (await browser.newContext()).newPage();

@@ -197,6 +197,7 @@ test('an export imported on a second device exports the same records', async ({
   expect(JSON.parse(await downloadExport(secondPage)).records).toEqual(
     JSON.parse(firstExport).records,
   );
+  await secondPage.context().close();
 });
 
 test('a truncated export is refused with a message', async ({ page }) => {
