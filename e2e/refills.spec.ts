@@ -38,10 +38,7 @@ test('taken doses lead to a warning and a notification, and a refill ends the wa
   await expect(getButton(page, /3\.5 tablets left · Runs out Sat,? 23 Jan/)).toBeVisible();
   await expect(page.getByText('Nadolol is running low')).toHaveCount(0);
 
-  // The next day is a new launch. Without one, the second press can count as a double tap.
   await setDeviceTime(page, '2027-01-16T08:00');
-  await page.reload();
-  await openTab(page, 'Reminders');
   await getButton(page, /^Taken: /).click();
   await expect(getButton(page, 'Add a refill: Nadolol')).toBeVisible();
   await setDeviceTime(page, '2027-01-16T11:00');

@@ -43,6 +43,7 @@ export function RemindersScreen(): ReactElement {
   const navigation = useNavigation();
   const records = useReminderRecords();
   const now = useNow();
+  const today = toLocalDate(now);
   const reminders = listReminders(records, now);
   const todayDoses = listTodayDoses(records, now);
   const hasHistory = findFirstReminderDate(records) !== undefined;
@@ -62,7 +63,8 @@ export function RemindersScreen(): ReactElement {
       {todayDoses.length > 0 && (
         <>
           <SectionHeading>Today</SectionHeading>
-          <DoseList doses={todayDoses} date={toLocalDate(now)} />
+          {/* The key gives each day's doses a double-tap guard of their own. */}
+          <DoseList key={today} doses={todayDoses} date={today} />
         </>
       )}
       {reminders.length > 0 ? (
