@@ -1,8 +1,8 @@
+import { POUNDS_PER_STONE } from '../units/bodyQuantities';
 import { isDateCell } from './dateCells';
 import { parseHeader, ROLE_KINDS, type ColumnRole, type Header } from './headers';
 import { getCell, type Table } from './table';
 
-const POUNDS_PER_STONE = 14;
 /** A file can have several of each other role, such as a morning and an evening reading. */
 const SINGLE_COLUMN_ROLES: ColumnRole[] = ['date', 'kind', 'value', 'unit'];
 const DAY_PERIOD_PATTERN = /^[ap]\.?m\.?$/i;

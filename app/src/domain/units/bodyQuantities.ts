@@ -1,7 +1,7 @@
 import type { Quantity } from './quantity';
 
 const KILOGRAMS_PER_POUND = 0.45359237;
-const POUNDS_PER_STONE = 14;
+export const POUNDS_PER_STONE = 14;
 const CENTIMETERS_PER_FOOT = 30.48;
 const GLUCOSE_MG_DL_PER_MMOL_L = 18;
 
