@@ -27,6 +27,7 @@ interface RequestArguments {
   requestCode: [body: CodeRequest];
   verifyCode: [body: CodeVerification];
   signOut: [];
+  signOutOtherDevices: [];
   getAccount: [];
   exportAccount: [];
   deleteAccount: [];
@@ -96,6 +97,8 @@ export function createApiClient({ baseUrl, getToken }: ClientOptions): ApiClient
     verifyCode: (data) =>
       sendPublicRequest<'verifyCode'>({ method: 'POST', url: '/auth/verify', data }),
     signOut: () => sendRequest<'signOut'>({ method: 'POST', url: '/auth/sign-out' }),
+    signOutOtherDevices: () =>
+      sendRequest<'signOutOtherDevices'>({ method: 'POST', url: '/auth/sign-out-others' }),
 
     getAccount: () => sendRequest<'getAccount'>({ url: '/account' }),
     exportAccount: () => sendRequest<'exportAccount'>({ url: '/account/export' }),

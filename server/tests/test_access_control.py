@@ -14,7 +14,7 @@ from tests.support.driver import CLINICIAN_EMAIL, Driver
 from tests.support.fakes import FakeClock
 
 PUBLIC_ROUTES = ["GET /health", "POST /auth/request", "POST /auth/verify", "GET /topics"]
-SIGNED_IN_ROUTES = ["GET /account", "POST /auth/sign-out"]
+SIGNED_IN_ROUTES = ["GET /account", "POST /auth/sign-out", "POST /auth/sign-out-others"]
 PATIENT_ROUTES = [
     "GET /account/export",
     "DELETE /account",

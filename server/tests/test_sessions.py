@@ -24,6 +24,40 @@ async def test_sign_out_disconnects_only_that_session(driver: Driver, patient: P
     assert "message" in await other_device.emit_message()
 
 
+async def test_sign_out_others_revokes_the_token_of_another_device(
+    driver: Driver, patient: Patient
+) -> None:
+    other_device = await driver.connect_patient()
+
+    await patient.http.post("/auth/sign-out-others")
+
+    assert get_error_code(await other_device.http.get("/backup")) == "unauthorized"
+
+
+async def test_sign_out_others_disconnects_another_device(driver: Driver, patient: Patient) -> None:
+    other_device = await driver.connect_patient()
+
+    await patient.http.post("/auth/sign-out-others")
+
+    assert await other_device.socket.wait_for_disconnect() == "server disconnect"
+
+
+async def test_sign_out_others_keeps_the_calling_session(patient: Patient) -> None:
+    (await patient.http.post("/auth/sign-out-others")).raise_for_status()
+
+    assert "message" in await patient.emit_message()
+
+
+async def test_sign_out_others_keeps_the_sessions_of_other_accounts(
+    driver: Driver, patient: Patient
+) -> None:
+    other_patient = await driver.connect_patient("other@example.com")
+
+    (await patient.http.post("/auth/sign-out-others")).raise_for_status()
+
+    assert "message" in await other_patient.emit_message()
+
+
 async def test_patient_token_expires_after_90_days(patient: Patient, clock: FakeClock) -> None:
     clock.advance(days=90)
 

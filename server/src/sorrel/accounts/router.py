@@ -36,6 +36,12 @@ async def sign_out(context: ContextDependency, principal: CurrentPrincipal) -> N
     await sessions.sign_out(context, principal)
 
 
+@router.post("/auth/sign-out-others", status_code=204)
+async def sign_out_other_devices(context: ContextDependency, principal: CurrentPrincipal) -> None:
+    """Revokes every other token of the account and disconnects the sockets that use them."""
+    await sessions.sign_out_other_devices(context, principal)
+
+
 @router.get("/account")
 async def get_account(principal: CurrentPrincipal) -> AccountProfile:
     return AccountProfile(

@@ -102,6 +102,17 @@ async def sign_out(context: Context, principal: Principal) -> None:
         await notify_revocation(session, principal.account_id)
 
 
+async def sign_out_other_devices(context: Context, principal: Principal) -> None:
+    async with context.database.begin_transaction() as session:
+        await session.exec(
+            delete(AuthSession).where(
+                col(AuthSession.account_id) == principal.account_id,
+                col(AuthSession.id) != principal.session_id,
+            )
+        )
+        await notify_revocation(session, principal.account_id)
+
+
 async def revoke_all_sessions(session: AsyncSession, account_id: UUID) -> None:
     await session.exec(delete(AuthSession).where(col(AuthSession.account_id) == account_id))
     await notify_revocation(session, account_id)
