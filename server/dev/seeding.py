@@ -8,7 +8,7 @@ from dev.sample_data import SAMPLE_THREADS, TEST_CLINICIAN, SampleThread
 from sorrel.accounts.service import get_or_create_account
 from sorrel.accounts.sessions import Principal, authenticate_token, sign_out, start_session
 from sorrel.chat.schemas import ClinicianMessageRequest, CloseRequest, PatientMessageRequest
-from sorrel.chat.service import send_message
+from sorrel.chat.sending import send_message
 from sorrel.chat.triage import close_thread, set_urgency
 from sorrel.clinicians.service import add_clinician, list_clinicians
 from sorrel.context import Context, create_context

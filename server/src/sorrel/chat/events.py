@@ -13,7 +13,7 @@ from sorrel.accounts.schemas import SocketAuth
 from sorrel.accounts.sessions import Principal, authenticate_token, load_principal, require_role
 from sorrel.accounts.socket_registry import SocketRegistry
 from sorrel.api_model import ApiModel
-from sorrel.chat import service, triage
+from sorrel.chat import sending, triage
 from sorrel.chat.publisher import CLINICIANS_ROOM, ChatPublisher, get_account_room
 from sorrel.chat.schemas import (
     ClinicianMessageRequest,
@@ -98,14 +98,14 @@ class ChatEventHandlers:
         return ErrorResponse(error=error.detail).dump_payload()
 
     async def _send_message(self, sender: Principal, payload: object) -> MessageAcknowledgement:
-        request: service.MessageRequest
+        request: sending.MessageRequest
         if sender.role is Role.CLINICIAN:
             request = parse_payload(ClinicianMessageRequest, payload)
         elif isinstance(payload, dict) and "threadId" in payload:
             raise ApiError(ErrorCode.FORBIDDEN, "Only a clinician may give threadId.")
         else:
             request = parse_payload(PatientMessageRequest, payload)
-        result = await service.send_message(self._context, sender, request)
+        result = await sending.send_message(self._context, sender, request)
         if result.changed_thread is not None:
             await self._publisher.publish_message(result.message, result.changed_thread)
         return MessageAcknowledgement(message=result.message)

@@ -38,9 +38,7 @@ class SendResult:
 
 async def send_message(context: Context, sender: Principal, request: MessageRequest) -> SendResult:
     """Store and commit the message once, however often it is sent."""
-    quota = Quota(
-        "messages", str(sender.account_id), context.settings.messages_per_minute, QUOTA_WINDOW
-    )
+    quota = build_message_quota(context, sender)
     has_conflict = False
     try:
         row = await insert_message(context, sender, request, quota)
@@ -59,6 +57,11 @@ async def send_message(context: Context, sender: Principal, request: MessageRequ
     if isinstance(request, ClinicianMessageRequest):
         await check_thread_is_active(context, request.thread_id)
     raise await build_rate_limit_error(context, quota)
+
+
+def build_message_quota(context: Context, sender: Principal) -> Quota:
+    limit = context.settings.messages_per_minute
+    return Quota("messages", str(sender.account_id), limit, QUOTA_WINDOW)
 
 
 async def insert_message(
