@@ -3,7 +3,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
-const TEST_FILES = ['**/*.{test,spec,fixture}.{ts,tsx}'];
+const TEST_FILES = ['**/*.{test,spec,screenshots,fixture}.{ts,tsx}'];
 
 const DEV = { regex: '^@dev/|(^|/)dev/', message: 'Only dev/, tests and benchmarks import dev/.' };
 const NATIVE_ADAPTERS = {

@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 
+import { listSeriousViolations } from './support/accessibility';
 import {
   DESKTOP_VIEWPORT,
   getConsoleMessages,
@@ -67,13 +67,6 @@ async function closeThread(page: Page): Promise<void> {
 
 async function listMessageBodies(patient: Patient): Promise<string[]> {
   return (await patient.api.getHistory()).messages.map(({ body }) => body);
-}
-
-async function listSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
 }
 
 test('an address without a clinician account is refused', async ({ page }) => {

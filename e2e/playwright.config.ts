@@ -11,7 +11,11 @@ import {
   RUNNING_PREVIEW_URL,
 } from './support/environment';
 
-const serverOptions = { cwd: path.join(__dirname, '..'), timeout: 600_000 };
+const serverOptions = {
+  cwd: path.join(__dirname, '..'),
+  timeout: 600_000,
+  reuseExistingServer: RUNNING_PREVIEW_URL !== undefined,
+};
 
 const previewServer = {
   ...serverOptions,

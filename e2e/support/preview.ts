@@ -53,6 +53,16 @@ export async function openFreshInstall(page: Page, time = DEFAULT_TIME): Promise
   await setDeviceTime(page, time);
 }
 
+/** Opens the app on Today, with `yearCount` years of sample records that end at `time`. */
+export async function openAppWithSampleData(
+  page: Page,
+  { yearCount = 1, time = DEFAULT_TIME } = {},
+): Promise<void> {
+  await openFreshInstall(page, time);
+  await page.evaluate((count) => window.loadSampleData(count), yearCount);
+  await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+}
+
 /** Opens a fresh install and completes onboarding with metric units and an empty profile. */
 export async function openApp(page: Page, time = DEFAULT_TIME): Promise<void> {
   await openFreshInstall(page, time);

@@ -1,6 +1,7 @@
 import './device.css';
 
 import type { ComponentType } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { App } from '@/App';
@@ -19,6 +20,7 @@ import { createBrowserPrinting } from './browserPrinting';
 import { createBrowserSpeech } from './browserSpeech';
 import { createBrowserStorage } from './browserStorage';
 import { downloadFile } from './downloadFile';
+import { applyFontScale } from './fontScale';
 import { FONT_SCALE_KEY } from './previewDevice';
 import { installReactNativePolyfills } from './reactNativePolyfills';
 
@@ -35,7 +37,8 @@ export function createDeviceRoot(): ComponentType {
     isRelease: false,
   });
   const storage = createBrowserStorage(query.get('device') ?? 'A');
-  installReactNativePolyfills({ fontScale: Number(storage.get(FONT_SCALE_KEY) ?? 1) });
+  installReactNativePolyfills();
+  applyFontScale(Number(storage.get(FONT_SCALE_KEY) ?? 1));
 
   const adapters = createFakeAdapters({
     storage,
@@ -66,17 +69,20 @@ export function createDeviceRoot(): ComponentType {
       adapters.appLifecycle.emitForeground();
     },
     setOffline: (isOffline) => adapters.network.setOnline(!isOffline),
+    setFontScale(fontScale) {
+      storage.set(FONT_SCALE_KEY, String(fontScale));
+      applyFontScale(fontScale);
+    },
     runBackgroundCheck: services.runBackgroundCheck,
     restart: () => location.reload(),
   };
 
-  const frame = { x: 0, y: 0, width: window.innerWidth, height: window.innerHeight };
+  const app = <App services={services} />;
   return function DeviceRoot() {
+    const { width, height } = useWindowDimensions();
     return (
-      <SafeAreaFrameContext value={frame}>
-        <SafeAreaInsetsContext value={PHONE_INSETS}>
-          <App services={services} />
-        </SafeAreaInsetsContext>
+      <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
+        <SafeAreaInsetsContext value={PHONE_INSETS}>{app}</SafeAreaInsetsContext>
       </SafeAreaFrameContext>
     );
   };

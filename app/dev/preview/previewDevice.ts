@@ -10,6 +10,8 @@ export interface PreviewDevice {
   setTime(now: Date): void;
   /** Closes the socket and fails every request until it is called with false. */
   setOffline(isOffline: boolean): void;
+  /** Sets the system text size, where 2 is 200%. */
+  setFontScale(fontScale: number): void;
   /** Runs what the system's periodic task runs. */
   runBackgroundCheck(): Promise<void>;
   /** Reloads the app, which keeps its storage. */
@@ -19,6 +21,7 @@ export interface PreviewDevice {
 declare global {
   interface Window {
     previewDevice?: PreviewDevice;
+    loadSampleData(yearCount: number): Promise<void>;
   }
 }
 

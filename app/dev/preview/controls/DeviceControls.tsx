@@ -29,7 +29,7 @@ export function DeviceControls({ device }: { device: PreviewDevice }): ReactElem
       <Checkbox
         label="200% text"
         isInitiallyChecked={storage.get(FONT_SCALE_KEY) === '2'}
-        onChange={(isLarge) => restartAfter(() => storage.set(FONT_SCALE_KEY, isLarge ? '2' : '1'))}
+        onChange={(isLarge) => device.setFontScale(isLarge ? 2 : 1)}
       />
       <Checkbox
         label="Keychain fails"

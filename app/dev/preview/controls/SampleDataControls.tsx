@@ -17,12 +17,6 @@ const SAMPLE_SETS = [
   { label: 'Load ten years', yearCount: 10 },
 ];
 
-declare global {
-  interface Window {
-    loadSampleData(yearCount: number): Promise<void>;
-  }
-}
-
 async function replaceRecords(
   { adapters, services }: PreviewDevice,
   yearCount: number,
