@@ -43,7 +43,7 @@ test('no record is later than the clock', () => {
 });
 
 test('the current streak is 12 days', () => {
-  expect(countStreakDays('2027-01-15', database.actionLogs.listMonth)).toBe(12);
+  expect(countStreakDays('2027-01-15', database.actionLogs.listDates)).toBe(12);
 });
 
 test('weight falls by more than 8 kg in the year', () => {

@@ -27,7 +27,7 @@ test('a log added to yesterday just after midnight extends the streak', async ()
 
   habits.logAction('walk', '2027-06-06');
 
-  expect(countStreakDays('2027-06-07', database.actionLogs.listMonth)).toBe(6);
+  expect(countStreakDays('2027-06-07', database.actionLogs.listDates)).toBe(6);
 });
 
 test('a log keeps its local date and time in another time zone', async () => {

@@ -27,7 +27,7 @@ export function createCollection<T extends SyncedRecord>(
   { name, schema }: { name: string; schema: z.ZodType<T> },
 ): Collection<T> {
   const reader: CollectionReader<T> = {
-    listAll: () => table.listRecords(ONLY_PARTITION),
+    listAll: () => [...table.listRecords(ONLY_PARTITION)],
     findById: (id) => reader.listAll().find((record) => record.id === id),
   };
   const { notifyChange, ...observable } = createObservableReader(reader);

@@ -130,6 +130,12 @@ describe.each([
       expect(actionLogs.listMonth(emptyMonth)).toEqual([]);
     });
 
+    test('leaves no date in the other month', async () => {
+      const actionLogs = await restartAfterInterruptedMove();
+
+      expect(actionLogs.listDates(emptyMonth).size).toBe(0);
+    });
+
     test('leaves no copy after the record is removed', async () => {
       const actionLogs = await restartAfterInterruptedMove();
 
@@ -139,3 +145,38 @@ describe.each([
     });
   },
 );
+
+test('listDates omits the date of a deleted record after a restart', async () => {
+  const { adapters, database } = await openTestStore();
+  database.actionLogs.save({ ...WATER_LOG, localDate: '2027-01-02' });
+  database.actionLogs.remove(database.actionLogs.save({ ...WATER_LOG, localDate: '2027-01-03' }));
+
+  const restarted = await openTestStore({ storage: adapters.storage });
+
+  expect(restarted.database.actionLogs.listDates('2027-01')).toEqual(new Set(['2027-01-02']));
+});
+
+test('listDates shows a write that follows an earlier call', async () => {
+  const { actionLogs } = (await openTestStore()).database;
+  actionLogs.listDates('2027-01');
+
+  actionLogs.save({ ...WATER_LOG, localDate: '2027-01-02' });
+
+  expect(actionLogs.listDates('2027-01')).toEqual(new Set(['2027-01-02']));
+});
+
+test('listDates refuses an invalid date', async () => {
+  const { connection, database } = await openTestStore();
+  connection.getStore().set(JANUARY_KEY, '[{"localDate":"January"}]');
+
+  expect(() => database.actionLogs.listDates('2027-01')).toThrow('unreadable');
+});
+
+test('findEarliestDate skips a month whose records are all deleted', async () => {
+  const { actionLogs } = (await openTestStore()).database;
+  actionLogs.remove(actionLogs.save({ ...WATER_LOG, localDate: '2026-12-15' }));
+  actionLogs.save({ ...WATER_LOG, localDate: '2027-01-09' });
+  actionLogs.save({ ...WATER_LOG, localDate: '2027-01-02' });
+
+  expect(actionLogs.findEarliestDate()).toBe('2027-01-02');
+});

@@ -1,9 +1,8 @@
 import type { z } from 'zod';
 
 import {
-  addMonths,
   getMonth,
-  isInRange,
+  listRangeMonths,
   type DateRange,
   type LocalDate,
   type LocalMonth,
@@ -23,14 +22,16 @@ export type RecordKey = Pick<DatedRecord, 'id' | 'localDate'>;
 /** Lists are ordered oldest first. Only the months that a call needs are read. */
 export interface DatedCollectionReader<T extends DatedRecord> {
   listRange(range: DateRange): T[];
-  listMonth(month: LocalMonth): T[];
+  listMonth(month: LocalMonth): readonly T[];
+  /** Returns the dates in `month` that have a record: the same set until that month changes. */
+  listDates(month: LocalMonth): ReadonlySet<LocalDate>;
   /** Returns every month that was written to, including those whose records are all deleted. */
   listMonths(): LocalMonth[];
   listAll(): T[];
   /** Returns up to `limit` records, newest first. */
   listNewest(limit: number): T[];
   findByKey(key: RecordKey): T | undefined;
-  findEarliest(): T | undefined;
+  findEarliestDate(): LocalDate | undefined;
   findLatest(predicate?: (record: T) => boolean): T | undefined;
 }
 
@@ -64,41 +65,34 @@ export function createDatedCollection<T extends DatedRecord>(
 ): DatedCollection<T> {
   const reader: DatedCollectionReader<T> = {
     listMonths: () => table.listPartitions(),
+    listMonth: (month) => table.listRecords(month),
+    listDates: (month) => table.listDates(month),
     listAll: () => reader.listMonths().flatMap(reader.listMonth),
 
-    listMonth(month) {
-      return table
-        .listRecords(month)
-        .sort(
-          (first, second) =>
-            compareIsoStrings(first.localDate, second.localDate) || compareWithinDay(first, second),
-        );
-    },
-
-    listRange(range) {
-      const records: T[] = [];
-      const endMonth = getMonth(range.endDate);
-      for (let month = getMonth(range.startDate); month <= endMonth; month = addMonths(month, 1)) {
-        records.push(...reader.listMonth(month));
-      }
-      return records.filter(({ localDate }) => isInRange(localDate, range));
+    listRange({ startDate, endDate }) {
+      const recordsByMonth = listRangeMonths({ startDate, endDate }).map((month) =>
+        reader
+          .listMonth(month)
+          .filter(({ localDate }) => localDate >= startDate && localDate <= endDate),
+      );
+      return recordsByMonth.flat();
     },
 
     listNewest(limit) {
       const records: T[] = [];
       for (const month of [...reader.listMonths()].reverse()) {
         if (records.length >= limit) break;
-        records.push(...reader.listMonth(month).reverse());
+        records.push(...[...reader.listMonth(month)].reverse());
       }
       return records.slice(0, limit);
     },
 
     findByKey: ({ id, localDate }) => table.findRecord(id, getMonth(localDate)),
 
-    findEarliest() {
+    findEarliestDate() {
       for (const month of reader.listMonths()) {
-        const [record] = reader.listMonth(month);
-        if (record) return record;
+        const [date] = [...reader.listDates(month)].sort();
+        if (date) return date;
       }
       return undefined;
     },
@@ -117,6 +111,8 @@ export function createDatedCollection<T extends DatedRecord>(
     schema,
     partitionPattern: MONTH_PATTERN,
     getPartition: ({ localDate }) => getMonth(localDate),
+    compareRecords: (first, second) =>
+      compareIsoStrings(first.localDate, second.localDate) || compareWithinDay(first, second),
     onChange: notifyChange,
   });
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { localDateSchema, type LocalDate } from '@/domain/dates/localDate';
 import type { SyncedRecord } from '@/domain/records/record';
 import type { LocatedEntry } from '@/domain/records/recordSet';
 
@@ -12,12 +13,27 @@ const pendingMoveSchema = z.object({
 });
 type PendingMove = z.infer<typeof pendingMoveSchema>;
 
+/** A tombstone has no `localDate`. */
+function collectDates(entries: readonly object[]): Set<LocalDate> {
+  const dates = new Set<LocalDate>();
+  for (const entry of entries) if ('localDate' in entry) dates.add(entry.localDate as LocalDate);
+  return dates;
+}
+
+/** Validates each distinct date once and no other field, which is several times faster. */
+const partitionDatesSchema = z
+  .array(z.object({ localDate: z.string().optional() }))
+  .transform(collectDates)
+  .pipe(z.set(localDateSchema));
+
 /** The records and tombstones of one collection, stored as one JSON array per partition. */
 export interface PartitionStore<Entry extends SyncedRecord> {
   /** Returns the partition names in ascending order. */
   listPartitions(): string[];
   /** No write mutates the returned array. */
   listEntries(partition: string): readonly Entry[];
+  /** Returns the dates that have a record, without loading the records. No write mutates the set. */
+  listDates(partition: string): ReadonlySet<LocalDate>;
   /** Finds an entry that was in `lastKnownPartition` at any time during this process. */
   locateEntry(id: string, lastKnownPartition: string): LocatedEntry<Entry> | undefined;
   /** Replaces the entries that have the same id in place and appends the others, in one write. */
@@ -34,14 +50,19 @@ export function createPartitionStore<Entry extends SyncedRecord>(
   const keyPrefix = `records/${name}/`;
   const pendingMoveKey = `pendingMoves/${name}`;
   const entriesByPartition = new Map<string, readonly Entry[]>();
+  const datesByPartition = new Map<string, ReadonlySet<LocalDate>>();
   /** An open form or an undo action can hold the key that a record had before a merge moved it. */
   const movedPartitionsById = new Map<string, string>();
   let partitionNames: string[] | undefined;
+  /** Undefined until it is read. */
+  let pendingMove: PendingMove | null | undefined;
 
   context.addResetListener(() => {
     entriesByPartition.clear();
+    datesByPartition.clear();
     movedPartitionsById.clear();
     partitionNames = undefined;
+    pendingMove = undefined;
   });
 
   function readEntries(partition: string): readonly Entry[] {
@@ -53,10 +74,20 @@ export function createPartitionStore<Entry extends SyncedRecord>(
     return entries;
   }
 
+  function readDates(partition: string): ReadonlySet<LocalDate> {
+    const entries = entriesByPartition.get(partition);
+    const dates = entries
+      ? collectDates(entries)
+      : (readJson(context.getStore(), keyPrefix + partition, partitionDatesSchema) ?? new Set());
+    datesByPartition.set(partition, dates);
+    return dates;
+  }
+
   function writeEntries(partition: string, entries: readonly Entry[]): void {
     context.changeTracker.recordChange();
     context.getStore().set(keyPrefix + partition, JSON.stringify(entries));
     entriesByPartition.set(partition, entries);
+    datesByPartition.delete(partition);
     if (!partitionNames?.includes(partition)) partitionNames = undefined;
   }
 
@@ -68,8 +99,11 @@ export function createPartitionStore<Entry extends SyncedRecord>(
   // A move takes two partition writes, the target first. The pending move marks the source copy as
   // stale between them, so that a read of the source partition alone does not return it.
 
-  function readPendingMove(): PendingMove | undefined {
-    return readJson(context.getStore(), pendingMoveKey, pendingMoveSchema);
+  function readPendingMove(): PendingMove | null {
+    if (pendingMove === undefined) {
+      pendingMove = readJson(context.getStore(), pendingMoveKey, pendingMoveSchema) ?? null;
+    }
+    return pendingMove;
   }
 
   function listEntries(partition: string): readonly Entry[] {
@@ -86,10 +120,18 @@ export function createPartitionStore<Entry extends SyncedRecord>(
     if (!move) return;
     writeEntries(move.sourcePartition, listEntries(move.sourcePartition));
     context.getStore().remove(pendingMoveKey);
+    pendingMove = null;
   }
 
   return {
     listEntries,
+
+    listDates(partition) {
+      if (readPendingMove()?.sourcePartition === partition) {
+        return collectDates(listEntries(partition));
+      }
+      return datesByPartition.get(partition) ?? readDates(partition);
+    },
 
     listPartitions() {
       partitionNames ??= context
@@ -116,6 +158,7 @@ export function createPartitionStore<Entry extends SyncedRecord>(
       completePendingMove();
       const move: PendingMove = { id: entry.id, sourcePartition, targetPartition };
       context.getStore().set(pendingMoveKey, JSON.stringify(move));
+      pendingMove = move;
       writeChangedEntries(targetPartition, [entry]);
       movedPartitionsById.set(entry.id, targetPartition);
       completePendingMove();

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { LocalDate } from '@/domain/dates/localDate';
 import { groupItems } from '@/domain/lists/groupItems';
 import {
   EPOCH_UPDATED_AT,
@@ -19,8 +20,10 @@ import { createSyncedTable } from './syncedTable';
 export interface PartitionTable<T extends SyncedRecord> {
   /** Returns the partition names in ascending order. */
   listPartitions(): string[];
-  /** Returns the partition's records, without tombstones. */
-  listRecords(partition: string): T[];
+  /** Returns the partition's records, without tombstones, in the order of `compareRecords`. */
+  listRecords(partition: string): readonly T[];
+  /** Returns the dates that have a record. */
+  listDates(partition: string): ReadonlySet<LocalDate>;
   findRecord(id: string, partition: string): T | undefined;
   /** Inserts or replaces a record. `sourcePartition` is where the caller last saw it. */
   saveRecord(draft: Draft<T>, partition: string, sourcePartition?: string): T;
@@ -38,15 +41,25 @@ interface PartitionTableOptions<T> {
   /** Matches every valid partition name. */
   partitionPattern: RegExp;
   getPartition(record: T): string;
+  /** The default is insertion order. */
+  compareRecords?(first: T, second: T): number;
   onChange(): void;
 }
 
 export function createPartitionTable<T extends SyncedRecord>(
   context: StorageContext,
-  { name, schema, partitionPattern, getPartition, onChange }: PartitionTableOptions<T>,
+  {
+    name,
+    schema,
+    partitionPattern,
+    getPartition,
+    compareRecords,
+    onChange,
+  }: PartitionTableOptions<T>,
 ): PartitionTable<T> {
   const entrySchema: z.ZodType<T | Tombstone> = z.union([schema, tombstoneSchema]);
   const store = createPartitionStore(context, { name, entrySchema });
+  const recordsByEntries = new WeakMap<readonly SyncedRecord[], readonly T[]>();
   context.addResetListener(onChange);
   context.syncedTables.set(
     name,
@@ -56,6 +69,13 @@ export function createPartitionTable<T extends SyncedRecord>(
   function createRecord(draft: Draft<T>, previousEntry: SyncedRecord | undefined): T {
     const updatedAt = getNextUpdatedAt(context.clock.getNow(), previousEntry?.updatedAt);
     return schema.parse({ ...draft, id: draft.id ?? context.createId(), updatedAt });
+  }
+
+  function selectRecords(entries: readonly (T | Tombstone)[]): readonly T[] {
+    const records = entries.filter((entry): entry is T => !isTombstone(entry));
+    if (compareRecords) records.sort(compareRecords);
+    recordsByEntries.set(entries, records);
+    return records;
   }
 
   function omitStoredRecords(records: T[], partitions: Iterable<string>): T[] {
@@ -69,9 +89,11 @@ export function createPartitionTable<T extends SyncedRecord>(
 
   return {
     listPartitions: store.listPartitions,
+    listDates: store.listDates,
 
     listRecords(partition) {
-      return store.listEntries(partition).filter((entry): entry is T => !isTombstone(entry));
+      const entries = store.listEntries(partition);
+      return recordsByEntries.get(entries) ?? selectRecords(entries);
     },
 
     findRecord(id, partition) {

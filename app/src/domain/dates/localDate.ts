@@ -79,6 +79,16 @@ export function getMonthRange(month: LocalMonth): DateRange {
   return { startDate: `${month}-01`, endDate: addDays(`${addMonths(month, 1)}-01`, -1) };
 }
 
+/** Returns the months that `range` overlaps, oldest first. */
+export function listRangeMonths({ startDate, endDate }: DateRange): LocalMonth[] {
+  const months: LocalMonth[] = [];
+  const endMonth = getMonth(endDate);
+  for (let month = getMonth(startDate); month <= endMonth; month = addMonths(month, 1)) {
+    months.push(month);
+  }
+  return months;
+}
+
 /** Returns the range of `dayCount` days that ends on `endDate`. */
 export function getTrailingRange(endDate: LocalDate, dayCount: number): DateRange {
   return { startDate: addDays(endDate, 1 - dayCount), endDate };

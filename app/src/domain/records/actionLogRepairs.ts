@@ -6,13 +6,13 @@ import type { ReminderVersion } from '../reminders/reminder';
 import type { Draft } from './record';
 
 interface DoseRecords {
-  actionLogs: ActionLog[];
-  adherenceEvents: AdherenceEvent[];
+  actionLogs: readonly ActionLog[];
+  adherenceEvents: readonly AdherenceEvent[];
   reminderVersions: ReminderVersion[];
 }
 
 interface RelatedRecords extends DoseRecords {
-  alcoholMeasurements: Measurement[];
+  alcoholMeasurements: readonly Measurement[];
 }
 
 export interface ActionLogRepairs {

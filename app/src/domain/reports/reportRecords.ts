@@ -22,7 +22,7 @@ const DAYS_PER_WEEK = 7;
 
 interface DatedReader<T> {
   listRange(range: DateRange): T[];
-  findEarliest(): T | undefined;
+  findEarliestDate(): LocalDate | undefined;
   findLatest(predicate?: (record: T) => boolean): T | undefined;
 }
 
@@ -98,10 +98,7 @@ export function findFirstRecordDate(records: ReportRecords): LocalDate | undefin
     screenerResults,
     ...Object.values(measurements),
   ];
-  return [
-    ...readers.map((reader) => reader.findEarliest()?.localDate),
-    findFirstMedicationDate(records),
-  ]
+  return [...readers.map((reader) => reader.findEarliestDate()), findFirstMedicationDate(records)]
     .filter((date) => date !== undefined)
     .sort()[0];
 }

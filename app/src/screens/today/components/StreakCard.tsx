@@ -22,7 +22,7 @@ export function StreakCard(): ReactElement {
   const isLargeText = useIsLargeText();
   const actionLogs = useSnapshot(database.actionLogs);
   const streakDayCount = useMemo(
-    () => countStreakDays(today, actionLogs.listMonth),
+    () => countStreakDays(today, actionLogs.listDates),
     [actionLogs, today],
   );
 

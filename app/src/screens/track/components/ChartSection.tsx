@@ -34,8 +34,7 @@ export function ChartSection({ status }: { status: MeasurementStatus }): ReactEl
   const { kind } = status.latest;
   const [chosenPeriod, setChosenPeriod] = useState(FREE_PERIOD);
   const period = useIsPro() ? chosenPeriod : FREE_PERIOD;
-  const firstDate = useSnapshot(useServices().database.measurements[kind]).findEarliest()
-    ?.localDate;
+  const firstDate = useSnapshot(useServices().database.measurements[kind]).findEarliestDate();
   const range = getPeriodRange(period, useToday(), firstDate);
   const { measurements, model } = useMeasurementChart(kind, range);
   const [flag] = status.flags;

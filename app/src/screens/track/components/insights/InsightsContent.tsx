@@ -25,14 +25,14 @@ const PRESETS: PeriodPreset[] = [
 
 function useFirstDate(): LocalDate | undefined {
   const { actionLogs, measurements } = useServices().database;
-  const firstRecords = [
-    useSnapshot(actionLogs).findEarliest(),
-    useSnapshot(measurements.weight).findEarliest(),
-    useSnapshot(measurements.alcohol).findEarliest(),
-    useSnapshot(measurements.bp).findEarliest(),
-    useScores('fib4')[0],
+  const firstDates = [
+    useSnapshot(actionLogs).findEarliestDate(),
+    useSnapshot(measurements.weight).findEarliestDate(),
+    useSnapshot(measurements.alcohol).findEarliestDate(),
+    useSnapshot(measurements.bp).findEarliestDate(),
+    useScores('fib4')[0]?.localDate,
   ];
-  return firstRecords.flatMap((record) => record?.localDate ?? []).sort()[0];
+  return firstDates.filter((date) => date !== undefined).sort()[0];
 }
 
 export function InsightsContent(): ReactElement {
