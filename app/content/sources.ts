@@ -37,11 +37,6 @@ export const SOURCES = {
     topic: 'Very high blood pressure',
     url: 'https://heart.org/en/health-topics/high-blood-pressure/understanding-blood-pressure-readings/hypertensive-crisis-when-you-should-call-911-for-high-blood-pressure',
   },
-  albertaAscites: {
-    publisher: 'Alberta Health Services',
-    topic: 'Sodium limit in ascites',
-    url: 'https://uat-csd.albertahealthservices.ca/scp/Pathway/Index/12114',
-  },
   alcoholChangeWithdrawal: {
     publisher: 'Alcohol Change UK',
     topic: 'Alcohol withdrawal: what to look out for',
@@ -217,6 +212,11 @@ export const SOURCES = {
     topic: 'Eating, diet and nutrition for cirrhosis',
     url: 'https://www.niddk.nih.gov/health-information/liver-disease/cirrhosis/eating-diet-nutrition',
   },
+  safefoodSalt: {
+    publisher: 'safefood',
+    topic: 'Salt and food labelling',
+    url: 'https://www.safefood.eu/Publications/Consumer-info/Salt-and-food-labelling.aspx',
+  },
   shahFib4: {
     publisher: 'Shah and others, Clinical Gastroenterology and Hepatology',
     topic: 'FIB-4 in fatty liver disease (2009)',
@@ -276,6 +276,11 @@ export const SOURCES = {
     publisher: 'World Health Organization',
     topic: 'Hepatitis E fact sheet (2023)',
     url: null,
+  },
+  wjhAscitesSalt: {
+    publisher: 'World Journal of Hepatology',
+    topic: 'Salt intake in cirrhosis with ascites (2023)',
+    url: 'https://www.wjgnet.com/1948-5182/figures/v15/i10/1084.htm',
   },
 } satisfies Record<string, Source>;
 
