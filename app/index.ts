@@ -9,7 +9,7 @@ import { createNativeAdapters } from './src/platform/native/createNativeAdapters
 import { defineNotificationTask } from './src/platform/native/notificationsTask';
 import { createServices } from './src/services/createServices';
 
-const serverUrl = resolveServerUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: !__DEV__ });
+const serverUrl = resolveServerUrl(process.env.EXPO_PUBLIC_API_URL);
 const services = createServices(createNativeAdapters({ serverUrl }));
 
 // The system runs background tasks without a React tree, so they are defined at module scope.

@@ -1,7 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withUniwindConfig } = require('uniwind/metro');
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
+const withReleaseUrlCheck = require('./plugins/withReleaseUrlCheck');
+
+module.exports = withUniwindConfig(withReleaseUrlCheck(getDefaultConfig(__dirname)), {
   cssEntryFile: './src/global.css',
   dtsFile: './src/uniwind-types.d.ts',
 });

@@ -33,9 +33,7 @@ const PHONE_INSETS = { top: 40, right: 0, bottom: 20, left: 0 };
  */
 export function createDeviceRoot(): ComponentType {
   const query = new URLSearchParams(location.search);
-  const serverUrl = resolveServerUrl(query.get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL, {
-    isRelease: false,
-  });
+  const serverUrl = resolveServerUrl(query.get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL);
   const storage = createBrowserStorage(query.get('device') ?? 'A');
   installReactNativePolyfills();
   applyFontScale(Number(storage.get(FONT_SCALE_KEY) ?? 1));
