@@ -37,6 +37,24 @@ test('the temporary file outlasts the share sheet only on Android', async () => 
   expect(mockContentsByUri.size).toBe(Platform.select({ ios: 0, android: 1 }));
 });
 
+test('the temporary file is gone 10 minutes after the share', async () => {
+  await nativeFileSharing.shareFile(FILE);
+
+  jest.advanceTimersByTime(600_000);
+
+  expect(mockContentsByUri.size).toBe(0);
+});
+
+test("an earlier share's timer does not delete the file of a later share", async () => {
+  await nativeFileSharing.shareFile(FILE);
+  jest.advanceTimersByTime(599_000);
+  await nativeFileSharing.shareFile(FILE);
+
+  jest.advanceTimersByTime(1000);
+
+  expect(mockContentsByUri.size).toBe(Platform.select({ ios: 0, android: 1 }));
+});
+
 test('deleteTemporaryFiles deletes what a share left', async () => {
   await nativeFileSharing.shareFile(FILE);
 

@@ -7,12 +7,26 @@ import type { FileSharing, SharedFile } from '../fileSharing';
 const SHARED_DIRECTORY_NAME = 'shared';
 /** expo-print writes its output to this directory of the cache. */
 const PRINT_DIRECTORY_NAME = 'Print';
+/** On Android the receiving app can read the file after `shareAsync` has resolved. */
+const ANDROID_RETENTION_MILLISECONDS = 10 * 60 * 1000;
+
+let deletionTimer: ReturnType<typeof setTimeout> | undefined;
 
 async function deleteTemporaryFiles(): Promise<void> {
+  clearTimeout(deletionTimer);
   for (const name of [SHARED_DIRECTORY_NAME, PRINT_DIRECTORY_NAME]) {
     const directory = new Directory(Paths.cache, name);
     if (directory.exists) directory.delete();
   }
+}
+
+/** Android suspends timers in the background, and runs an overdue one on the return. */
+function scheduleDeletion(): void {
+  deletionTimer = setTimeout(() => {
+    deleteTemporaryFiles().catch((error: unknown) =>
+      console.warn('Deleting temporary files failed', error),
+    );
+  }, ANDROID_RETENTION_MILLISECONDS);
 }
 
 /** Opens the share sheet on a file in the cache, which `createFile` must create. */
@@ -31,9 +45,8 @@ export async function shareTemporaryFile(
     await deleteTemporaryFiles();
     throw error;
   }
-  // On Android the receiving app can read the file after `shareAsync` has resolved, so the
-  // file stays until the next share or launch.
-  if (Platform.OS === 'ios') await deleteTemporaryFiles();
+  if (Platform.OS === 'android') scheduleDeletion();
+  else await deleteTemporaryFiles();
 }
 
 export const nativeFileSharing: FileSharing = {
