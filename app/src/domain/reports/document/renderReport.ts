@@ -22,8 +22,10 @@ export function renderReport(
       </div>`,
   );
   const emptySections = emptySectionIds.length > 0 && formatEmptySections(emptySectionIds);
+  // The print renderer of iOS omits the page footer, so the disclaimer also closes the details.
   const details = html`<div class="details">
     ${sections.map((section) => renderSection(section, dateFormatter))}
+    <p class="notice">${DISCLAIMER_LINE}</p>
   </div>`;
 
   return html`<!doctype html>
