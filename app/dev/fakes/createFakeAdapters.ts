@@ -20,6 +20,7 @@ import { createFakePrinting, type FakePrinting } from './fakePrinting';
 import { createFakeSecureStore, type FakeSecureStore } from './fakeSecureStore';
 import { createFakeSpeech, type FakeSpeech } from './fakeSpeech';
 import { fakeUploadFiles } from './fakeUploadFiles';
+import { createFakeUptime, type FakeUptime } from './fakeUptime';
 import type { StringStorage } from './stringStorage';
 
 export interface FakeAdapters extends Adapters {
@@ -40,6 +41,7 @@ export interface FakeAdapters extends Adapters {
   speech: FakeSpeech;
   /** Holds everything that survives a restart of this fake device. */
   storage: StringStorage;
+  uptime: FakeUptime;
 }
 
 /** The adapters that differ between the preview and tests. */
@@ -72,5 +74,6 @@ export function createFakeAdapters({ onShareFile, ...host }: HostAdapters): Fake
     secureStore: createFakeSecureStore(host.storage),
     server: routeThroughNetwork(host.server, network),
     uploadFiles: fakeUploadFiles,
+    uptime: createFakeUptime(host.clock),
   };
 }

@@ -20,6 +20,7 @@ export interface FakeHealthAppState {
   deniedKinds: HealthKind[];
   requestedKinds: HealthKind[];
   isFailing: boolean;
+  hasPrivacyRequest: boolean;
   openCount: number;
   samples: FakeHealthSample[];
 }
@@ -30,6 +31,7 @@ const INITIAL_STATE: FakeHealthAppState = {
   deniedKinds: [],
   requestedKinds: [],
   isFailing: false,
+  hasPrivacyRequest: false,
   openCount: 0,
   samples: [],
 };
@@ -69,6 +71,12 @@ export function createFakeHealthApp({ storage }: { storage: StringStorage }): Fa
     listPermittedKinds: async () =>
       getState().name === 'Apple Health' ? [...HEALTH_KINDS] : HEALTH_KINDS.filter(isGranted),
     open: async () => setState({ openCount: getState().openCount + 1 }),
+
+    consumePrivacyRequest() {
+      const { hasPrivacyRequest } = getState();
+      if (hasPrivacyRequest) setState({ hasPrivacyRequest: false });
+      return hasPrivacyRequest;
+    },
 
     async readSamplePage({ kind, startTime, pageToken = '0' }) {
       const { name, isFailing, requestedKinds, samples } = getState();

@@ -20,6 +20,7 @@ import type { SecureStore } from './secureStore';
 import type { Server } from './server';
 import type { Speech } from './speech';
 import type { UploadFiles } from './uploadFiles';
+import type { Uptime } from './uptime';
 
 /** Every device capability that the app uses. An entry point supplies the implementations. */
 export interface Adapters {
@@ -45,4 +46,5 @@ export interface Adapters {
   server: Server;
   speech: Speech;
   uploadFiles: UploadFiles;
+  uptime: Uptime;
 }

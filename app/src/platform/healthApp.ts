@@ -30,4 +30,6 @@ export interface HealthApp {
   readSamplePage(request: SamplePageRequest): Promise<SamplePage>;
   /** Opens the health app, or its store page if its availability is `needsInstall`. */
   open(): Promise<void>;
+  /** Returns true once for each time that the health app's privacy policy link opened Sorrel. */
+  consumePrivacyRequest(): boolean;
 }

@@ -26,19 +26,20 @@ export interface AppLockService {
   start(): () => void;
 }
 
-type Dependencies = Pick<Adapters, 'appLifecycle' | 'clock' | 'deviceLock'> & {
+type Dependencies = Pick<Adapters, 'appLifecycle' | 'deviceLock' | 'uptime'> & {
   database: Database;
 };
 
 export function createAppLockService({
   appLifecycle,
-  clock,
   database: { appLockSettings: settings },
   deviceLock,
+  uptime,
 }: Dependencies): AppLockService {
   const status = createStore<AppLockStatus>(() => 'stopped');
   const unlockResult = createStore<AuthenticationResult | null>(() => null);
-  let cover = { startTime: 0, timeoutMilliseconds: 0 };
+  /** While the app is covered, the uptime from which a return locks it. */
+  let lockDeadlineMilliseconds = 0;
   let isAuthenticating = false;
   let isPreviewHidden: boolean | undefined = false;
   let shouldPromptOnForeground = false;
@@ -60,17 +61,10 @@ export function createAppLockService({
 
   function coverApp(minTimeoutMilliseconds = 0): void {
     const { timeoutMinutes } = settings.getSnapshot();
-    cover = {
-      startTime: clock.getNow().getTime(),
-      timeoutMilliseconds: Math.max(minutesToMilliseconds(timeoutMinutes), minTimeoutMilliseconds),
-    };
+    lockDeadlineMilliseconds =
+      uptime.getMilliseconds() +
+      Math.max(minutesToMilliseconds(timeoutMinutes), minTimeoutMilliseconds);
     status.setState('covered');
-  }
-
-  function hasCoverExpired(): boolean {
-    const elapsedMilliseconds = clock.getNow().getTime() - cover.startTime;
-    // A negative value means that the clock was set back, so the real duration is unknown.
-    return elapsedMilliseconds < 0 || elapsedMilliseconds >= cover.timeoutMilliseconds;
   }
 
   function lockApp(): void {
@@ -112,7 +106,8 @@ export function createAppLockService({
   function handleForeground(): void {
     updatePreview();
     if (status.getState() === 'covered') {
-      if (settings.getSnapshot().isEnabled && hasCoverExpired()) lockApp();
+      const hasTimedOut = uptime.getMilliseconds() >= lockDeadlineMilliseconds;
+      if (settings.getSnapshot().isEnabled && hasTimedOut) lockApp();
       else status.setState('unlocked');
     }
     if (status.getState() === 'locked' && shouldPromptOnForeground) void unlock();

@@ -28,6 +28,15 @@ function listWeights({ database }: TestDevice): number[] {
   return database.measurements.weight.listAll().map(({ value1 }) => value1);
 }
 
+async function mergeRecords(source: TestDevice, target: TestDevice): Promise<void> {
+  await target.database.records.merge((await source.database.records.readSnapshot()).recordSet);
+}
+
+async function importCorrectedWeight(device: TestDevice, value1: number): Promise<void> {
+  device.adapters.healthApp.setState({ samples: [{ ...WEIGHT, value1 }] });
+  await device.service.importAll();
+}
+
 async function runStartupImport({ service }: TestDevice): Promise<void> {
   service.start();
   await new Promise((resolve) => setImmediate(resolve));
@@ -56,7 +65,7 @@ test('two devices that import the same sample hold it once after a merge', async
   await first.service.importAll();
   await second.service.importAll();
 
-  await first.database.records.merge((await second.database.records.readSnapshot()).recordSet);
+  await mergeRecords(second, first);
 
   expect(listWeights(first)).toEqual([82]);
 });
@@ -70,6 +79,60 @@ test('importAll keeps an edit of an imported measurement', async () => {
   await device.service.importAll();
 
   expect(listWeights(device)).toEqual([81]);
+});
+
+test('importAll takes each correction that the health app makes', async () => {
+  const device = await openDevice([WEIGHT]);
+  await device.service.importAll();
+
+  await importCorrectedWeight(device, 84);
+  await importCorrectedWeight(device, 80);
+
+  expect(listWeights(device)).toEqual([80]);
+});
+
+test('a correction wins the merge against the earlier value', async () => {
+  const first = await openDevice([WEIGHT]);
+  const second = await openDevice([WEIGHT]);
+  await first.service.importAll();
+  await second.service.importAll();
+  await importCorrectedWeight(first, 80);
+
+  await mergeRecords(first, second);
+
+  expect(listWeights(second)).toEqual([80]);
+});
+
+test('a correction loses the merge against an earlier deletion on another device', async () => {
+  const first = await openDevice([WEIGHT]);
+  const second = await openDevice([WEIGHT]);
+  await first.service.importAll();
+  await second.service.importAll();
+  second.database.measurements.weight.remove(second.database.measurements.weight.findLatest()!);
+  first.adapters.clock.setNow(new Date('2027-01-20T09:00'));
+  await importCorrectedWeight(first, 80);
+
+  await mergeRecords(second, first);
+
+  expect(listWeights(first)).toEqual([]);
+});
+
+test('a value from the other health app is not a correction', async () => {
+  const device = await openDevice([WEIGHT]);
+  await device.service.importAll();
+  device.adapters.healthApp.setState({ name: 'Apple Health' });
+
+  await importCorrectedWeight(device, 82.04);
+
+  expect(listWeights(device)).toEqual([82]);
+});
+
+test('a second sample of the same second, on a later page, is not a correction', async () => {
+  const device = await openDevice([WEIGHT, ...DAILY_WEIGHTS, { ...WEIGHT, value1: 84 }]);
+
+  await device.service.importAll();
+
+  expect(device.database.measurements.weight.findLatest()?.value1).toBe(82);
 });
 
 test('start reads back 30 days before the checkpoint, and no further', async () => {

@@ -1,6 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
-import { convertSample, HEALTH_KINDS, type HealthKind } from '@/domain/healthImport/healthSample';
+import { getMonth } from '@/domain/dates/localDate';
+import { createCorrections } from '@/domain/healthImport/corrections';
+import {
+  convertSample,
+  HEALTH_KINDS,
+  type HealthKind,
+  type ImportedMeasurement,
+} from '@/domain/healthImport/healthSample';
 import {
   IDLE_RUN,
   sumSampleCounts,
@@ -15,10 +22,11 @@ import {
 import type { Adapters } from '@/platform/adapters';
 import type { HealthApp } from '@/platform/healthApp';
 import type { Database } from '@/storage/database';
+import { createMeasurementRecordSet } from '@/storage/measurementRecordSet';
 import type { Observable } from '@/storage/observable';
 
 export interface HealthImportService {
-  healthApp: Pick<HealthApp, 'name' | 'getAvailability' | 'open'>;
+  healthApp: Pick<HealthApp, 'name' | 'consumePrivacyRequest' | 'getAvailability' | 'open'>;
   run: Observable<ImportRun>;
   /** Asks for permission, enables importing and reads the whole history. Failures go to `run`. */
   importAll(): Promise<void>;
@@ -47,10 +55,20 @@ export function createHealthImportService({
     database.healthImportSettings.setValue({ ...getSettings(), ...changes });
   }
 
+  async function saveCorrections(kind: HealthKind, drafts: ImportedMeasurement[]): Promise<void> {
+    const months = new Set(drafts.map(({ localDate }) => getMonth(localDate)));
+    const storedMeasurements = [...months].flatMap(database.measurements[kind].listMonth);
+    const corrections = createCorrections(storedMeasurements, drafts);
+    if (corrections.length > 0) {
+      await database.records.merge(createMeasurementRecordSet(corrections));
+    }
+  }
+
   async function importKind(kind: HealthKind, scope: ImportScope): Promise<void> {
     const now = clock.getNow();
     const checkpoint = now.toISOString();
     const startTime = getReadStartTime(getSettings(), { kind, scope, now });
+    const allDrafts: ImportedMeasurement[] = [];
     let counts = ZERO_COUNTS;
     let pageToken: string | undefined;
 
@@ -65,6 +83,7 @@ export function createHealthImportService({
 
       const options = { healthAppName: healthApp.name, now: clock.getNow() };
       const drafts = samples.flatMap((sample) => convertSample(sample, options) ?? []);
+      allDrafts.push(...drafts);
       const pageCounts = {
         readCount: samples.length,
         addedCount: database.measurements[kind].insertMissing(drafts),
@@ -74,6 +93,8 @@ export function createHealthImportService({
       runStore.setState({ countsByKind: { ...runStore.getState().countsByKind, [kind]: counts } });
       pageToken = nextPageToken;
     } while (pageToken !== undefined);
+
+    await saveCorrections(kind, allDrafts);
 
     // An empty read may be a concealed denial, whose history must be read once it is lifted.
     if (counts.readCount > 0) {

@@ -94,4 +94,7 @@ export const appleHealth: HealthApp = {
   },
 
   open: () => Linking.openURL(HEALTH_APP_URL),
+
+  // Apple Health has no such link.
+  consumePrivacyRequest: () => false,
 };

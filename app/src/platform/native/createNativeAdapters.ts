@@ -9,7 +9,7 @@ import { nativeCipher } from './cipher';
 import { nativeCryptography } from './cryptography';
 import { NativeDateTimePicker } from './DateTimePicker';
 import { getNativeLocale } from './deviceLocale';
-import { createNativeDeviceLock } from './deviceLock';
+import { nativeDeviceLock } from './deviceLock';
 import { nativeFilePicker } from './filePicker';
 import { nativeFileSharing } from './fileSharing';
 import { nativeHaptics } from './haptics';
@@ -21,6 +21,7 @@ import { nativePrinting } from './printing';
 import { nativeSecureStore } from './secureStore';
 import { nativeSpeech } from './speech';
 import { nativeUploadFiles } from './uploadFiles';
+import { createNativeUptime } from './uptime';
 
 export function createNativeAdapters({ serverUrl }: { serverUrl: string }): Adapters {
   return {
@@ -32,7 +33,7 @@ export function createNativeAdapters({ serverUrl }: { serverUrl: string }): Adap
     clock: { getNow: () => new Date() },
     cryptography: nativeCryptography,
     DateTimePicker: NativeDateTimePicker,
-    deviceLock: createNativeDeviceLock(),
+    deviceLock: nativeDeviceLock,
     filePicker: nativeFilePicker,
     fileSharing: nativeFileSharing,
     haptics: nativeHaptics,
@@ -46,5 +47,6 @@ export function createNativeAdapters({ serverUrl }: { serverUrl: string }): Adap
     server: createRemoteServer(serverUrl),
     speech: nativeSpeech,
     uploadFiles: nativeUploadFiles,
+    uptime: createNativeUptime(),
   };
 }

@@ -7,7 +7,7 @@ import {
 import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
-import { createNativeDeviceLock } from './deviceLock';
+import { nativeDeviceLock } from './deviceLock';
 
 jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(),
@@ -21,7 +21,7 @@ jest.mock('expo-screen-capture', () => ({
   preventScreenCaptureAsync: jest.fn(),
 }));
 
-const deviceLock = createNativeDeviceLock();
+const deviceLock = nativeDeviceLock;
 const isAndroid = Platform.OS === 'android';
 
 beforeEach(() => jest.clearAllMocks());

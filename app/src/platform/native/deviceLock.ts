@@ -39,6 +39,4 @@ function setPreviewHidden(isHidden: boolean): Promise<void> {
     : disableAppSwitcherProtectionAsync();
 }
 
-export function createNativeDeviceLock(): DeviceLock {
-  return { authenticate, setPreviewHidden };
-}
+export const nativeDeviceLock: DeviceLock = { authenticate, setPreviewHidden };

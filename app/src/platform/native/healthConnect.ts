@@ -1,3 +1,4 @@
+import { requireNativeModule } from 'expo';
 import { Linking } from 'react-native';
 import {
   getGrantedPermissions,
@@ -23,6 +24,11 @@ const RECORD_TYPES = {
   hr: 'RestingHeartRate',
   glucose: 'BloodGlucose',
 } as const;
+
+/** The JavaScript interface of modules/health-privacy-link. */
+interface HealthPrivacyLinkModule {
+  consumeRequest(): boolean;
+}
 
 type HealthRecord =
   | RecordResult<'Weight'>
@@ -94,4 +100,7 @@ export const healthConnect: HealthApp = {
     if ((await getAvailability()) === 'available') openHealthConnectSettings();
     else await Linking.openURL(STORE_URL);
   },
+
+  consumePrivacyRequest: () =>
+    requireNativeModule<HealthPrivacyLinkModule>('HealthPrivacyLink').consumeRequest(),
 };
