@@ -25,7 +25,7 @@ export const CATEGORY_TEXTS: Record<CategoryId, { title: string; introduction: s
   },
   nutrition: {
     title: 'Food and drink',
-    introduction: 'Everyday changes that your liver will benefit from.',
+    introduction: 'Everyday changes that help your liver.',
   },
   activity: {
     title: 'Being active',

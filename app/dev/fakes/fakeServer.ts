@@ -57,6 +57,11 @@ function getPage({ messages, thread }: Patient, query: HistoryQuery = {}): Patie
   return { messages: page, hasMore: matches.length > limit, thread };
 }
 
+function refuseSocket(socket: FakeSocket): void {
+  socket.disconnect();
+  socket.emit('unauthorized');
+}
+
 export function createFakeServer(clock: Clock): FakeServer {
   const patientsByEmail = new Map<string, Patient>();
   const patientsByToken = new Map<string | null, Patient>();
@@ -155,6 +160,15 @@ export function createFakeServer(clock: Clock): FakeServer {
         authorizeCall('signOut', token);
         patientsByToken.delete(token);
       },
+      async signOutOtherDevices() {
+        const patient = authorizeCall('signOutOtherDevices', token);
+        listSockets(patient)
+          .filter((socket) => socket.getConnectedToken() !== token)
+          .forEach(refuseSocket);
+        for (const [sessionToken, owner] of patientsByToken) {
+          if (owner === patient && sessionToken !== token) patientsByToken.delete(sessionToken);
+        }
+      },
       async deleteAccount() {
         const patient = authorizeCall('deleteAccount', token);
         patientsByEmail.delete(patient.email);
@@ -230,10 +244,7 @@ export function createFakeServer(clock: Clock): FakeServer {
 
     expireSessions() {
       patientsByToken.clear();
-      for (const socket of sockets.filter(({ isConnected }) => isConnected())) {
-        socket.disconnect();
-        socket.emit('unauthorized');
-      }
+      sockets.filter(({ isConnected }) => isConnected()).forEach(refuseSocket);
     },
   };
 }

@@ -18,6 +18,7 @@ export type PatientApi = Pick<
   | 'getTopics'
   | 'requestCode'
   | 'signOut'
+  | 'signOutOtherDevices'
   | 'uploadBackup'
   | 'verifyCode'
 >;

@@ -38,6 +38,16 @@ test('sign-out revokes the token', async () => {
   expect(server.countSessions()).toBe(0);
 });
 
+test('signOutOtherDevices expires the session of every device but the caller', async () => {
+  const lostPhone = await startSignedInPhone();
+  const { account, database } = await startSignedInPhone(lostPhone.server);
+
+  await account.signOutOtherDevices();
+
+  expect(lostPhone.database.account.getSnapshot()?.isSessionExpired).toBe(true);
+  expect(database.account.getSnapshot()?.isSessionExpired).toBe(false);
+});
+
 test('sendRequest rejects a response that arrives after sign-out', async () => {
   const { account } = await startSignedInPhone();
 

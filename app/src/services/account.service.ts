@@ -1,6 +1,7 @@
 import { ApiError } from '@sorrel/api-client';
 
 import { hasActiveSession, type Account } from '@/domain/account/account';
+import { hasErrorCode } from '@/domain/account/requestFailure';
 import { belongsToOtherAccount } from '@/domain/backup/backupLink';
 import { toLocalDate } from '@/domain/dates/localDate';
 import type { Adapters } from '@/platform/adapters';
@@ -38,6 +39,8 @@ export interface AccountService {
   expireSession(): void;
   /** Clears the account and its chat from the phone, also offline. The health record stays. */
   signOut(): Promise<void>;
+  /** Revokes every token of the account except this device's. */
+  signOutOtherDevices(): Promise<void>;
   /** Opens the share sheet on everything that the server holds about the account, as JSON. */
   exportData(): Promise<void>;
   /** Deletes the account, its chat and its backup on the server, then signs out. */
@@ -69,8 +72,7 @@ export function createAccountService({
     try {
       return await request(server.createApi(await getToken()));
     } catch (error) {
-      const isRefused = error instanceof ApiError && error.code === 'unauthorized';
-      if (isRefused && getAccount() === account) expireSession();
+      if (hasErrorCode(error, 'unauthorized') && getAccount() === account) expireSession();
       throw error;
     }
   }
@@ -128,8 +130,12 @@ export function createAccountService({
     async signOut() {
       const token = await getToken().catch(() => null);
       await clearAccount();
-      // Offline, the revocation fails. The token then lapses on the server, and no copy of it remains.
+      // Offline, the revocation fails. The token then expires on the server, and no copy of it remains.
       if (token !== null) void Promise.allSettled([server.createApi(token).signOut()]);
+    },
+
+    async signOutOtherDevices() {
+      await sendRequest((api) => api.signOutOtherDevices());
     },
 
     async exportData() {

@@ -3,8 +3,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 
-import { getReadingMinutes } from '@/domain/learn/article';
-
 import { ListRow } from '../ListRow';
 import { CATEGORY_TONES } from './categoryTones';
 
@@ -17,7 +15,7 @@ export function ArticleRow({ articleId }: { articleId: ArticleId }): ReactElemen
       icon={BookOpen}
       tone={CATEGORY_TONES[article.category]}
       title={article.title}
-      description={`${getReadingMinutes(article)} min read · ${article.summary}`}
+      description={article.summary}
       // From another article, `navigate` would replace that screen's parameters.
       onPress={() => navigation.dispatch(StackActions.push('Article', { articleId }))}
     />

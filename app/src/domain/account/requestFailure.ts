@@ -7,18 +7,23 @@ export interface FailureText {
   body: string;
 }
 
+/** Joins both parts, for a field error or a dialog that has its own title. */
+export function formatFailure({ title, body }: FailureText): string {
+  return `${title}. ${body}`;
+}
+
 export function hasErrorCode(error: unknown, ...codes: ApiError['code'][]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
 }
 
-function formatWait(seconds: number | null): string {
+function formatRetryDelay(seconds: number | null): string {
   return seconds === null ? 'a few minutes' : formatCount(Math.ceil(seconds / 60), 'minute');
 }
 
 export function describeLockout(remainingSeconds: number | null): FailureText {
   return {
     title: 'Too many wrong codes',
-    body: `To keep your account safe, sign-in is paused. Try again in ${formatWait(remainingSeconds)}.`,
+    body: `To keep your account safe, sign-in is paused. Try again in ${formatRetryDelay(remainingSeconds)}.`,
   };
 }
 
@@ -41,7 +46,7 @@ export function describeRequestFailure(error: unknown): FailureText {
     case 'rate_limited':
       return {
         title: 'Too many tries',
-        body: `Try again in ${formatWait(error.retryAfterSeconds)}.`,
+        body: `Try again in ${formatRetryDelay(error.retryAfterSeconds)}.`,
       };
     case 'mail_unavailable':
       return {

@@ -12,6 +12,7 @@ import { useAccount } from '@/stores/useAccount';
 
 import { AccountCard } from './components/AccountCard';
 import { AccountDataCards } from './components/AccountDataCards';
+import { OtherDevicesCard } from './components/OtherDevicesCard';
 import { SignOutButton } from './components/SignOutButton';
 
 export function AccountScreen(): ReactElement {
@@ -39,6 +40,7 @@ export function AccountScreen(): ReactElement {
       <SignOutButton />
       {!account.isSessionExpired && (
         <>
+          <OtherDevicesCard />
           <SectionHeading>Your data on our server</SectionHeading>
           <AccountDataCards />
         </>

@@ -5,7 +5,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { RequestFailureNotice } from '@/components/account/RequestFailureNotice';
+import { FailureNotice } from '@/components/account/FailureNotice';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useConfirm } from '@/components/feedback/DialogProvider';
@@ -13,12 +13,11 @@ import { TextField } from '@/components/fields/TextField';
 import { Footnote } from '@/components/Footnote';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
-import { hasErrorCode } from '@/domain/account/requestFailure';
+import { ScreenIntroduction } from '@/components/ScreenIntroduction';
+import { describeRequestFailure, hasErrorCode } from '@/domain/account/requestFailure';
 import { emailFormSchema, INVALID_EMAIL_MESSAGE } from '@/domain/account/signIn';
 import { useAccount } from '@/stores/useAccount';
 import { useServices } from '@/stores/useServices';
-
-import { SignInIntroduction } from './components/SignInIntroduction';
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
@@ -72,10 +71,10 @@ export function SignInScreen(): ReactElement {
         />
       }
     >
-      <SignInIntroduction title="What’s your email?">
+      <ScreenIntroduction title="What’s your email?">
         We’ll send you a 6-digit code. If you’re new, that also creates your account.
-      </SignInIntroduction>
-      {hasFailed && <RequestFailureNotice error={codeRequest.error} />}
+      </ScreenIntroduction>
+      {hasFailed && <FailureNotice {...describeRequestFailure(codeRequest.error)} />}
       <Card>
         <TextField
           control={control}

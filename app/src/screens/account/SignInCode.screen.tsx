@@ -4,7 +4,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RequestFailureNotice } from '@/components/account/RequestFailureNotice';
+import { FailureNotice } from '@/components/account/FailureNotice';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -13,13 +13,17 @@ import { Field } from '@/components/fields/Field';
 import { Footnote } from '@/components/Footnote';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
+import { ScreenIntroduction } from '@/components/ScreenIntroduction';
 import { Text } from '@/components/Text';
-import { describeLockout, hasErrorCode } from '@/domain/account/requestFailure';
+import {
+  describeLockout,
+  describeRequestFailure,
+  hasErrorCode,
+} from '@/domain/account/requestFailure';
 import { CODE_LENGTH, RESEND_DELAY_SECONDS } from '@/domain/account/signIn';
 import { useServices } from '@/stores/useServices';
 
 import { CodeInput } from './components/CodeInput';
-import { SignInIntroduction } from './components/SignInIntroduction';
 import { useCountdown } from './hooks/useCountdown';
 
 const FIELD_LABEL = 'Sign-in code';
@@ -68,7 +72,7 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
   }
 
   function changeCode(text: string): void {
-    // `isPending` alone would not do: it stays true for one render after `showError` clears the code.
+    // `isPending` stays true for one render after `showError` clears `code`.
     const isBeingVerified = verification.isPending && code.length === CODE_LENGTH;
     if (text === code || isBeingVerified) return;
     setCode(text);
@@ -115,10 +119,10 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
         />
       }
     >
-      <SignInIntroduction title="Check your email">
+      <ScreenIntroduction title="Check your email">
         We sent a code to <Text variant="label">{email}</Text>. It works for 10 minutes.
-      </SignInIntroduction>
-      {requestError && <RequestFailureNotice error={requestError} />}
+      </ScreenIntroduction>
+      {requestError && <FailureNotice {...describeRequestFailure(requestError)} />}
       <Card>
         <Field label={FIELD_LABEL} errorMessage={fieldError}>
           <CodeInput

@@ -5,27 +5,29 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
+import { FailureNotice } from '@/components/account/FailureNotice';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useConfirm } from '@/components/feedback/DialogProvider';
 import { useShowToast } from '@/components/feedback/useShowToast';
 import { useSinglePress } from '@/components/feedback/useSinglePress';
+import { Footnote } from '@/components/Footnote';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
+import { ScreenIntroduction } from '@/components/ScreenIntroduction';
+import { describeBackupFailure } from '@/domain/backup/backupFailure';
 import { MIN_PASSPHRASE_LENGTH, newPassphraseFormSchema } from '@/domain/backup/passphrase';
 import { useServices } from '@/stores/useServices';
 import { useSnapshot } from '@/stores/useSnapshot';
 
-import { BackupFailureNotice } from './components/BackupFailureNotice';
 import { PassphraseField } from './components/PassphraseField';
 import { StatusCard } from './components/StatusCard';
 import { useAccountChangeWarning, useConfirmAccountChange } from './hooks/useConfirmAccountChange';
 
-/** By the name of the backup service's method. */
+/** Keyed by the name of the backup service's method. */
 const MODE_TEXTS = {
   create: {
     header: 'Set up backup',
@@ -112,7 +114,7 @@ export function BackupPassphraseScreen({
         />
       }
     >
-      {upload.isError && <BackupFailureNotice error={upload.error} />}
+      {upload.isError && <FailureNotice {...describeBackupFailure(upload.error)} />}
       {upload.isPending ? (
         <StatusCard
           icon={CloudUpload}
@@ -121,12 +123,7 @@ export function BackupPassphraseScreen({
           progress={progress}
         />
       ) : (
-        <View className="gap-1 px-1 py-2">
-          <Text variant="title" role="heading">
-            Choose a passphrase
-          </Text>
-          <Text className="text-muted">{texts.introduction}</Text>
-        </View>
+        <ScreenIntroduction title="Choose a passphrase">{texts.introduction}</ScreenIntroduction>
       )}
       <Notice
         icon={KeyRound}
@@ -155,6 +152,9 @@ export function BackupPassphraseScreen({
           onSubmitEditing={submit}
         />
       </Card>
+      {mode === 'changePassphrase' && (
+        <Footnote>Lost a phone? Sign it out too, under Account in Settings.</Footnote>
+      )}
     </Screen>
   );
 }

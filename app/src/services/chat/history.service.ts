@@ -7,7 +7,7 @@ import type { ChatDependencies } from './chatDependencies';
 
 export const HISTORY_PAGE_SIZE = 50;
 
-/** Keeps the phone's copy of the conversation in step with the server. */
+/** Synchronizes the phone's copy of the conversation with the server. */
 export interface HistoryService {
   /** Stores acknowledged messages and removes them from the outbox. */
   saveMessages(messages: readonly Message[]): void;

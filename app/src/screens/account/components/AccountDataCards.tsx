@@ -8,19 +8,15 @@ import { DetailCard } from '@/components/DetailCard';
 import { useConfirm } from '@/components/feedback/DialogProvider';
 import { useShowToast } from '@/components/feedback/useShowToast';
 import { Text } from '@/components/Text';
-import { describeRequestFailure } from '@/domain/account/requestFailure';
 import { useServices } from '@/stores/useServices';
+
+import { useShowRequestFailure } from '../hooks/useShowRequestFailure';
 
 export function AccountDataCards(): ReactElement {
   const services = useServices();
   const confirm = useConfirm();
   const showToast = useShowToast();
-
-  function showFailure(title: string, error: Error): void {
-    const failure = describeRequestFailure(error);
-    const body = `${failure.title}. ${failure.body}`;
-    void confirm({ title, body, confirmLabel: 'OK', cancelLabel: null });
-  }
+  const showFailure = useShowRequestFailure();
 
   const dataExport = useMutation({
     mutationFn: services.account.exportData,

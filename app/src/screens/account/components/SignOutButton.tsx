@@ -5,21 +5,22 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/feedback/DialogProvider';
 import { useShowToast } from '@/components/feedback/useShowToast';
-import { describeRequestFailure } from '@/domain/account/requestFailure';
 import { formatCount } from '@/domain/text/formatCount';
 import { useBackupLink } from '@/stores/useBackupLink';
 import { useServices } from '@/stores/useServices';
+
+import { useShowRequestFailure } from '../hooks/useShowRequestFailure';
 
 export function SignOutButton(): ReactElement {
   const { account, database } = useServices();
   const { activeLink } = useBackupLink();
   const confirm = useConfirm();
+  const showFailure = useShowRequestFailure();
   const showToast = useShowToast();
   const signOut = useMutation({
     mutationFn: account.signOut,
     onSuccess: () => showToast('Signed out'),
-    onError: (error) =>
-      void confirm({ ...describeRequestFailure(error), confirmLabel: 'OK', cancelLabel: null }),
+    onError: (error) => showFailure('You’re still signed in', error),
   });
 
   async function confirmSignOut(): Promise<void> {

@@ -13,6 +13,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import { FailureNotice } from '@/components/account/FailureNotice';
 import { Button } from '@/components/Button';
 import { useShowToast } from '@/components/feedback/useShowToast';
 import { Footnote } from '@/components/Footnote';
@@ -22,6 +23,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { ProLockCard } from '@/components/pro/ProLockCard';
 import { isBackupError } from '@/domain/backup/backupError';
+import { describeBackupFailure } from '@/domain/backup/backupFailure';
 import { getSyncState, type BackupLink, type SyncState } from '@/domain/backup/backupLink';
 import { formatByteCount } from '@/domain/backup/bytes';
 import { useAccount } from '@/stores/useAccount';
@@ -32,7 +34,6 @@ import { useSnapshot } from '@/stores/useSnapshot';
 
 import { useDeleteBackup } from '../hooks/useDeleteBackup';
 import { useTurnOffBackup } from '../hooks/useTurnOffBackup';
-import { BackupFailureNotice } from './BackupFailureNotice';
 import { BACKUP_TITLE } from './InactiveBackup';
 import { StatusCard } from './StatusCard';
 
@@ -109,7 +110,7 @@ export function ActiveBackup({ link }: { link: BackupLink }): ReactElement {
         progress={progress}
       />
       {syncError && (
-        <BackupFailureNotice error={syncError}>
+        <FailureNotice {...describeBackupFailure(syncError)}>
           {isPro && isBackupError(syncError, 'damagedArchive') && (
             <Button
               isCompact
@@ -118,7 +119,7 @@ export function ActiveBackup({ link }: { link: BackupLink }): ReactElement {
               onPress={() => navigation.navigate('BackupPassphrase', { mode: 'replace' })}
             />
           )}
-        </BackupFailureNotice>
+        </FailureNotice>
       )}
       {!isPro && !isRestoreUnfinished && (
         <ProLockCard

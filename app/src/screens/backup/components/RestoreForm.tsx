@@ -6,14 +6,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { FailureNotice } from '@/components/account/FailureNotice';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useShowToast } from '@/components/feedback/useShowToast';
 import { Footnote } from '@/components/Footnote';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
+import { formatFailure } from '@/domain/account/requestFailure';
 import { isBackupError } from '@/domain/backup/backupError';
-import { BACKUP_PROBLEM_TEXTS } from '@/domain/backup/backupFailure';
+import { describeBackupFailure } from '@/domain/backup/backupFailure';
 import type { ArchiveInfo } from '@/domain/backup/backupLink';
 import { passphraseFormSchema } from '@/domain/backup/passphrase';
 import { useServices } from '@/stores/useServices';
@@ -21,7 +23,6 @@ import { useSnapshot } from '@/stores/useSnapshot';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { useConfirmAccountChange } from '../hooks/useConfirmAccountChange';
-import { BackupFailureNotice } from './BackupFailureNotice';
 import { FoundBackupCard } from './FoundBackupCard';
 import { PassphraseField } from './PassphraseField';
 
@@ -30,7 +31,7 @@ export const RESTORE_TITLE = 'Restore backup';
 interface RestoreFormProps {
   archive: ArchiveInfo;
   footnote: string;
-  /** The way forward without the passphrase. */
+  /** The action for a forgotten passphrase. */
   children: ReactNode;
   onRestored?(): void;
 }
@@ -58,9 +59,9 @@ export function RestoreForm({
     onSuccess: () => showToast('Your record is restored'),
     onError(error) {
       if (!navigation.isFocused()) showToast('The restore didn’t finish');
-      if (!isBackupError(error, 'wrongPassphrase')) return;
-      const { title, body } = BACKUP_PROBLEM_TEXTS.wrongPassphrase;
-      setError('passphrase', { message: `${title}. ${body}` });
+      if (isBackupError(error, 'wrongPassphrase')) {
+        setError('passphrase', { message: formatFailure(describeBackupFailure(error)) });
+      }
     },
   });
   const hasFailed = restore.isError && !isBackupError(restore.error, 'wrongPassphrase');
@@ -84,7 +85,7 @@ export function RestoreForm({
         />
       }
     >
-      {hasFailed && <BackupFailureNotice error={restore.error} />}
+      {hasFailed && <FailureNotice {...describeBackupFailure(restore.error)} />}
       {showsArchive && (
         <FoundBackupCard archive={archive} progress={restore.isPending ? progress : null} />
       )}

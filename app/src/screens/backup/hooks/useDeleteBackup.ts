@@ -1,7 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useConfirm } from '@/components/feedback/DialogProvider';
+import { useShowMessage } from '@/components/feedback/useShowMessage';
 import { useShowToast } from '@/components/feedback/useShowToast';
+import { formatFailure } from '@/domain/account/requestFailure';
 import { describeBackupFailure } from '@/domain/backup/backupFailure';
 import { useServices } from '@/stores/useServices';
 
@@ -10,6 +12,7 @@ export function useDeleteBackup(): () => Promise<void> {
   const { backup } = useServices();
   const confirm = useConfirm();
   const queryClient = useQueryClient();
+  const showMessage = useShowMessage();
   const showToast = useShowToast();
   const deletion = useMutation({
     mutationFn: backup.deleteBackup,
@@ -17,15 +20,11 @@ export function useDeleteBackup(): () => Promise<void> {
       queryClient.setQueriesData({ queryKey: ['archiveInfo'] }, null);
       showToast('Backup deleted');
     },
-    onError(error) {
-      const { title, body } = describeBackupFailure(error);
-      void confirm({
+    onError: (error) =>
+      showMessage({
         title: 'We couldn’t confirm the deletion',
-        body: `${title}. ${body}`,
-        confirmLabel: 'OK',
-        cancelLabel: null,
-      });
-    },
+        body: formatFailure(describeBackupFailure(error)),
+      }),
   });
 
   return async () => {

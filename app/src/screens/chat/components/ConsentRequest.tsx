@@ -10,7 +10,7 @@ import { Footnote } from '@/components/Footnote';
 import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
+import { ScreenIntroduction } from '@/components/ScreenIntroduction';
 import type { Account } from '@/domain/account/account';
 import { useServices } from '@/stores/useServices';
 
@@ -30,13 +30,10 @@ export function ConsentRequest({ account }: { account: Account }): ReactElement 
 
   return (
     <Screen header={<ChatHeader />} footer={<Button label="I agree" onPress={giveConsent} />}>
-      <Text variant="title" role="heading" className="px-1 pt-2">
-        Before you write
-      </Text>
-      <Text className="px-1 pb-1 text-muted">
+      <ScreenIntroduction title="Before you write">
         Do you agree to the clinical team reading and storing your messages, including any health
         details in them?
-      </Text>
+      </ScreenIntroduction>
       <ListGroup>
         <ListRow
           icon={Stethoscope}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useConfirm } from '@/components/feedback/DialogProvider';
 import { useRunWrite } from '@/components/feedback/useRunWrite';
+import { useShowMessage } from '@/components/feedback/useShowMessage';
 import { formatResultsSummary } from '@/domain/chat/resultsSummary';
 import { useProfile } from '@/stores/useProfile';
 import { useServices } from '@/stores/useServices';
@@ -18,7 +18,7 @@ export interface Draft {
 export function useDraft({ onSent }: { onSent(): void }): Draft {
   const { chat, database, dateFormatter, haptics } = useServices();
   const { units } = useProfile();
-  const confirm = useConfirm();
+  const showMessage = useShowMessage();
   const runWrite = useRunWrite();
   const [text, setVisibleText] = useState(database.chatDraft.getSnapshot);
 
@@ -27,7 +27,7 @@ export function useDraft({ onSent }: { onSent(): void }): Draft {
     try {
       database.chatDraft.setValue(newText);
     } catch (error) {
-      // Typing goes on. Sending reports the storage failure.
+      // The input stays editable. `send` reports the storage failure.
       console.warn('Storing the draft failed', error);
     }
   }
@@ -43,11 +43,9 @@ export function useDraft({ onSent }: { onSent(): void }): Draft {
         dateFormatter,
       );
       if (summary === null) {
-        void confirm({
+        showMessage({
           title: 'No results to share yet',
           body: 'Add a measurement in Track or save a score in Tools, then try again.',
-          confirmLabel: 'OK',
-          cancelLabel: null,
         });
       } else if (!text.includes(summary)) {
         setText(`${text.trim()}\n\n${summary}`.trim());

@@ -40,7 +40,7 @@ export function LibraryOverview(): ReactElement {
         drawing={VoiceDrawing}
         tone="blue"
         title="Common questions"
-        description={`${FAQ_ITEMS.length} short answers to read or listen to`}
+        description={`${FAQ_ITEMS.length} answers to read or hear`}
         onPress={() => navigation.navigate('Faq', {})}
       />
       <ListGroup>
@@ -52,7 +52,7 @@ export function LibraryOverview(): ReactElement {
         drawing={CookingPotDrawing}
         tone="orange"
         title="Recipes"
-        description="Liver-friendly meals to cook at home"
+        description="Liver-friendly meals"
         onPress={() => navigation.navigate('Recipes')}
       />
       <HouseAdCard />

@@ -40,7 +40,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
         <EmptyState
           icon={SearchX}
           title="Nothing found"
-          body="Try another word, such as “ALT”, “coffee” or “scan”."
+          body="Try one word, such as ALT, coffee or scan."
         >
           <Button
             label="See common questions"

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { useConfirm } from '@/components/feedback/DialogProvider';
+import { useShowMessage } from '@/components/feedback/useShowMessage';
 import type { FaqItem } from '@/domain/learn/faq';
 import { useServices } from '@/stores/useServices';
 import { useSnapshot } from '@/stores/useSnapshot';
@@ -26,7 +26,7 @@ export interface VoiceAnswers {
 /** Stops speech when the screen loses focus, and opens Pro at the daily limit. */
 export function useVoiceAnswers(): VoiceAnswers {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const showMessage = useShowMessage();
   const { voiceAnswers } = useServices().learn;
   useFocusEffect(useCallback(() => voiceAnswers.stopAnswer, [voiceAnswers]));
 
@@ -39,7 +39,7 @@ export function useVoiceAnswers(): VoiceAnswers {
       if (outcome === 'limitReached') {
         navigation.navigate('Pro');
       } else if (outcome !== 'ended') {
-        await confirm({ ...FAILURE_TEXTS[outcome], confirmLabel: 'OK', cancelLabel: null });
+        showMessage(FAILURE_TEXTS[outcome]);
       }
     },
   };

@@ -1,19 +1,18 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAnnounce } from '@/components/feedback/useAnnounce';
-import { Notice } from '@/components/Notice';
-import { describeBackupFailure } from '@/domain/backup/backupFailure';
+import type { FailureText } from '@/domain/account/requestFailure';
 
-export function BackupFailureNotice({
-  error,
-  children,
-}: {
-  error: unknown;
+import { useAnnounce } from '../feedback/useAnnounce';
+import { Notice } from '../Notice';
+
+interface FailureNoticeProps extends FailureText {
   /** Compact buttons. */
   children?: ReactNode;
-}): ReactElement {
-  const { title, body } = describeBackupFailure(error);
+}
+
+/** A notice that screen readers announce. */
+export function FailureNotice({ title, body, children }: FailureNoticeProps): ReactElement {
   const announce = useAnnounce();
   useEffect(() => announce(title), [announce, title]);
   return (

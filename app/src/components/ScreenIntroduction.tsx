@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/Text';
+import { Text } from './Text';
 
-export function SignInIntroduction({
+/** The question or instruction that leads a form. */
+export function ScreenIntroduction({
   title,
   children,
 }: {
