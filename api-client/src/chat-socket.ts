@@ -17,9 +17,10 @@ import type {
 } from './types';
 
 const REFUSAL_RETRY_DELAY_MS = 3_000;
+const MAX_RESYNC_DELAY_MS = 5_000;
 
 export interface ConnectionEvents {
-  /** Fetch what was missed: events are not replayed after a reconnection. */
+  /** Fetch what was missed. Also fires on a connected socket, after the server has lost events. */
   connect: () => void;
   /** The connection was lost, or an attempt failed. The socket keeps trying by itself. */
   offline: () => void;
@@ -112,13 +113,29 @@ function createSocket({ baseUrl, getToken }: ClientOptions): Socket {
 }
 
 function manageConnection<Events>(socket: Socket): ChatSocket<Events> {
+  const connectListeners = new Set<() => void>();
   const offlineListeners = new Set<() => void>();
   const unauthorizedListeners = new Set<() => void>();
+  const listenersByName: Partial<Record<string, Set<() => void>>> = {
+    connect: connectListeners,
+    offline: offlineListeners,
+    unauthorized: unauthorizedListeners,
+  };
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let resyncTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const notifyConnect = (): void => connectListeners.forEach((listener) => listener());
+  socket.on('connect', notifyConnect);
+  socket.on('resync', () => {
+    // Every client receives this event at once, so a random delay spreads their requests.
+    clearTimeout(resyncTimer);
+    resyncTimer = setTimeout(notifyConnect, Math.random() * MAX_RESYNC_DELAY_MS);
+  });
 
   // socket.io-client retries after network failures, but not after the server refuses or ends a
   // connection. In those cases `socket.active` is false.
   socket.on('disconnect', (reason) => {
+    clearTimeout(resyncTimer);
     if (reason === 'io client disconnect') {
       return;
     }
@@ -152,8 +169,8 @@ function manageConnection<Events>(socket: Socket): ChatSocket<Events> {
     isConnected: () => socket.connected,
     subscribe(name: string, listener) {
       const callback = listener as () => void;
-      if (name === 'offline' || name === 'unauthorized') {
-        const listeners = name === 'offline' ? offlineListeners : unauthorizedListeners;
+      const listeners = listenersByName[name];
+      if (listeners !== undefined) {
         listeners.add(callback);
         return () => void listeners.delete(callback);
       }

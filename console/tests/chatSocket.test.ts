@@ -75,3 +75,33 @@ test('a getToken that rejects after a reconnection leaves the new connection ope
 
   expect(webSocket.close).not.toHaveBeenCalled();
 });
+
+/** Returns the `connect` listener of a connected socket that has just received `resync`. */
+async function receiveResync(): Promise<() => void> {
+  const socket = createPatientSocket({ baseUrl: 'https://api.example', getToken: () => 'token' });
+  socket.connect();
+  currentWebSocket.completeHandshake();
+  currentWebSocket.onmessage?.({ data: '40{"sid":"b"}' });
+  await vi.advanceTimersByTimeAsync(0);
+  const listener = vi.fn();
+  socket.subscribe('connect', listener);
+  currentWebSocket.onmessage?.({ data: '42["resync",{}]' });
+  return listener;
+}
+
+test('resync notifies the connect listeners within 5 seconds', async () => {
+  const listener = await receiveResync();
+
+  await vi.advanceTimersByTimeAsync(5_000);
+
+  expect(listener).toHaveBeenCalledOnce();
+});
+
+test('a disconnection cancels a pending resync', async () => {
+  const listener = await receiveResync();
+
+  currentWebSocket.onclose?.();
+  await vi.advanceTimersByTimeAsync(5_000);
+
+  expect(listener).not.toHaveBeenCalled();
+});

@@ -16,6 +16,7 @@ from tests.support.clients import Clinician, Patient
 from tests.support.driver import Driver
 from tests.support.fakes import FakeClock, FakeMailSender
 from tests.support.servers import reserve_refusing_port, run_server_thread
+from tests.support.smtp import Inbox, run_smtp_server
 
 StartServer = Callable[..., Awaitable[Driver]]
 
@@ -147,3 +148,9 @@ async def thread_id(patient: Patient) -> str:
 def refusing_port() -> Iterator[int]:
     with reserve_refusing_port() as reserved_socket:
         yield reserved_socket.getsockname()[1]
+
+
+@pytest.fixture
+async def inbox() -> AsyncIterator[Inbox]:
+    async with run_smtp_server(Inbox()) as inbox:
+        yield inbox

@@ -1,19 +1,13 @@
 import asyncio
-import os
 from contextlib import AsyncExitStack
-
-import pytest
 
 from sorrel.context import Context
 from tests.conftest import StartServer
 from tests.support.clients import Clinician, Patient
 from tests.support.driver import Driver
 from tests.support.fakes import FakeMailSender
+from tests.support.redis import requires_redis
 from tests.support.servers import run_server_process
-
-REDIS_URL = os.environ.get("REDIS_URL", "")
-
-requires_redis = pytest.mark.skipif(not REDIS_URL, reason="REDIS_URL is not set")
 
 
 @requires_redis

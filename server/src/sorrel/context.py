@@ -26,7 +26,9 @@ def create_context(
 ) -> Context:
     return Context(
         settings=settings,
-        database=Database(settings.database_url, settings.database_pool_size),
+        database=Database(
+            settings.database_url, settings.database_pool_size, settings.database_timeout_seconds
+        ),
         keyring=Keyring(settings),
         mail_sender=mail_sender or SmtpMailSender(settings),
         clock=clock,

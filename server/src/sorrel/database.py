@@ -1,30 +1,32 @@
 """Connections to PostgreSQL."""
 
 import asyncio
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+import socket
+from collections.abc import AsyncIterator, Iterator
+from contextlib import (
+    AbstractAsyncContextManager,
+    AsyncExitStack,
+    asynccontextmanager,
+    contextmanager,
+    suppress,
+)
 from typing import Any
 
 import psycopg
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import OperationalError
-from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-# Each timeout is below the clients' 10 seconds, so that they receive an error response.
-POOL_TIMEOUT_SECONDS = 4
-CONNECTION_OPTIONS: dict[str, Any] = {
-    "connect_timeout": 4,
-    "tcp_user_timeout": 5000,
-    "options": "-c statement_timeout=5000",
-}
+# Lets PostgreSQL report its own statement timeout, after which the connection stays usable.
+ABORT_MARGIN_SECONDS = 0.5
 
 
-class PoolTimeoutError(Exception):
-    """No connection became free within POOL_TIMEOUT_SECONDS."""
+class ConnectionTimeoutError(Exception):
+    pass
 
 
-DATABASE_UNAVAILABLE_ERRORS = (psycopg.OperationalError, OperationalError, PoolTimeoutError)
+DATABASE_UNAVAILABLE_ERRORS = (psycopg.OperationalError, OperationalError, ConnectionTimeoutError)
 
 
 def build_engine_url(database_url: str) -> URL:
@@ -32,16 +34,45 @@ def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-class Database:
-    """A connection pool. It opens no connection until the first query."""
+def build_session_options(timeout_seconds: float) -> str:
+    timeout_ms = round(timeout_seconds * 1000)
+    # PostgreSQL would otherwise keep the locks of an unreachable client until TCP gives up.
+    idle_timeout_ms = round((timeout_seconds + 2 * ABORT_MARGIN_SECONDS) * 1000)
+    return (
+        f"-c statement_timeout={timeout_ms}"
+        f" -c idle_in_transaction_session_timeout={idle_timeout_ms}"
+    )
 
-    def __init__(self, database_url: str, pool_size: int) -> None:
+
+def abort_connection(connection: psycopg.AsyncConnection) -> None:
+    """Make the pending operation raise OperationalError at once.
+
+    Cancelling its task instead makes psycopg wait up to 10 more seconds for PostgreSQL.
+    """
+    with (
+        suppress(psycopg.OperationalError, OSError),
+        socket.socket(fileno=socket.dup(connection.fileno())) as duplicate,
+    ):
+        duplicate.shutdown(socket.SHUT_RDWR)
+
+
+class Database:
+    """A connection pool. It opens no connection until the first query.
+
+    `timeout_seconds` limits the wait for a connection, and then again its use.
+    """
+
+    def __init__(self, database_url: str, pool_size: int, timeout_seconds: float) -> None:
         self._database_url = database_url
+        self._timeout_seconds = timeout_seconds
+        self._connection_options: dict[str, Any] = {
+            "options": build_session_options(timeout_seconds)
+        }
         self._engine = create_async_engine(
             build_engine_url(database_url),
             pool_size=pool_size,
             max_overflow=0,
-            connect_args=CONNECTION_OPTIONS,
+            connect_args=self._connection_options,
             hide_parameters=True,
         )
         self._autocommit_engine = self._engine.execution_options(isolation_level="AUTOCOMMIT")
@@ -50,38 +81,55 @@ class Database:
         self._pool_semaphore = asyncio.Semaphore(pool_size)
 
     @asynccontextmanager
-    async def _reserve_connection(self) -> AsyncIterator[None]:
+    async def _limit_wait(self) -> AsyncIterator[None]:
         try:
-            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
-                await self._pool_semaphore.acquire()
+            async with asyncio.timeout(self._timeout_seconds):
+                yield
         except TimeoutError:
-            raise PoolTimeoutError from None
+            message = f"No connection was available within {self._timeout_seconds:g} seconds."
+            raise ConnectionTimeoutError(message) from None
+
+    @contextmanager
+    def abort_on_timeout(self, connection: psycopg.AsyncConnection) -> Iterator[None]:
+        """TCP timeouts don't detect a frozen server or proxy, whose kernel still acknowledges."""
+        timer = asyncio.get_running_loop().call_later(
+            self._timeout_seconds + ABORT_MARGIN_SECONDS, abort_connection, connection
+        )
         try:
             yield
         finally:
-            self._pool_semaphore.release()
+            timer.cancel()
+
+    @asynccontextmanager
+    async def _check_out_connection(self, engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
+        async with AsyncExitStack() as stack:
+            async with self._limit_wait():
+                await stack.enter_async_context(self._pool_semaphore)
+                connection = await stack.enter_async_context(engine.connect())
+            driver_connection: Any = (await connection.get_raw_connection()).driver_connection
+            with self.abort_on_timeout(driver_connection):
+                yield connection
 
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
         """Commit when the block ends, or roll back when it raises."""
         async with (
-            self._reserve_connection(),
-            AsyncSession(self._engine, expire_on_commit=False) as session,
+            self._check_out_connection(self._engine) as connection,
+            AsyncSession(connection, expire_on_commit=False) as session,
             session.begin(),
         ):
             yield session
 
-    @asynccontextmanager
-    async def connect_autocommit(self) -> AsyncIterator[AsyncConnection]:
+    def connect_autocommit(self) -> AbstractAsyncContextManager[AsyncConnection]:
         """For a single statement: saves the round trips of BEGIN and COMMIT."""
-        async with self._reserve_connection(), self._autocommit_engine.connect() as connection:
-            yield connection
+        return self._check_out_connection(self._autocommit_engine)
 
     async def connect_unpooled(self) -> psycopg.AsyncConnection:
         """For LISTEN, which occupies its connection indefinitely."""
-        return await psycopg.AsyncConnection.connect(
-            self._database_url, autocommit=True, **CONNECTION_OPTIONS
-        )
+        async with self._limit_wait():
+            return await psycopg.AsyncConnection.connect(
+                self._database_url, autocommit=True, **self._connection_options
+            )
 
     async def close(self) -> None:
         await self._engine.dispose()

@@ -9,8 +9,6 @@ import aiosmtplib
 
 from sorrel.settings import Settings
 
-SEND_TIMEOUT_SECONDS = 8
-
 
 class MailDeliveryError(Exception):
     """Its message never contains the recipient, so it is safe to log."""
@@ -38,7 +36,7 @@ class SmtpMailSender:
         password = settings.smtp_password.get_secret_value() if settings.smtp_password else None
         try:
             # aiosmtplib's own timeout applies to each SMTP command, not to the whole exchange.
-            async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
+            async with asyncio.timeout(settings.smtp_timeout_seconds):
                 await aiosmtplib.send(
                     message,
                     recipients=[recipient],

@@ -22,7 +22,10 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     database_pool_size: PositiveInt = 10
+    # The default timeouts let a request fail within the clients' own timeout of 10 seconds.
+    database_timeout_seconds: PositiveFloat = 4
     redis_url: str | None = Field(default=None, pattern=r"^(rediss?|unix)://", repr=False)
+    redis_timeout_seconds: PositiveFloat = 2
 
     token_secret: Secret
     email_hash_secret: Secret
@@ -33,6 +36,7 @@ class Settings(DatabaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
+    smtp_timeout_seconds: PositiveFloat = 8
     mail_from: str
 
     backup_directory: Path

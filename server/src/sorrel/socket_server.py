@@ -3,15 +3,15 @@
 from collections.abc import Mapping
 from functools import partial
 
-from socketio import AsyncRedisManager, AsyncServer
+from socketio import AsyncServer
 from sqlalchemy import make_url
 
+from sorrel.redis_manager import RedisManager
 from sorrel.settings import Settings
 
 # 4,000 characters take 48,000 bytes when each is escaped as a surrogate pair. The margin lets an
 # overlong message get an error acknowledgement; a larger frame closes the socket.
 MAX_FRAME_BYTES = 256 * 1024
-REDIS_TIMEOUT_SECONDS = 1
 
 
 def is_origin_allowed(
@@ -28,25 +28,18 @@ def remove_default_port(host: str) -> str:
     return host.removesuffix(":443").removesuffix(":80")
 
 
-def create_redis_manager(redis_url: str, database_url: str) -> AsyncRedisManager:
-    return AsyncRedisManager(
-        redis_url,
-        # Channels span all databases of a Redis server, which other deployments may share.
-        channel=f"sorrel:{make_url(database_url).database}",
-        redis_options={
-            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-            "socket_timeout": REDIS_TIMEOUT_SECONDS,
-        },
-    )
+def create_redis_manager(settings: Settings) -> RedisManager | None:
+    if settings.redis_url is None:
+        return None
+    # Channels span all databases of a Redis server, which other deployments may share.
+    channel = f"sorrel:{make_url(settings.database_url).database}"
+    return RedisManager(settings.redis_url, channel, settings.redis_timeout_seconds)
 
 
 def create_socket_server(settings: Settings) -> AsyncServer:
-    redis_url = settings.redis_url
     return AsyncServer(
         async_mode="asgi",
-        client_manager=create_redis_manager(redis_url, settings.database_url)
-        if redis_url
-        else None,
+        client_manager=create_redis_manager(settings),
         # Polling would need sticky sessions with several processes.
         transports=["websocket"],
         cors_allowed_origins=partial(is_origin_allowed, settings.allowed_origins),

@@ -17,6 +17,8 @@ from tests.support.waiting import wait_until
 
 HOST = "127.0.0.1"
 PROCESS_TIMEOUT_SECONDS = 60
+# Without cached bytecode, a process spends most of its start compiling its dependencies.
+BYTECODE_ENVIRONMENT = {"PYTHONDONTWRITEBYTECODE": ""}
 
 
 @asynccontextmanager
@@ -46,7 +48,7 @@ async def run_server_process(
     process = await asyncio.create_subprocess_exec(
         *(sys.executable, "-m", "dev", "--port", "0", *options),
         cwd=SERVER_DIRECTORY,
-        env={**os.environ, **environment},
+        env={**os.environ, **BYTECODE_ENVIRONMENT, **environment},
         stdout=asyncio.subprocess.PIPE,
     )
     try:

@@ -3,7 +3,7 @@
 import asyncio
 import time
 
-from sqlalchemy import func, select, text
+from sqlalchemy import func, select, table, text
 from sqlmodel import SQLModel
 
 from sorrel.context import Context
@@ -32,15 +32,20 @@ async def dump_database(context: Context) -> str:
     return "\n".join(repr(value) for result in results for row in result for value in row)
 
 
-async def wait_for_blocked_statements(context: Context, statement_count: int) -> None:
-    """Return once `statement_count` statements on this database are waiting for a lock."""
-    count_blocked = text(
-        "SELECT count(*) FROM pg_stat_activity"
-        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+async def wait_for_backends(context: Context, sql_condition: str, backend_count: int) -> None:
+    """Return once `backend_count` of this database's pg_stat_activity rows match."""
+    count_backends = (
+        select(func.count())
+        .select_from(table("pg_stat_activity"))
+        .where(text("datname = current_database()"), text(sql_condition))
     )
-    async with (
-        asyncio.timeout(WAIT_TIMEOUT_SECONDS),
-        context.database.connect_autocommit() as connection,
-    ):
-        while await connection.scalar(count_blocked) < statement_count:  # noqa: ASYNC110
+    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
+        while True:
+            async with context.database.connect_autocommit() as connection:
+                if (await connection.execute(count_backends)).scalar_one() >= backend_count:
+                    return
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+
+async def wait_for_blocked_statements(context: Context, statement_count: int) -> None:
+    await wait_for_backends(context, "wait_event_type = 'Lock'", statement_count)

@@ -10,7 +10,7 @@ from sorrel.context import Context
 
 logger = logging.getLogger(__name__)
 
-RECONNECT_DELAY_SECONDS = 2
+RECONNECT_DELAY_SECONDS = 1
 
 
 class SocketRegistry:
@@ -42,9 +42,12 @@ class SocketRegistry:
     async def _listen_for_revocations(self) -> None:
         # NOTIFY reaches every process without Redis, also from an operator command.
         interval_seconds = self._context.settings.session_check_interval_seconds
-        async with await self._context.database.connect_unpooled() as connection:
-            await connection.execute(f"LISTEN {REVOCATION_CHANNEL}")
+        database = self._context.database
+        async with await database.connect_unpooled() as connection:
             while True:
+                # Repeating LISTEN has no effect, except that it detects a silent connection.
+                with database.abort_on_timeout(connection):
+                    await connection.execute(f"LISTEN {REVOCATION_CHANNEL}")
                 # The full check finds expired sessions, and revocations missed while offline.
                 await self._disconnect_ended_sessions(account_id=None)
                 async for notification in connection.notifies(timeout=interval_seconds):

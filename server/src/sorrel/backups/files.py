@@ -27,9 +27,13 @@ class ArchiveFile:
     size_bytes: int
 
 
-def build_storage_error(error: OSError) -> ApiError:
+class StorageError(ApiError):
+    pass
+
+
+def build_storage_error(error: OSError) -> StorageError:
     logger.error("BACKUP_DIRECTORY is unusable: %s", error.strerror)
-    return ApiError(ErrorCode.STORAGE_UNAVAILABLE, "The backup storage is full or unavailable.")
+    return StorageError(ErrorCode.STORAGE_UNAVAILABLE, "The backup storage is full or unavailable.")
 
 
 def open_private_file(path: str, flags: int) -> int:

@@ -9,12 +9,18 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sorrel.accounts.models import Account
-from sorrel.backups.files import open_archive, read_and_close, remove_file, write_archive
+from sorrel.backups.files import (
+    StorageError,
+    open_archive,
+    read_and_close,
+    remove_file,
+    write_archive,
+)
 from sorrel.backups.models import Backup
 from sorrel.backups.schemas import BackupInfo
 from sorrel.context import Context
 from sorrel.errors import ApiError, ErrorCode
-from sorrel.rate_limits.service import Quota, consume_quota
+from sorrel.rate_limits.service import Quota, consume_quota, refund_quota
 
 QUOTA_WINDOW = timedelta(hours=1)
 
@@ -56,9 +62,15 @@ async def upload_backup(context: Context, account_id: UUID, upload: Upload) -> B
     # This check only saves the transfer. The one in replace_backup_row decides.
     check_etag(await find_backup_info(context, account_id), upload.expected_etag)
     limit = context.settings.backup_uploads_per_hour
-    await consume_quota(context, Quota("backup uploads", str(account_id), limit, QUOTA_WINDOW))
+    quota = Quota("backup uploads", str(account_id), limit, QUOTA_WINDOW)
+    await consume_quota(context, quota)
 
-    archive = await write_archive(directory, upload.chunks)
+    try:
+        archive = await write_archive(directory, upload.chunks)
+    except StorageError:
+        # Otherwise retries while the disk is full would block uploads after it has space again.
+        await refund_quota(context, quota)
+        raise
     backup = Backup(
         account_id=account_id,
         etag=f'"{uuid4().hex}"',
