@@ -1,11 +1,10 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { toLocalDate, type LocalDate } from '@/domain/dates/localDate';
 
 import { useServices } from './useServices';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 type ClockStore = StoreApi<{ now: Date }>;
 
@@ -23,7 +22,7 @@ export function ClockProvider({ children }: { children: ReactNode }): ReactEleme
       const now = clock.getNow();
       store.setState({ now });
       clearTimeout(timeoutId);
-      const delay = MILLISECONDS_PER_MINUTE - (now.getTime() % MILLISECONDS_PER_MINUTE);
+      const delay = millisecondsInMinute - (now.getTime() % millisecondsInMinute);
       timeoutId = setTimeout(publishTime, delay);
     }
 

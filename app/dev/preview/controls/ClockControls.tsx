@@ -1,13 +1,14 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 
-import { MILLISECONDS_PER_DAY, toLocalDate, toLocalTime } from '@/domain/dates/localDate';
+import { toLocalDate, toLocalTime } from '@/domain/dates/localDate';
 
 import type { PreviewDevice } from '../previewDevice';
 
 const STEPS = [
   { label: '+10 min', milliseconds: 600_000 },
   { label: '+1 hour', milliseconds: 3_600_000 },
-  { label: '+1 day', milliseconds: MILLISECONDS_PER_DAY },
+  { label: '+1 day', milliseconds: millisecondsInDay },
 ];
 
 export function ClockControls({ device }: { device: PreviewDevice }): ReactElement {

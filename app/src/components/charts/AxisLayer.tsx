@@ -3,11 +3,10 @@ import { View } from 'react-native';
 import Svg, { Line, Text as SvgText } from 'react-native-svg';
 
 import type { AxisMark } from '@/domain/charts/chartLayout';
-import { getPlotOffset, PLOT_MARGIN, type Plot } from '@/domain/charts/plot';
+import { DATE_LABEL_ANCHORS, getPlotOffset, PLOT_MARGIN, type Plot } from '@/domain/charts/plot';
 import { useColor } from '@/theme/colors';
 
 export const DATE_AXIS_HEIGHT = 18;
-const DATE_LABEL_ANCHORS = ['start', 'middle', 'end'] as const;
 
 interface AxisLayerProps {
   plot: Plot;

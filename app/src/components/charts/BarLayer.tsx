@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getPlotHeight, getPlotOffset, PLOT_MARGIN, type Plot } from '@/domain/charts/plot';
+import {
+  getBarWidth,
+  getPlotHeight,
+  getPlotOffset,
+  PLOT_MARGIN,
+  type Plot,
+} from '@/domain/charts/plot';
 import type { ChartPoint } from '@/domain/charts/timeSeries';
 import { TONE_CLASSES, type Tone } from '@/theme/colors';
 
-const BAR_FILL_RATIO = 0.66;
 /** A period with nothing logged keeps a grey mark of this height. */
 const MIN_BAR_HEIGHT = 3;
 
@@ -19,7 +24,7 @@ export function BarLayer({
   points: ChartPoint[];
   tone: Tone;
 }): ReactElement {
-  const width = (plot.width / points.length) * BAR_FILL_RATIO;
+  const width = getBarWidth(plot, points.length);
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
       {points.map((point) => {

@@ -1,9 +1,6 @@
-import {
-  MILLISECONDS_PER_DAY,
-  type DateRange,
-  type LocalDate,
-  type LocalTime,
-} from '../dates/localDate';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import type { DateRange, LocalDate, LocalTime } from '../dates/localDate';
 import { groupItems } from '../lists/groupItems';
 import { countRangeDays } from './chartPeriod';
 
@@ -22,7 +19,7 @@ export function createPositionScale(
   range: DateRange,
 ): (date: LocalDate, time?: LocalTime) => number {
   const startTime = Date.parse(range.startDate);
-  const duration = countRangeDays(range) * MILLISECONDS_PER_DAY;
+  const duration = countRangeDays(range) * millisecondsInDay;
   return (date, time = '12:00') => (Date.parse(`${date}T${time}:00Z`) - startTime) / duration;
 }
 

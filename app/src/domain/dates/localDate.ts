@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 /** A calendar date as YYYY-MM-DD. String order is chronological order. */
@@ -16,8 +17,6 @@ export interface DateRange {
   startDate: LocalDate;
   endDate: LocalDate;
 }
-
-export const MILLISECONDS_PER_DAY = 86_400_000;
 
 function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -44,12 +43,12 @@ export function toInstant(date: LocalDate, time: LocalTime): Date {
 // Date-only strings parse as UTC, so the arithmetic below is independent of the time zone.
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** Returns a negative count when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** Returns 0 for Sunday. */

@@ -1,6 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-import { MILLISECONDS_PER_DAY } from '../dates/localDate';
 import { timestampSchema } from '../records/record';
 import { HEALTH_KINDS, type HealthKind } from './healthSample';
 
@@ -34,5 +34,5 @@ export function getReadStartTime(
   if (scope === 'full' || checkpoint === undefined) return new Date(0);
   // A checkpoint saved while the clock was ahead would exclude every new sample.
   const checkpointTime = Math.min(Date.parse(checkpoint), now.getTime());
-  return new Date(checkpointTime - OVERLAP_DAY_COUNT * MILLISECONDS_PER_DAY);
+  return new Date(checkpointTime - OVERLAP_DAY_COUNT * millisecondsInDay);
 }

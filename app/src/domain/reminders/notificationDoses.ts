@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import {
   addDays,
   toInstant,
@@ -6,7 +8,7 @@ import {
   type LocalTime,
 } from '../dates/localDate';
 
-import { MILLISECONDS_PER_MINUTE, type Dose } from './dose';
+import type { Dose } from './dose';
 import { findDose } from './doseQueries';
 import type { DeliveredNotification } from './notificationRequest';
 import type { ReminderRecords } from './reminderRecords';
@@ -17,7 +19,7 @@ const EARLY_DELIVERY_TOLERANCE_MINUTES = 60;
 /** Returns the date of the occurrence of `time` that a repeating request was delivered for. */
 function getDeliveryDate(time: LocalTime, deliveredAt: Date): LocalDate {
   const latestDueAt = new Date(
-    deliveredAt.getTime() + EARLY_DELIVERY_TOLERANCE_MINUTES * MILLISECONDS_PER_MINUTE,
+    deliveredAt.getTime() + EARLY_DELIVERY_TOLERANCE_MINUTES * millisecondsInMinute,
   );
   const date = toLocalDate(latestDueAt);
   return toInstant(date, time) <= latestDueAt ? date : addDays(date, -1);

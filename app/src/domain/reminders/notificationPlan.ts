@@ -1,7 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { toInstant, type LocalTime } from '../dates/localDate';
 
 import { createDatedRequest, listDatedAlerts, mergeAlerts, type DatedAlert } from './datedAlerts';
-import { MILLISECONDS_PER_MINUTE } from './dose';
 import { createUpcomingDoseReader, listNextDoses } from './doseQueries';
 import { createExpiryNotice } from './notificationContent';
 import type { NotificationRequest } from './notificationRequest';
@@ -66,7 +67,7 @@ function selectAlerts(alerts: DatedAlert[], capacity: number): Set<DatedAlert> {
 
 function getExpiryNoticeTime(expiresAt: Date, now: Date): Date {
   const noticeTimes = EXPIRY_NOTICE_LEAD_MINUTES.map(
-    (minutes) => new Date(expiresAt.getTime() - minutes * MILLISECONDS_PER_MINUTE),
+    (minutes) => new Date(expiresAt.getTime() - minutes * millisecondsInMinute),
   );
   return noticeTimes.find((time) => time > now) ?? expiresAt;
 }

@@ -1,3 +1,5 @@
+import { daysInWeek } from 'date-fns/constants';
+
 import { countRangeDays } from '../charts/chartPeriod';
 import { getMeasurementLabel } from '../charts/measurementChart';
 import { addDays, getTrailingRange, toLocalDate, type LocalDate } from '../dates/localDate';
@@ -15,7 +17,6 @@ import type { MedicineSummary, ReportFact, ReportSummary } from './report';
 import { listMeasurements, type ReportContext } from './reportRecords';
 import { listScoreSummaries } from './scoreSummaries';
 
-const DAYS_PER_WEEK = 7;
 const ALCOHOL_LOOKBACK_DAY_COUNT = 30;
 
 function listLatestReadings(context: ReportContext): ReportFact[] {
@@ -106,14 +107,14 @@ function listAlcoholFacts(context: ReportContext): ReportFact[] {
   }
 
   const startDate = getAlcoholStartDate(context, entries[0].localDate);
-  const dayCount = Math.max(countRangeDays({ ...range, startDate }), DAYS_PER_WEEK);
+  const dayCount = Math.max(countRangeDays({ ...range, startDate }), daysInWeek);
   const highestWeek = entries
     .map(({ localDate }) => createWeek(localDate))
     .reduce((highest, week) => (week.unitCount >= highest.unitCount ? week : highest));
   return [
     {
       label: 'Average week',
-      value: formatUnits((sumValues(entries) * DAYS_PER_WEEK) / dayCount),
+      value: formatUnits((sumValues(entries) * daysInWeek) / dayCount),
       caption: `Since ${dateFormatter.formatDate(startDate)}`,
     },
     describeWeek('Highest 7 days', highestWeek),

@@ -1,3 +1,5 @@
+import { daysInWeek } from 'date-fns/constants';
+
 import type { Calculation } from '../calculators/calculation';
 import { getBarDayCount, sumByPeriod } from '../charts/periodTotals';
 import type { DateFormatter } from '../dates/dateFormatter';
@@ -12,13 +14,13 @@ import {
   type MeasurementKind,
 } from '../measurements/measurement';
 import type { ProfileFields } from '../profile/profile';
-import { calculateAdherence, type AdherenceSummary } from '../reminders/adherence';
+import { summarizeAdherence, type AdherenceSummary } from '../reminders/adherence';
+import type { Dose } from '../reminders/dose';
+import { listDoses } from '../reminders/doseQueries';
 import { findFirstMedicationDate } from '../reminders/reminderQueries';
 import type { ReminderRecords } from '../reminders/reminderRecords';
 import type { ScreenerResult } from '../screener/screenerResult';
 import type { ReportOptions } from './reportOptions';
-
-const DAYS_PER_WEEK = 7;
 
 interface DatedReader<T> {
   listRange(range: DateRange): T[];
@@ -44,6 +46,7 @@ export interface ReportInterval {
   range: DateRange;
   measurements: FlaggedMeasurement[];
   actionLogs: ActionLog[];
+  doses: Dose[];
   adherence: AdherenceSummary;
 }
 
@@ -59,11 +62,12 @@ export interface ReportContext extends ReportOptions {
 
 /** Splits `range` into at most 60 intervals of whole weeks, oldest first. The first can be shorter. */
 export function listIntervalRanges(range: DateRange): DateRange[] {
-  return sumByPeriod([], range, Math.max(getBarDayCount(range), DAYS_PER_WEEK));
+  return sumByPeriod([], range, Math.max(getBarDayCount(range), daysInWeek));
 }
 
 /** The flags of weight and alcohol also read up to 30 days before `range`. */
 export function readInterval(records: ReportRecords, range: DateRange, now: Date): ReportInterval {
+  const doses = listDoses(records, range, now);
   return {
     range,
     measurements: MEASUREMENT_KINDS.flatMap((kind) => {
@@ -74,7 +78,8 @@ export function readInterval(records: ReportRecords, range: DateRange, now: Date
       }));
     }),
     actionLogs: records.actionLogs.listRange(range),
-    adherence: calculateAdherence(records, range, now).overall,
+    doses,
+    adherence: summarizeAdherence(doses).overall,
   };
 }
 

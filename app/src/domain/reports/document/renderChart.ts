@@ -1,6 +1,12 @@
 import type { ChartData } from '../../charts/chartData';
 import { createChartLayout, type AxisMark } from '../../charts/chartLayout';
-import { getPlotOffset, PLOT_MARGIN, type Plot } from '../../charts/plot';
+import {
+  DATE_LABEL_ANCHORS,
+  getBarWidth,
+  getPlotOffset,
+  PLOT_MARGIN,
+  type Plot,
+} from '../../charts/plot';
 import type { ChartPoint } from '../../charts/timeSeries';
 import type { DateFormatter } from '../../dates/dateFormatter';
 import { html, type Html } from '../../html/html';
@@ -9,8 +15,6 @@ import { roundToDecimals } from '../../numbers/precision';
 const PLOT_SIZE = { width: 466, height: 84 };
 const VIEW_BOX = '0 0 515 112';
 const DATE_LABEL_Y = 107;
-const DATE_LABEL_ANCHORS = ['start', 'middle', 'end'];
-const BAR_FILL_RATIO = 0.66;
 const MAX_BAR_WIDTH = 24;
 /** Above this count, dots would merge into the line. */
 const MAX_DOT_COUNT = 100;
@@ -27,7 +31,7 @@ function renderMark(plot: Plot, { value, label }: AxisMark, className: string): 
 }
 
 function renderBars(plot: Plot, points: ChartPoint[]): Html[] {
-  const width = Math.min((plot.width / points.length) * BAR_FILL_RATIO, MAX_BAR_WIDTH);
+  const width = Math.min(getBarWidth(plot, points.length), MAX_BAR_WIDTH);
   return points.map((point) => {
     const { x, y } = getCoordinates(plot, point);
     const height = PLOT_MARGIN + plot.height - y;
