@@ -15,9 +15,15 @@ export type CautionId =
   | 'acuteIllness'
   | 'bmiLimits';
 
-/** Takes AST and ALT values in U/L. */
-export function hasVeryHighEnzyme(enzymeValues: number[]): boolean {
-  return enzymeValues.some((value) => value > URGENT_ENZYME_THRESHOLD);
+/** `ast` and `alt` are in U/L. */
+export function hasVeryHighEnzyme({
+  ast,
+  alt,
+}: {
+  ast: number | null;
+  alt?: number | null;
+}): boolean {
+  return Math.max(ast ?? 0, alt ?? 0) > URGENT_ENZYME_THRESHOLD;
 }
 
 /** Returns the cautions that apply, the most important first. */
@@ -25,9 +31,7 @@ export function listCautions(score: Score): CautionId[] {
   if (score.kind === 'bmi') return ['bmiLimits'];
 
   const cautionIds: CautionId[] = [];
-  const enzymeValues =
-    score.kind === 'fib4' ? [score.inputs.ast, score.inputs.alt] : [score.inputs.ast];
-  if (hasVeryHighEnzyme(enzymeValues)) cautionIds.push('veryHighEnzyme');
+  if (hasVeryHighEnzyme(score.inputs)) cautionIds.push('veryHighEnzyme');
 
   if (score.kind === 'fib4') {
     if (score.inputs.ageYears < MIN_RELIABLE_FIB4_AGE) cautionIds.push('under35');

@@ -43,7 +43,7 @@ function listEnzymeFlags(context: ReportContext): FlagSummary[] {
   const tests = sectionIds.includes('bloodTests') ? records.bloodTests.listRange(range) : [];
   const calculations = sectionIds.includes('scores') ? records.calculations.listRange(range) : [];
   const latestDate = [
-    ...tests.filter(({ values }) => hasVeryHighEnzyme([values.ast ?? 0, values.alt ?? 0])),
+    ...tests.filter(({ values }) => hasVeryHighEnzyme(values)),
     ...calculations.filter((score) => listCautions(score).includes('veryHighEnzyme')),
   ]
     .map(({ localDate }) => localDate)

@@ -57,7 +57,7 @@ export function BloodTestScreen({ route }: StaticScreenProps<{ id: string }>): R
   );
   return (
     <Screen header={<Header title={dateFormatter.formatDate(localDate)} actions={editButton} />}>
-      {hasVeryHighEnzyme([values.ast ?? 0, values.alt ?? 0]) && <VeryHighEnzymeNotice />}
+      {hasVeryHighEnzyme(values) && <VeryHighEnzymeNotice />}
       <ListGroup>
         <ScoreRow kind="fib4" test={test} />
         <ScoreRow kind="apri" test={test} />
