@@ -1,6 +1,7 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
-import { getButton, getVisibleText, openApp } from './support/preview';
+import { chooseFile, openCsvImport } from './support/csvImport';
+import { getButton, getVisibleText } from './support/preview';
 
 const SPREADSHEET_CSV = [
   'My readings',
@@ -11,20 +12,10 @@ const SPREADSHEET_CSV = [
   '11/01/2027;836;;',
 ].join('\r\n');
 
-async function chooseFile(page: Page, buffer: Buffer): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, /^(Choose a|Import another) file$/).click();
-  await (await fileChooser).setFiles({ name: 'readings.csv', mimeType: 'text/csv', buffer });
-}
-
-test.beforeEach(async ({ page }) => {
-  await openApp(page);
-  await getButton(page, 'Settings').click();
-  await getButton(page, /CSV/).click();
-});
+test.beforeEach(({ page }) => openCsvImport(page));
 
 test('a spreadsheet is clarified, corrected and imported into Track', async ({ page }) => {
-  await chooseFile(page, Buffer.from(SPREADSHEET_CSV));
+  await chooseFile(page, SPREADSHEET_CSV);
   await getButton(page, /Day first/).click();
   await getButton(page, /^Kilograms/).click();
 
@@ -42,10 +33,22 @@ test('a spreadsheet is clarified, corrected and imported into Track', async ({ p
 });
 
 test('the same readings saved as UTF-16 add nothing', async ({ page }) => {
-  await chooseFile(page, Buffer.from('Date,Pulse\n2027-01-10,64'));
+  await chooseFile(page, 'Date,Pulse\n2027-01-10,64');
   await getButton(page, 'Import 1 reading').click();
 
   await chooseFile(page, Buffer.from('\uFEFFDate\tPulse\r\n10 Jan 2027\t64', 'utf16le'));
 
   await expect(getVisibleText(page, 'Nothing new to import')).toBeVisible();
+});
+
+test('a form’s sheet is imported with the chosen date and without dietary sugar', async ({
+  page,
+}) => {
+  await chooseFile(page, 'Timestamp,Date,Weight (kg),Sugar\n2027-01-14 21:03,2027-01-10,84.2,25');
+
+  await getButton(page, /^Date/).click();
+  await getButton(page, /^Something else/).click();
+
+  await expect(getButton(page, 'Import 1 reading')).toBeVisible();
+  await expect(getVisibleText(page, /10 Jan|Jan 10/)).toBeVisible();
 });

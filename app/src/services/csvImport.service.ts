@@ -1,6 +1,6 @@
 import { checkByteCount, CsvImportError } from '@/domain/csvImport/csvImportError';
 import { decodeText, type DecodedText } from '@/domain/csvImport/decodeText';
-import { createDeduplicator } from '@/domain/csvImport/deduplication';
+import { listNewMeasurements } from '@/domain/csvImport/deduplication';
 import {
   parseMeasurementsCsvInSteps,
   type CsvAmbiguity,
@@ -8,19 +8,16 @@ import {
   type CsvLayout,
   type RejectedRow,
 } from '@/domain/csvImport/parseMeasurementsCsv';
-import { getMonth } from '@/domain/dates/localDate';
-import { groupItems } from '@/domain/lists/groupItems';
-import {
-  MEASUREMENT_KINDS,
-  type Measurement,
-  type MeasurementKind,
-} from '@/domain/measurements/measurement';
+import { scaleSteps, type Steps } from '@/domain/csvImport/steps';
+import { MEASUREMENT_KINDS, type Measurement } from '@/domain/measurements/measurement';
 import type { Tombstone } from '@/domain/records/record';
-import type { RecordSet } from '@/domain/records/recordSet';
 import type { Clock } from '@/platform/clock';
 import type { FilePicker } from '@/platform/filePicker';
 import type { Database } from '@/storage/database';
-import { STORE_FORMAT_VERSION } from '@/storage/encryptedStore';
+import {
+  createMeasurementRecordSet,
+  getMeasurementCollectionName,
+} from '@/storage/measurementRecordSet';
 import type { ProgressOptions } from '@/storage/recordSetStore';
 import { createTimeSlicer } from '@/storage/timeSlicer';
 
@@ -44,7 +41,7 @@ export interface CsvImportResult {
 
 export interface CsvImportService {
   /** Resolves to null on a cancellation, and rejects with a CsvImportError. */
-  pickFile(): Promise<DecodedText | null>;
+  pickFile(options?: ProgressOptions): Promise<DecodedText | null>;
   /** Writes nothing. Rejects with a CsvImportError if `text` holds no table. */
   createPreview(
     text: string,
@@ -65,17 +62,17 @@ interface CsvImportDependencies {
   habits: HabitService;
 }
 
-function getCollectionName(kind: MeasurementKind): string {
-  return `measurements.${kind}`;
-}
-
-function createRecordSet(measurements: Measurement[]): RecordSet {
-  const collections: RecordSet['collections'] = {};
-  for (const [kind, records] of groupItems(measurements, (measurement) => measurement.kind)) {
-    const recordsByMonth = groupItems(records, ({ localDate }) => getMonth(localDate));
-    collections[getCollectionName(kind)] = Object.fromEntries(recordsByMonth);
+async function runStepsInTimeSlices<Result>(
+  steps: Steps<Result>,
+  { onProgress }: ProgressOptions = {},
+): Promise<Result> {
+  const yieldIfDue = createTimeSlicer();
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) {
+    onProgress?.(step.value);
+    await yieldIfDue();
   }
-  return { formatVersion: STORE_FORMAT_VERSION, collections };
+  return step.value;
 }
 
 export function createCsvImportService({
@@ -87,54 +84,48 @@ export function createCsvImportService({
   async function listStoredEntries(): Promise<(Measurement | Tombstone)[]> {
     const { collections } = (await database.records.readSnapshot()).recordSet;
     return MEASUREMENT_KINDS.flatMap((kind) =>
-      Object.values(collections[getCollectionName(kind)] ?? {}).flat(),
+      Object.values(collections[getMeasurementCollectionName(kind)] ?? {}).flat(),
     ) as (Measurement | Tombstone)[];
   }
 
   return {
-    async pickFile() {
-      const file = await filePicker.pickFile();
+    async pickFile(options) {
+      const file = await filePicker.pickFile().catch((cause: unknown) => {
+        throw new CsvImportError('pickerFailed', 'pickFile failed', { cause });
+      });
       if (!file) return null;
       try {
         checkByteCount(file.byteCount);
+        options?.onProgress?.(0);
         const bytes = await file.readBytes().catch((cause: unknown) => {
           throw new CsvImportError('unreadable', 'readBytes failed', { cause });
         });
         // A storage provider can report no size.
         checkByteCount(bytes.length);
-        return decodeText(bytes);
+        return await runStepsInTimeSlices(decodeText(bytes), options);
       } finally {
         file.deleteCopy();
       }
     },
 
-    async createPreview(text, corrections = {}, { onProgress } = {}) {
-      const yieldIfDue = createTimeSlicer();
-      const steps = parseMeasurementsCsvInSteps(text, corrections, clock.getNow());
-      let step = steps.next();
-      for (; !step.done; step = steps.next()) {
-        onProgress?.(step.value / 2);
-        await yieldIfDue();
-      }
-      if ('ambiguity' in step.value) {
-        return { ...step.value, newMeasurements: [], duplicateCount: 0, rejectedRows: [] };
-      }
+    async createPreview(text, corrections = {}, options = {}) {
+      const parseSteps = parseMeasurementsCsvInSteps(text, corrections, clock.getNow());
+      const result = await runStepsInTimeSlices(scaleSteps(parseSteps, 0, 0.7), options);
+      if ('ambiguity' in result)
+        return { ...result, newMeasurements: [], duplicateCount: 0, rejectedRows: [] };
 
-      const { layout, measurements, rejectedRows } = step.value;
-      const createRecordIfNew = createDeduplicator(await listStoredEntries());
-      const newMeasurements: Measurement[] = [];
-      for (const [index, measurement] of measurements.entries()) {
-        const record = createRecordIfNew(measurement);
-        if (record) newMeasurements.push(record);
-        onProgress?.((1 + index / measurements.length) / 2);
-        await yieldIfDue();
-      }
+      const { layout, measurements, rejectedRows } = result;
+      const deduplicationSteps = listNewMeasurements(measurements, await listStoredEntries());
+      const newMeasurements = await runStepsInTimeSlices(
+        scaleSteps(deduplicationSteps, 0.7, 1),
+        options,
+      );
       const duplicateCount = measurements.length - newMeasurements.length;
       return { layout, newMeasurements, duplicateCount, rejectedRows };
     },
 
     async saveMeasurements(measurements, { onProgress } = {}) {
-      const recordSet = await database.records.parse(createRecordSet(measurements), {
+      const recordSet = await database.records.parse(createMeasurementRecordSet(measurements), {
         onProgress: (fraction) => onProgress?.(fraction / 2),
       });
 

@@ -1,59 +1,100 @@
 import { POUNDS_PER_STONE } from '../units/bodyQuantities';
+import { getCell } from './cells';
 import { isDateCell } from './dateCells';
 import { parseHeader, ROLE_KINDS, type ColumnRole, type Header } from './headers';
-import { getCell, type Table } from './table';
+import type { Table } from './table';
+import { parseDayPeriod, parseTime } from './timeCells';
 
 /** A file can have several of each other role, such as a morning and an evening reading. */
-const SINGLE_COLUMN_ROLES: ColumnRole[] = ['date', 'kind', 'value', 'unit'];
-const DAY_PERIOD_PATTERN = /^[ap]\.?m\.?$/i;
-const BIRTH_DATE_HEADER_PATTERN = /birth|born|\bd\.?o\.?b\b/i;
+const SINGLE_COLUMN_ROLES: ColumnRole[] = ['kind', 'value', 'person'];
+/** Such a column can hold dates, weekdays or a counter. */
+const DAY_HEADER_PATTERN = /^(day|d[ií]a|data)$/i;
 
 export interface Column extends Header {
   index: number;
   header: string;
   /** The first value in the column, or an empty string. */
   exampleText: string;
+  /** True if the user chose `role`. */
+  isCorrected: boolean;
 }
 
-/** Returns true if `column` has a reading between it and the previous date, and one after it. */
-function isBetweenReadings({ index }: Column, previousColumns: Column[], table: Table): boolean {
-  const dateIndex = previousColumns.findLastIndex(({ role }) => role === 'date');
-  return (
-    previousColumns.slice(dateIndex + 1).some(({ role }) => ROLE_KINDS[role]) &&
-    table.headers.slice(index + 1).some((header) => ROLE_KINDS[parseHeader(header).role])
-  );
-}
-
-function detectRole(column: Column, previousColumns: Column[], table: Table): ColumnRole {
-  const { role, unitId, index, exampleText } = column;
-  const isRemainingPounds =
-    unitId === 'lb' &&
-    previousColumns.at(-1)?.unitId === 'st' &&
-    table.rows.some((row) => parseFloat(getCell(row, index)) < POUNDS_PER_STONE);
-  if (isRemainingPounds) return 'remainingPounds';
-
-  if (previousColumns.at(-1)?.role === 'time' && DAY_PERIOD_PATTERN.test(exampleText))
-    return 'dayPeriod';
-
-  const hasDate = previousColumns.some((previous) => previous.role === 'date');
-  if (role === 'time' && !hasDate && isDateCell(exampleText)) return 'date';
-  // A "Day" column can hold weekdays or a counter.
-  if (role === 'date' && /^day$/i.test(column.header) && !isDateCell(exampleText)) return 'ignored';
-  // Tables side by side have a date column each.
-  if (role === 'date' && isBetweenReadings(column, previousColumns, table)) return 'date';
-
-  // A second column in another unit is a conversion of the first.
-  const isRedundant = previousColumns.some(
-    (previous) =>
-      previous.role === role &&
-      (SINGLE_COLUMN_ROLES.includes(role) ||
-        ((role === 'weight' || role === 'glucose') && previous.unitId !== unitId)),
-  );
-  return isRedundant ? 'ignored' : role;
-}
+type Detection = Pick<Column, 'role' | 'isVague'>;
 
 export function findColumn(columns: Column[], role: ColumnRole): Column | undefined {
   return columns.find((column) => column.role === role);
+}
+
+export function filterColumns(columns: Column[], role: ColumnRole): Column[] {
+  return columns.filter((column) => column.role === role);
+}
+
+export function isReadingColumn({ role }: Column): boolean {
+  return role === 'value' || ROLE_KINDS[role] !== undefined;
+}
+
+function isRemainingPounds(column: Column, previousColumns: Column[], table: Table): boolean {
+  return (
+    column.unitId === 'lb' &&
+    previousColumns.at(-1)?.unitId === 'st' &&
+    table.rows.some((row) => parseFloat(getCell(row, column.index)) < POUNDS_PER_STONE)
+  );
+}
+
+/** Returns true for a column that repeats an earlier one of its table in another unit. */
+function isConversion({ role, unitId, dayPeriod }: Column, previousColumns: Column[]): boolean {
+  const dateIndex = previousColumns.findLastIndex((previous) => previous.role === 'date');
+  return (
+    (role === 'weight' || role === 'glucose') &&
+    filterColumns(previousColumns.slice(dateIndex + 1), role).some(
+      (previous) => previous.unitId !== unitId && previous.dayPeriod === dayPeriod,
+    )
+  );
+}
+
+/** Refines the role that the header names by the column's values and its neighbours. */
+function detectRole(column: Column, previousColumns: Column[], table: Table): Detection {
+  const { role, header, index, exampleText } = column;
+  if (isRemainingPounds(column, previousColumns, table)) return { role: 'remainingPounds' };
+  if (['ignored', 'time'].includes(role) && parseDayPeriod(exampleText))
+    return { role: 'dayPeriod' };
+  if ((role === 'time' || DAY_HEADER_PATTERN.test(header)) && isDateCell(exampleText))
+    return { role: parseTime(exampleText) ? 'time' : 'date' };
+
+  const hasSystolic = findColumn(previousColumns, 'systolic') !== undefined;
+  const hasLaterDiastolic = () =>
+    table.headers.slice(index + 1).some((text) => parseHeader(text).role === 'diastolic');
+  if (DAY_HEADER_PATTERN.test(header) && (role === 'date' || (!hasSystolic && hasLaterDiastolic())))
+    return { role: 'ignored' };
+
+  // Numbers under "Units" can be alcohol or insulin.
+  if (role === 'unit' && /^\d/.test(exampleText)) return { role: 'alcohol', isVague: true };
+  // Under an unknown header, 7:30 can be a time of day or a duration.
+  const isTime = exampleText.includes(':') && parseTime(exampleText) !== null;
+  if (
+    role === 'ignored' &&
+    isTime &&
+    !table.headers.some((text) => parseHeader(text).role === 'time')
+  )
+    return { role: 'time', isVague: true };
+
+  const isRepeated = SINGLE_COLUMN_ROLES.includes(role) && findColumn(previousColumns, role);
+  return isRepeated || isConversion(column, previousColumns) ? { role: 'ignored' } : column;
+}
+
+/** A reading below an unknown label, such as "Goal" or a person's name, is vague. */
+function parseColumnHeader({ headers, headerRows }: Table, index: number): Header {
+  const header = parseHeader(headers[index] ?? '');
+  if (header.role !== 'ignored') return header;
+  const lowerHeader = parseHeader(headerRows[1]?.[index] ?? '');
+  return lowerHeader.role === 'ignored' || lowerHeader.isUnitOnly
+    ? header
+    : { ...lowerHeader, isVague: ROLE_KINDS[lowerHeader.role] !== undefined };
+}
+
+/** Returns true if the column's values, or the column after it, name the unit. */
+function hasUnit({ index, exampleText }: Column, columns: Column[]): boolean {
+  return /\d\s?[a-z]/i.test(exampleText) || columns[index + 1]?.role === 'unit';
 }
 
 /** `correctedRoles` holds the user's choices, by column index. */
@@ -63,31 +104,22 @@ export function detectColumns(
 ): Column[] {
   const columns: Column[] = [];
   for (const [index, header] of table.headers.entries()) {
-    const exampleRow = table.rows.find((row) => getCell(row, index) !== '');
-    const column = {
-      ...parseHeader(header),
-      index,
-      header,
-      exampleText: exampleRow ? getCell(exampleRow, index) : '',
-    };
-    columns.push({ ...column, role: detectRole(column, columns, table) });
+    const exampleText = table.exampleTexts[index] ?? '';
+    const isCorrected = index in correctedRoles;
+    const column = { ...parseColumnHeader(table, index), index, header, exampleText, isCorrected };
+    const { role, isVague } = detectRole(column, columns, table);
+    columns.push({ ...column, role, isVague });
   }
 
-  // Of several columns of dates with unknown headers, the user chooses one.
-  const [candidate, ...otherCandidates] = columns.filter(
-    ({ role, header, exampleText }) =>
-      role === 'ignored' &&
-      !BIRTH_DATE_HEADER_PATTERN.test(header) &&
-      /\D/.test(exampleText) &&
-      isDateCell(exampleText),
-  );
-  if (!findColumn(columns, 'date') && candidate && otherCandidates.length === 0)
-    candidate.role = 'date';
-
-  return columns.map((column) => ({
-    ...column,
-    role: correctedRoles[column.index] ?? column.role,
-  }));
+  return columns.map((column) => {
+    const { index, isVague, isCorrected, exampleText, header } = column;
+    const isResolvedByUnit = parseHeader(header).isVague && hasUnit(column, columns);
+    return {
+      ...column,
+      role: correctedRoles[index] ?? column.role,
+      isVague: isVague && !isCorrected && !isResolvedByUnit && exampleText !== '',
+    };
+  });
 }
 
 /** Returns what the user must still assign before any row can be read. */
@@ -105,9 +137,8 @@ export function createRoleCorrections(
   columnIndex: number,
   role: ColumnRole,
 ): Record<number, ColumnRole> {
-  const previousColumns = SINGLE_COLUMN_ROLES.includes(role)
-    ? columns.filter((column) => column.role === role)
-    : [];
+  const isUnique = role === 'date' || SINGLE_COLUMN_ROLES.includes(role);
+  const previousColumns = isUnique ? filterColumns(columns, role) : [];
   // Tables side by side have a date column each.
   const [previousColumn] = previousColumns.length === 1 ? previousColumns : [];
   return { ...(previousColumn && { [previousColumn.index]: 'ignored' }), [columnIndex]: role };

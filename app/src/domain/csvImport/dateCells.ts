@@ -1,17 +1,10 @@
-import {
-  addDays,
-  toInstant,
-  toLocalDate,
-  toLocalTime,
-  type LocalDate,
-  type LocalTime,
-} from '../dates/localDate';
+import { addDays, type LocalDate } from '../dates/localDate';
+import { MAX_PARSED_CELL_LENGTH } from './cells';
+import { parseTime, parseUtcOffset, UTC, type ClockTime } from './timeCells';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-/** Midnight has passed on every date up to today, so a row without a time is never in the future. */
-const DEFAULT_TIME = '00:00';
 const MINIMUM_YEAR = 1900;
 /** Two-digit years from this one are in the 1900s. */
 const CENTURY_PIVOT_YEAR = 70;
@@ -22,36 +15,21 @@ const MONTH_NAMES =
     ' ',
   );
 
-const TIME_PATTERN =
-  /^(\d{1,2})(?:[:.h](\d{2})(?:[:.]\d{2}(?:[.,]\d+)?)?)?\s*(?:([ap])\.?\s?m\.?)?$/i;
-/** A spreadsheet's unformatted time: 0.25 is 06:00, but TIME_PATTERN would read it as 00:25. */
-const DAY_FRACTION_PATTERN = /^0\.\d+$/;
 const TRAILING_TIME_PATTERN =
-  /(?:T|,?\s+(?:at\s+)?)(\d{1,2}:\d{2}[\d:.,]*(?:\s*[ap]\.?\s?m\.?)?|\d{1,2}\s*[ap]m)\s*(Z|UTC|GMT|[+-]\d{2}(?::?\d{2})?)?$/i;
+  /(?:T|,?\s+(?:at\s+)?)(\d{1,2}[:.]\d{2}[\d:.,]*(?:\s*[ap]\.?\s?m\.?)?|\d{1,2}\s*[ap]m)\s*(Z|(?:UTC|GMT)?[+-][\d:]+|UTC|GMT)?$/i;
+/** "Jan 10-16" is a week, not 10 January 2016. */
+const DAY_RANGE_PATTERN = /^[a-z]+\.?\s+\d{1,2}\s*-\s*\d{1,2}$/i;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
 const UNIX_TIME_PATTERN = /^1\d{9}(\d{3})?$/;
 const SPREADSHEET_SERIAL_PATTERN = /^[34]\d{4}([.,]\d+)?$/;
 
-export interface ReadingTime {
-  localDate: LocalDate;
-  localTime: LocalTime;
-  /** Set if the file gives a time zone. */
+/** A date cell as it is written, before any conversion between time zones. */
+export interface DateCell {
+  date: LocalDate;
+  time?: ClockTime;
+  utcOffset?: string;
+  /** Set for Unix time, whose seconds are part of a record's id. */
   instant?: Date;
-}
-
-function formatTime(hour: number, minute: number): LocalTime {
-  return [hour, minute].map((part) => String(part).padStart(2, '0')).join(':');
-}
-
-export function parseTime(text: string): LocalTime | null {
-  if (DAY_FRACTION_PATTERN.test(text)) return null;
-  const [, hourText, minuteText, period] = TIME_PATTERN.exec(text) ?? [];
-  if (!minuteText && !period) return null;
-  const hour = Number(hourText);
-  const minute = Number(minuteText ?? 0);
-  if (hour > (period ? 12 : 23) || minute > 59) return null;
-  if (!period) return formatTime(hour, minute);
-  return formatTime((hour % 12) + (period.toLowerCase() === 'p' ? 12 : 0), minute);
 }
 
 function createDate(yearText: string, monthText: string, dayText: string): LocalDate | null {
@@ -75,6 +53,7 @@ function parseMonthName(text: string): string | undefined {
 }
 
 function parseDate(text: string, order: DateOrder): LocalDate | null {
+  if (DAY_RANGE_PATTERN.test(text)) return null;
   const parts = text
     .toLowerCase()
     .replace(WEEKDAY_PATTERN, '')
@@ -95,44 +74,43 @@ function parseDate(text: string, order: DateOrder): LocalDate | null {
   return createDate(first, second, third);
 }
 
-function convertInstant(instant: Date): ReadingTime {
-  return { localDate: toLocalDate(instant), localTime: toLocalTime(instant), instant };
-}
-
-function parseSpreadsheetSerial(text: string): ReadingTime {
-  const minuteCount = Math.floor(
-    Math.round(Number(text.replace(',', '.')) * MINUTES_PER_DAY * 60) / 60,
-  );
+function parseUnixTime(text: string): DateCell {
+  const instant = new Date(Number(text.padEnd(13, '0')));
   return {
-    localDate: addDays(SPREADSHEET_EPOCH, Math.floor(minuteCount / MINUTES_PER_DAY)),
-    localTime: formatTime(Math.floor(minuteCount / 60) % 24, minuteCount % 60),
+    date: instant.toISOString().slice(0, 10),
+    time: { hour: instant.getUTCHours(), minute: instant.getUTCMinutes(), isExact: true },
+    utcOffset: UTC,
+    instant,
   };
 }
 
-/**
- * Parses a date with an optional time. `order` applies only where the spelling leaves it open.
- * UTC is converted to the device's time zone. A time with an offset keeps its written clock time.
- */
-export function parseDateCell(text: string, order: DateOrder): ReadingTime | null {
-  if (UNIX_TIME_PATTERN.test(text)) return convertInstant(new Date(Number(text.padEnd(13, '0'))));
-  if (SPREADSHEET_SERIAL_PATTERN.test(text)) return parseSpreadsheetSerial(text);
-
-  const [, timeText, zone] = TRAILING_TIME_PATTERN.exec(text) ?? [];
-  const localDate = parseDate(text.replace(TRAILING_TIME_PATTERN, ''), order);
-  const localTime = timeText === undefined ? DEFAULT_TIME : parseTime(timeText);
-  if (localDate === null || localTime === null) return null;
-  if (zone === undefined) return { localDate, localTime };
-
-  if (!/^[+-]/.test(zone)) return convertInstant(new Date(`${localDate}T${localTime}:00Z`));
-  const offset = `${zone.slice(0, 3)}:${zone.length > 3 ? zone.slice(-2) : '00'}`;
-  const instant = new Date(`${localDate}T${localTime}:00${offset}`);
-  return Number.isNaN(instant.getTime()) ? null : { localDate, localTime, instant };
+function parseSpreadsheetSerial(text: string): DateCell {
+  const minuteCount = Math.floor(
+    Math.round(Number(text.replace(',', '.')) * MINUTES_PER_DAY * 60) / 60,
+  );
+  const date = addDays(SPREADSHEET_EPOCH, Math.floor(minuteCount / MINUTES_PER_DAY));
+  if (/^\d+$/.test(text)) return { date };
+  const hour = Math.floor(minuteCount / 60) % 24;
+  return { date, time: { hour, minute: minuteCount % 60, isExact: true } };
 }
 
-export function getInstant({ localDate, localTime, instant }: ReadingTime): Date {
-  return instant ?? toInstant(localDate, localTime);
+/** Parses a date with an optional time. `order` applies only where the spelling leaves it open. */
+export function parseDateCell(text: string, order: DateOrder): DateCell | null {
+  if (text.length > MAX_PARSED_CELL_LENGTH) return null;
+  if (UNIX_TIME_PATTERN.test(text)) return parseUnixTime(text);
+  if (SPREADSHEET_SERIAL_PATTERN.test(text)) return parseSpreadsheetSerial(text);
+
+  const timeMatch = TRAILING_TIME_PATTERN.exec(text);
+  const date = parseDate(text.slice(0, timeMatch?.index), order);
+  if (date === null) return null;
+  if (!timeMatch) return { date };
+
+  const [, timeText = '', zoneText = ''] = timeMatch;
+  const time = parseTime(timeText);
+  const utcOffset = parseUtcOffset(zoneText);
+  return time && (zoneText === '' || utcOffset) ? { date, time, utcOffset } : null;
 }
 
 export function isDateCell(text: string): boolean {
-  return DATE_ORDERS.some((order) => parseDateCell(text, order) !== null);
+  return text !== '' && DATE_ORDERS.some((order) => parseDateCell(text, order) !== null);
 }

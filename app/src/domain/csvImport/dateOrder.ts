@@ -1,5 +1,8 @@
 import type { LocalDate } from '../dates/localDate';
+import { getCell, MAX_PARSED_CELL_LENGTH, type Row } from './cells';
+import type { Column } from './columns';
 import { DATE_ORDERS, parseDateCell, type DateOrder } from './dateCells';
+import { forEachInSteps, type Steps } from './steps';
 
 const ORDER_DEPENDENT_PATTERN = /^(?:[a-z]+\.?,?\s+)?(\d{1,2}[\s./-]+\d{1,2}[\s./-]+\d{1,4})/i;
 
@@ -13,8 +16,8 @@ export interface DateOrderChoice {
 
 function listOptions(text: string): DateOrderChoice['options'] {
   return DATE_ORDERS.flatMap((order) => {
-    const time = parseDateCell(text, order);
-    return time ? [{ order, date: time.localDate }] : [];
+    const cell = parseDateCell(text, order);
+    return cell ? [{ order, date: cell.date }] : [];
   });
 }
 
@@ -22,15 +25,37 @@ function countDates(options: DateOrderChoice['options']): number {
   return new Set(options.map(({ date }) => date)).size;
 }
 
+type DateExample = Omit<DateOrderChoice, 'order'>;
+
+/** Returns one date for each way in which the file's dates are valid and differ between orders. */
+function* listExamples(rows: Row[], dateColumns: Column[]): Steps<DateExample[]> {
+  const seenTexts = new Set<string>();
+  const examplesByPattern = new Map<string, DateExample>();
+  yield* forEachInSteps(rows, (row) => {
+    for (const { index } of dateColumns) {
+      const cell = getCell(row, index).slice(0, MAX_PARSED_CELL_LENGTH);
+      const exampleText = ORDER_DEPENDENT_PATTERN.exec(cell)?.[1];
+      if (exampleText === undefined || seenTexts.has(exampleText)) continue;
+      seenTexts.add(exampleText);
+      const options = listOptions(exampleText);
+      const dates = options.map(({ date }) => date);
+      const pattern = options.map(({ order, date }) => `${order}${dates.indexOf(date)}`).join();
+      if (options.length > 0 && !examplesByPattern.has(pattern))
+        examplesByPattern.set(pattern, { exampleText, options });
+    }
+  });
+  return [...examplesByPattern.values()];
+}
+
 /**
  * An order is determined if it is the only one in which every date of the file is valid.
  * Returns null if no cell's meaning depends on the order.
  */
-export function detectDateOrder(cells: string[]): DateOrderChoice | null {
-  const texts = new Set(cells.flatMap((cell) => ORDER_DEPENDENT_PATTERN.exec(cell)?.[1] ?? []));
-  const examples = [...texts]
-    .map((exampleText) => ({ exampleText, options: listOptions(exampleText) }))
-    .filter(({ options }) => options.length > 0);
+export function* detectDateOrder(rows: Row[], columns: Column[]): Steps<DateOrderChoice | null> {
+  const examples = yield* listExamples(
+    rows,
+    columns.filter(({ role }) => role === 'date'),
+  );
   const [firstExample] = examples;
   if (!firstExample) return null;
 

@@ -1,4 +1,5 @@
 import { decodeText } from './decodeText';
+import { runSteps } from './steps';
 
 test.each([
   ['UTF-8', [0xef, 0xbb, 0xbf, 0xc3, 0xa9, 0xe2, 0x82, 0xac], false],
@@ -6,14 +7,14 @@ test.each([
   ['UTF-16BE', [0xfe, 0xff, 0x00, 0xe9, 0x20, 0xac], false],
   ['Windows-1252', [0xe9, 0x80], true],
 ])('decodeText decodes %s', (_, bytes, isEncodingAssumed) => {
-  expect(decodeText(Uint8Array.from(bytes))).toEqual({ text: 'é€', isEncodingAssumed });
+  expect(runSteps(decodeText(Uint8Array.from(bytes)))).toEqual({ text: 'é€', isEncodingAssumed });
 });
 
 test.each([
   ['a workbook', [0x50, 0x4b, 0x03, 0x04]],
   ['UTF-16 without a byte-order mark', [0x44, 0x00, 0x61, 0x00]],
 ])('decodeText rejects %s', (_, bytes) => {
-  expect(() => decodeText(Uint8Array.from(bytes))).toThrow(
+  expect(() => runSteps(decodeText(Uint8Array.from(bytes)))).toThrow(
     expect.objectContaining({ code: 'notText' }),
   );
 });

@@ -1,8 +1,8 @@
 import { v5 as createUuidV5 } from 'uuid';
 
-import { groupItems } from '../lists/groupItems';
 import type { Measurement } from '../measurements/measurement';
 import { EPOCH_UPDATED_AT, isTombstone, type Tombstone } from '../records/record';
+import { forEachInSteps, scaleSteps, type Steps } from './steps';
 import type { CsvMeasurement } from './validateReading';
 
 /** Part of the stored format: with another namespace, every file would import again. */
@@ -15,18 +15,23 @@ function getTimeKey({ kind, localDate, localTime }: CsvMeasurement | Measurement
 }
 
 /**
- * Returns a function to call with each measurement of a file, in order. It returns the record to
- * save, or null if `storedEntries` has that reading or its tombstone. Identical rows stay separate
- * readings: two drinks can have one date and one amount.
+ * Returns the records to save: the readings that `storedEntries` has neither as a record nor as a
+ * tombstone. Identical rows stay separate readings: two drinks can have one date and one amount.
  */
-export function createDeduplicator(
+export function* listNewMeasurements(
+  measurements: CsvMeasurement[],
   storedEntries: (Measurement | Tombstone)[],
-): (measurement: CsvMeasurement) => Measurement | null {
-  const storedIds = new Set(storedEntries.map(({ id }) => id));
-  const unmatchedRecordsByTime = groupItems(
-    storedEntries.filter((entry): entry is Measurement => !isTombstone(entry)),
-    getTimeKey,
-  );
+): Steps<Measurement[]> {
+  const storedIds = new Set<string>();
+  const unmatchedRecordsByTime = new Map<string, Measurement[]>();
+  const indexSteps = forEachInSteps(storedEntries, (entry) => {
+    storedIds.add(entry.id);
+    if (isTombstone(entry)) return;
+    const records = unmatchedRecordsByTime.get(getTimeKey(entry)) ?? [];
+    records.push(entry);
+    unmatchedRecordsByTime.set(getTimeKey(entry), records);
+  });
+  yield* scaleSteps(indexSteps, 0, 0.1);
   const occurrenceCounts = new Map<string, number>();
 
   function createId({ kind, sourceTime, value1, value2 }: CsvMeasurement): string {
@@ -47,10 +52,13 @@ export function createDeduplicator(
     return index !== -1;
   }
 
-  return (measurement) => {
+  const newMeasurements: Measurement[] = [];
+  const matchSteps = forEachInSteps(measurements, (measurement) => {
     const id = createId(measurement);
-    if (consumeMatchingRecord(measurement) || storedIds.has(id)) return null;
+    if (consumeMatchingRecord(measurement) || storedIds.has(id)) return;
     const { sourceTime, ...draft } = measurement;
-    return { ...draft, id, updatedAt: EPOCH_UPDATED_AT };
-  };
+    newMeasurements.push({ ...draft, id, updatedAt: EPOCH_UPDATED_AT });
+  });
+  yield* scaleSteps(matchSteps, 0.1, 1);
+  return newMeasurements;
 }

@@ -1,11 +1,13 @@
 import type { MeasurementKind } from '../measurements/measurement';
+import { MAX_PARSED_CELL_LENGTH } from './cells';
+import { parseDayPeriod, parseUtcOffset, type DayPeriod } from './timeCells';
 
 /** Each pattern must match a whole name, so that "Pulse pressure" and "Goal weight" match none. */
 const ROLE_PATTERNS = {
-  date: /^(date( ?(and )?time)?|day|datum( uhrzeit)?|fecha|data|timestamp( ?unix ?ms)?|(measured|recorded|taken) at)$/,
-  time: /^((measured )?time( (of day|taken|measured|24 ?h(rs?|ours?)?))?|uhrzeit|zeit|heure|hora|ora|tijd)$/,
-  /** AM or PM, in the column after a time. */
+  date: /^(((weight|bp|pulse|glucose) )?date( ?(and )?time)?|day|datum( uhrzeit)?|fecha|data|timestamp( ?unix ?ms)?|(measured|recorded|taken) at)$/,
+  time: /^(((measured|weight|bp|pulse|glucose) )?time( (of day|taken|measured|24 ?h(rs?|ours?)?))?|uhrzeit|zeit|heure|hora|ora|tijd)$/,
   dayPeriod: /^am pm$/,
+  timeZone: /^(time ?zone|tz|offset)$/,
   weight: /^((body ?)?weight|body mass|gewicht|poids|peso)$/,
   /** The second of two columns that hold stones and pounds. Only its position identifies it. */
   remainingPounds: null,
@@ -18,6 +20,8 @@ const ROLE_PATTERNS = {
   glucose: /^((blood ?)?(glucose|sugar)|bg|blutzucker|glycemie|glucosa)$/,
   alcohol: /^alcohol$/,
   note: /^(notes?|comments?|remarks?|memo|notiz(en)?|kommentar|commentaires?|notas?)$/,
+  /** Whose reading a row holds, in a file that a household shares. */
+  person: /^((user|person|patient|profile)( ?(name|id))?|name|who)$/,
   /** With `value` and `unit`, the layout of Sorrel's export: one reading of any kind per row. */
   kind: /^(measurement( type)?|type|kind|metric)$/,
   value: /^(value|reading|result)$/,
@@ -43,8 +47,8 @@ const UNIT_SPELLINGS: Record<string, string> = {
   'mmol/L': 'mmol(?: ?l)?',
   'mg/dL': 'mg ?dl',
   mmHg: 'mm ?hg',
-  bpm: 'bpm|(?:beats (?:per )?)?min',
-  units: 'units?',
+  bpm: 'bpm|(?:beats )?per min(?:ute)?',
+  units: '(?:uk )?units?',
 };
 const UNIT_PATTERNS = Object.entries(UNIT_SPELLINGS).map(([unitId, spelling]) => ({
   unitId,
@@ -54,7 +58,13 @@ const UNIT_SUFFIX_PATTERN = new RegExp(
   `^(.*?)(?:^| )(?:in )?(${Object.values(UNIT_SPELLINGS).join('|')})$`,
 );
 const QUALIFIER_PATTERN =
-  /\b(measurement|reading|of|my|morning|evening|am|pm|fasting|resting|level|number|local|\d|[dmy]{2,4}|hh|ss)\b/g;
+  /\b(measurement|reading|of|my|actual|morning|afternoon|evening|night|am|pm|fasting|resting|level|number|local|\d|(?!mm hg)[dmy]{2,4}|hh|ss)\b/g;
+const TIME_ZONE_PATTERN = /\b(utc|gmt)\b( ?[+-][\d:]+)?/i;
+/**
+ * Without a unit, these can be sugar eaten, a number of drinks, the body mass index, and glucose
+ * in g/L.
+ */
+const VAGUE_NAME_PATTERN = /^(sugar|alcohol|body mass|glycemie)$/;
 
 /** The role of a header that is only a unit, such as "kg". */
 const UNIT_ROLES: Record<string, ColumnRole> = {
@@ -67,15 +77,22 @@ const UNIT_ROLES: Record<string, ColumnRole> = {
 export interface Header {
   role: ColumnRole;
   unitId?: string;
+  /** True if the name also has a meaning other than `role`. */
+  isVague?: boolean;
+  /** True for a header such as "kg". */
+  isUnitOnly?: boolean;
+  dayPeriod?: DayPeriod;
+  utcOffset?: string;
 }
 
-/** Returns lowercase words without accents or punctuation. */
+/** Returns lowercase words without accents or punctuation. Symbols such as Δ, Ø and + stay. */
 function normalizeName(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .replace(/[^a-z0-9%]+/g, ' ')
+    .replace(/\/ ?min/, ' per min')
+    .replace(/[\s_.,:;?!&*#'"()[\]/\\–—-]+/g, ' ')
     .trim();
 }
 
@@ -85,6 +102,7 @@ function findRole(name: string): ColumnRole | undefined {
 }
 
 export function parseUnitId(text: string): string | undefined {
+  if (text === '' || text.length > MAX_PARSED_CELL_LENGTH) return undefined;
   const name = normalizeName(text);
   return UNIT_PATTERNS.find(({ pattern }) => pattern.test(name))?.unitId;
 }
@@ -92,26 +110,32 @@ export function parseUnitId(text: string): string | undefined {
 function parseName(name: string): Header | undefined {
   const unqualifiedName = name.replace(QUALIFIER_PATTERN, '').replace(/ +/g, ' ').trim();
   const role = findRole(name) ?? findRole(unqualifiedName);
-  if (role) return { role };
+  if (role) return { role, isVague: VAGUE_NAME_PATTERN.test(unqualifiedName) };
 
   const [, subject = '', unitText = ''] = UNIT_SUFFIX_PATTERN.exec(unqualifiedName) ?? [];
   const unitId = parseUnitId(unitText);
   if (unitId === undefined) return undefined;
   const subjectRole = subject === '' ? UNIT_ROLES[unitId] : findRole(subject);
-  return subjectRole && { role: subjectRole, unitId };
+  return subjectRole && { role: subjectRole, unitId, isUnitOnly: subject === '' };
+}
+
+/** "Time (AM/PM)" names both periods, so it has none. */
+function findDayPeriod(name: string): DayPeriod | undefined {
+  const periods = name.split(' ').flatMap((word) => parseDayPeriod(word) ?? []);
+  return periods.length === 1 ? periods[0] : undefined;
 }
 
 /** A header with an unsupported unit, such as "Alcohol (ml)", is ignored. */
 export function parseHeader(text: string): Header {
-  const textWithSplitCamelCase = text.replace(/([a-z])([A-Z])/g, '$1 $2');
-  return (
-    parseName(normalizeName(text)) ??
-    parseName(normalizeName(textWithSplitCamelCase)) ?? { role: 'ignored' }
+  if (text === '' || text.length > MAX_PARSED_CELL_LENGTH) return { role: 'ignored' };
+  const words = text.replace(/_/g, ' ').replace(/\b([ap])\.m\b/gi, '$1m');
+  const splitWords = words.replace(/([a-z])([A-Z])/g, '$1 $2');
+  const [header] = [words, splitWords].flatMap(
+    (spelling) => parseName(normalizeName(spelling.replace(TIME_ZONE_PATTERN, ''))) ?? [],
   );
-}
-
-/** Returns the number of distinct roles that `cells` name, if they are read as headers. */
-export function countHeaderRoles(cells: string[]): number {
-  return new Set(cells.map((cell) => parseHeader(cell).role).filter((role) => role !== 'ignored'))
-    .size;
+  return {
+    ...(header ?? { role: 'ignored' }),
+    dayPeriod: findDayPeriod(normalizeName(splitWords)),
+    utcOffset: parseUtcOffset(TIME_ZONE_PATTERN.exec(splitWords)?.[0] ?? ''),
+  };
 }

@@ -1,37 +1,15 @@
-import { detectColumns, findMissingColumn, type Column } from './columns';
-import type { DateOrder } from './dateCells';
-import { detectDateOrder, type DateOrderChoice } from './dateOrder';
-import type { ColumnRole } from './headers';
-import { createReadingLister, type ReadingCells } from './readingCells';
+import { getCell, type Row } from './cells';
+import { findColumn, type Column } from './columns';
+import { isDateCell } from './dateCells';
+import { detectLayout, type CsvAmbiguity, type CsvCorrections, type CsvLayout } from './layout';
 import { createRowParser } from './rowParser';
-import { getCell, parseTable } from './table';
-import { detectUnit, UNIT_CHOICE_KINDS, type UnitChoice, type UnitChoiceKind } from './unitChoice';
+import { forEachInSteps, runSteps, scaleSteps, type Steps } from './steps';
+import { parseTable, type Table } from './table';
 import type { CsvMeasurement } from './validateReading';
 
-/** The user's answers. Each overrides what is detected. */
-export interface CsvCorrections {
-  /** By column index. */
-  columnRoles?: Record<number, ColumnRole>;
-  dateOrder?: DateOrder;
-  unitIds?: Partial<Record<UnitChoiceKind, string>>;
-}
+export type { CsvAmbiguity, CsvCorrections, CsvLayout };
 
-/** How the file is read, after the corrections. */
-export interface CsvLayout {
-  columns: Column[];
-  /** Null if no date depends on the order of day and month. */
-  dateOrder: DateOrderChoice | null;
-  units: UnitChoice[];
-}
-
-export type CsvAmbiguity =
-  | { type: 'columns'; missingColumn: 'date' | 'reading' }
-  | { type: 'dateOrder'; choice: DateOrderChoice }
-  | { type: 'unit'; choice: UnitChoice };
-
-export interface RejectedRow {
-  rowNumber: number;
-  cells: string[];
+export interface RejectedRow extends Row {
   /** In the user's words. */
   reason: string;
   /** True if another reading of the row is valid, and is among the measurements. */
@@ -42,69 +20,44 @@ export type CsvParseResult =
   | { layout: CsvLayout; ambiguity: CsvAmbiguity }
   | { layout: CsvLayout; measurements: CsvMeasurement[]; rejectedRows: RejectedRow[] };
 
-function findAmbiguity({ columns, dateOrder, units }: CsvLayout): CsvAmbiguity | undefined {
-  const missingColumn = findMissingColumn(columns);
-  if (missingColumn) return { type: 'columns', missingColumn };
-  if (dateOrder && !dateOrder.order) return { type: 'dateOrder', choice: dateOrder };
-  const choice = units.find(({ unitId, rowUnitIds }) => !unitId && !rowUnitIds);
-  return choice && { type: 'unit', choice };
+/** Sorting a sheet can move its header below readings. A preamble has its date in another column. */
+function rejectPrecedingRows({ precedingRows }: Table, columns: Column[]): RejectedRow[] {
+  const dateIndex = findColumn(columns, 'date')?.index;
+  return precedingRows
+    .filter((row) => isDateCell(getCell(row, dateIndex)))
+    .map((row) => ({ ...row, reason: 'It’s above the row of column names.', isPartial: false }));
 }
 
-/** `parseMeasurementsCsv` for a caller that must not block. It yields the completed fraction. */
+/** `parseMeasurementsCsv` for a caller that must not block. */
 export function* parseMeasurementsCsvInSteps(
   text: string,
   corrections: CsvCorrections,
   now: Date,
-): Generator<number, CsvParseResult> {
-  const table = parseTable(text);
-  const { rows } = table;
-  const columns = detectColumns(table, corrections.columnRoles);
-
-  const listReadings = createReadingLister(columns);
-  const readingsByRow: ReadingCells[][] = [];
-  for (const row of rows) {
-    readingsByRow.push(listReadings(row));
-    yield 0;
-  }
-
-  const readings = readingsByRow.flat();
-  const dateColumns = columns.filter(({ role }) => role === 'date');
-  const dateOrder = detectDateOrder(
-    dateColumns.flatMap(({ index }) => rows.map((row) => getCell(row, index))),
-  );
-  const units = UNIT_CHOICE_KINDS.flatMap((kind) => detectUnit(kind, readings, columns) ?? []);
-  const layout: CsvLayout = {
-    columns,
-    dateOrder: dateOrder && { ...dateOrder, order: corrections.dateOrder ?? dateOrder.order },
-    units: units.map((unit) => ({
-      ...unit,
-      unitId: corrections.unitIds?.[unit.kind] ?? unit.unitId,
-    })),
-  };
-  const ambiguity = findAmbiguity(layout);
+): Steps<CsvParseResult> {
+  const table = yield* scaleSteps(parseTable(text), 0, 0.1);
+  const detection = yield* scaleSteps(detectLayout(table, corrections), 0.1, 0.3);
+  const { layout, ambiguity, readingRows, detectedUnitIds } = detection;
   if (ambiguity) return { layout, ambiguity };
 
   const parseRow = createRowParser({
-    columns,
+    table,
+    columns: layout.columns,
     dateOrder: layout.dateOrder?.order ?? 'dayFirst',
-    detectedUnitIds: Object.fromEntries(units.map(({ kind, unitId }) => [kind, unitId])),
+    detectedUnitIds,
     correctedUnitIds: corrections.unitIds ?? {},
+    personName: corrections.personName,
     now,
   });
   const measurements: CsvMeasurement[] = [];
-  const rejectedRows: RejectedRow[] = [];
-  for (const [index, row] of rows.entries()) {
-    const parsedRow = parseRow(row, readingsByRow[index] ?? []);
+  const rejectedRows = rejectPrecedingRows(table, layout.columns);
+  const rowSteps = forEachInSteps(readingRows, ({ row, readings }) => {
+    const parsedRow = parseRow(row, readings);
     measurements.push(...parsedRow.measurements);
-    if (parsedRow.reasons.length > 0) {
-      rejectedRows.push({
-        ...row,
-        reason: parsedRow.reasons.join(' '),
-        isPartial: parsedRow.measurements.length > 0,
-      });
-    }
-    yield (index + 1) / rows.length;
-  }
+    if (parsedRow.reasons.length === 0) return;
+    const isPartial = parsedRow.measurements.length > 0;
+    rejectedRows.push({ ...row, reason: parsedRow.reasons.join(' '), isPartial });
+  });
+  yield* scaleSteps(rowSteps, 0.3, 1);
   return { layout, measurements, rejectedRows };
 }
 
@@ -121,8 +74,5 @@ export function parseMeasurementsCsv(
   corrections: CsvCorrections = {},
   now = new Date(),
 ): CsvParseResult {
-  const steps = parseMeasurementsCsvInSteps(text, corrections, now);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  return runSteps(parseMeasurementsCsvInSteps(text, corrections, now));
 }

@@ -1,7 +1,8 @@
 import type { MeasurementKind } from '../measurements/measurement';
+import { getCell, MAX_PARSED_CELL_LENGTH, truncateCell, type Row } from './cells';
 import { findColumn, type Column } from './columns';
 import { parseHeader, parseUnitId, ROLE_KINDS, type Header } from './headers';
-import { getCell, type Row } from './table';
+import { listReadingSources, type ReadingSource } from './readingSources';
 
 const NUMBER_WITH_UNIT_PATTERN = /^([\d.,]+)\s*([a-z/][a-z/. ]*)$/i;
 const STONES_AND_POUNDS_PATTERN = /^(\d+)\s*(?:st|stones?)\s*([\d.,]+)\s*(?:lbs?|pounds?)?$/i;
@@ -10,6 +11,8 @@ const PRESSURE_PAIR_PATTERN = /^(\d+)\s*(?:\/|over)\s*(\d+)\s*(?:mm ?hg)?$/i;
 /** One reading of a row, before validation. */
 export interface ReadingCells {
   kind: MeasurementKind;
+  /** True if a kind cell such as "Sugar" has no unit to confirm its meaning. */
+  isKindVague: boolean;
   /** As the file spells it. */
   sourceText: string;
   valueText: string;
@@ -17,7 +20,13 @@ export interface ReadingCells {
   secondText: string;
   /** The unit that the row itself gives, as the file spells it. */
   unitText: string;
-  column: Column;
+  source: ReadingSource;
+}
+
+/** An overlong cell ends in an ellipsis, so that it is still invalid. */
+function getValueCell(row: Row, column: Column | undefined): string {
+  const text = getCell(row, column?.index);
+  return text.length > MAX_PARSED_CELL_LENGTH ? truncateCell(text) : text;
 }
 
 /** No valid reading reaches 1000, so a comma is never a thousands separator. */
@@ -33,28 +42,18 @@ function splitValue(kind: MeasurementKind, text: string): Partial<ReadingCells> 
   return unitText === undefined ? {} : { valueText, unitText };
 }
 
-/** Returns the column that completes `column`. The nth systolic column has the nth diastolic one. */
-function findSecondColumn(
-  columns: Column[],
-  column: Column,
-  kind: MeasurementKind,
-): Column | undefined {
-  if (kind === 'weight') {
-    const nextColumn = columns[column.index + 1];
-    return nextColumn?.role === 'remainingPounds' ? nextColumn : undefined;
-  }
-  if (kind !== 'bp') return undefined;
-  const pairIndex = columns.filter(({ role }) => role === column.role).indexOf(column);
-  return columns.filter(({ role }) => role === 'diastolic')[pairIndex];
-}
-
-function getUnitText(row: Row, columns: Column[], column: Column): string {
-  const text = getCell(row, findColumn(columns, 'unit')?.index);
+function getUnitText(
+  row: Row,
+  { column, unitColumn, remainingPoundsColumn }: ReadingSource,
+): string {
+  if (remainingPoundsColumn) return 'st';
+  const text = getCell(row, unitColumn?.index);
   if (column.role === 'value') return text;
   // Beside several readings, a unit column describes only those that have a choice of units.
   const unitId = parseUnitId(text) ?? '';
-  // Without this, an amount in "ml" or "pints" would be read as alcohol units.
-  if (column.role === 'alcohol' && unitId === '' && /^[a-z]/i.test(text)) return text;
+  // An unknown unit, such as "ml" or "g/L", rejects the reading before it.
+  if (unitId === '' && (column.role === 'alcohol' || unitColumn?.index === column.index + 1))
+    return text;
   if (column.role === 'weight' && ['kg', 'lb', 'st'].includes(unitId)) return text;
   return column.role === 'glucose' && ['mmol/L', 'mg/dL'].includes(unitId) ? text : '';
 }
@@ -62,7 +61,7 @@ function getUnitText(row: Row, columns: Column[], column: Column): string {
 /** Returns a function that lists the readings of a row. It omits empty ones and unknown kinds. */
 export function createReadingLister(columns: Column[]): (row: Row) => ReadingCells[] {
   const kindIndex = findColumn(columns, 'kind')?.index;
-  const valueColumns = columns.filter(({ role }) => role === 'value' || ROLE_KINDS[role]);
+  const sources = listReadingSources(columns);
   const headersByName = new Map<string, Header>();
 
   /** The kind cell is spelled like a header, and can name a unit: "Weight (lb)". */
@@ -74,25 +73,24 @@ export function createReadingLister(columns: Column[]): (row: Row) => ReadingCel
   }
 
   return (row) =>
-    valueColumns.flatMap((column) => {
+    sources.flatMap((source) => {
+      const { column, diastolicColumn, remainingPoundsColumn } = source;
       const kindCell = column.role === 'value' ? parseKindCell(row) : undefined;
       const kind = ROLE_KINDS[kindCell?.role ?? column.role];
       if (!kind) return [];
-      const secondColumn = findSecondColumn(columns, column, kind);
-      const sourceText = getCell(row, column.index);
-      const secondCell = getCell(row, secondColumn?.index);
+      const sourceText = getValueCell(row, column);
+      const secondCell = getValueCell(row, kind === 'bp' ? diastolicColumn : remainingPoundsColumn);
       if (sourceText === '' && secondCell === '') return [];
 
       const {
         valueText = sourceText,
         secondText = secondCell,
-        unitText = secondColumn?.role === 'remainingPounds'
-          ? 'st'
-          : getUnitText(row, columns, column) || (kindCell?.unitId ?? ''),
+        unitText = getUnitText(row, source) || (kindCell?.unitId ?? ''),
       } = splitValue(kind, sourceText);
       return {
         kind,
-        column,
+        isKindVague: kindCell?.isVague === true && unitText === '',
+        source,
         sourceText,
         unitText,
         valueText: normalizeNumber(valueText),

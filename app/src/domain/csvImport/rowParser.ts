@@ -1,24 +1,26 @@
 import type { MeasurementKind } from '../measurements/measurement';
-import { findColumn, type Column } from './columns';
-import {
-  getInstant,
-  parseDateCell,
-  parseTime,
-  type DateOrder,
-  type ReadingTime,
-} from './dateCells';
+import { getCell, type Row } from './cells';
+import { filterColumns, findColumn, isReadingColumn, type Column } from './columns';
+import { parseDateCell, type DateOrder } from './dateCells';
+import { hasShiftedCells } from './decimalCommas';
+import { isHeaderRow } from './headerRows';
+import { parseHeader } from './headers';
 import type { ReadingCells } from './readingCells';
-import { getCell, isHeaderRow, type Row } from './table';
+import type { ReadingSource } from './readingSources';
+import { describeInvalidDate, parseReadingTime } from './readingTime';
+import type { Table } from './table';
 import { createReadingValidator, type CsvMeasurement } from './validateReading';
 
 /** Sorrel's export puts an apostrophe before a note that a spreadsheet would evaluate. */
 const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@])/;
 
 interface RowParserOptions {
+  table: Table;
   columns: Column[];
   dateOrder: DateOrder;
   detectedUnitIds: Partial<Record<MeasurementKind, string>>;
   correctedUnitIds: Partial<Record<MeasurementKind, string>>;
+  personName: string | undefined;
   now: Date;
 }
 
@@ -28,100 +30,65 @@ export interface ParsedRow {
   reasons: string[];
 }
 
+const SKIPPED_ROW: ParsedRow = { measurements: [], reasons: [] };
+
 function rejectRow(reason: string): ParsedRow {
   return { measurements: [], reasons: [reason] };
 }
 
-/** An unquoted decimal comma splits a number, and moves the following cells one column on. */
-function hasShiftedCells({ cells }: Row, columns: Column[]): boolean {
-  const hasExtraCells = cells.length > columns.length;
-  const hasNumericNote = columns.some(
-    ({ role, index }) => role === 'note' && /^\d+$/.test(cells[index] ?? ''),
-  );
-  // In a row that omits its empty note, the decimals of "84,2" fill the note's column.
-  const hasDecimalsAsNote = columns.some(
-    ({ role, index }) =>
-      (role === 'weight' || role === 'glucose') &&
-      columns[index + 1]?.role === 'note' &&
-      /^\d+,\d{1,2}$/.test(`${cells[index]},${cells[index + 1]}`),
-  );
-  return (
-    hasDecimalsAsNote ||
-    (hasExtraCells && (hasNumericNote || cells.slice(columns.length).some(Boolean)))
-  );
+function listNotes(row: Row, { noteColumns }: ReadingSource): string[] {
+  return noteColumns.map(({ index }) => getCell(row, index).replace(FORMULA_ESCAPE_PATTERN, ''));
 }
 
-function getTimeText(row: Row, { index }: Column, columns: Column[]): string {
-  const text = getCell(row, index);
-  const hasDayPeriod = text !== '' && columns[index + 1]?.role === 'dayPeriod';
-  return hasDayPeriod ? `${text} ${getCell(row, index + 1)}`.trim() : text;
+/** One time cannot be that of a morning and an evening reading, so it belongs to the first. */
+function omitSharedTime(source: ReadingSource, readings: ReadingCells[]): ReadingSource {
+  const { dayPeriod } = source.column;
+  if (!dayPeriod) return source;
+  const firstSource = readings.find(
+    (reading) => reading.source.timeColumn === source.timeColumn && reading.source.column.dayPeriod,
+  )?.source;
+  return firstSource?.column.dayPeriod === dayPeriod
+    ? source
+    : { ...source, timeColumn: undefined };
 }
 
-function getNote(row: Row, columns: Column[]): string {
-  return columns
-    .filter(({ role }) => role === 'note')
-    .map(({ index }) => getCell(row, index).replace(FORMULA_ESCAPE_PATTERN, ''))
-    .filter(Boolean)
-    .join('; ');
+function isRepeatedHeader({ cells }: Row, { headerRows }: Table): boolean {
+  return headerRows.some((headers) =>
+    headers.every((header, index) => header.toLowerCase() === (cells[index] ?? '').toLowerCase()),
+  );
 }
 
 /** Returns a function to call with each row in order, and the readings listed from it. */
 export function createRowParser({
+  table,
   columns,
   dateOrder,
   detectedUnitIds,
   correctedUnitIds,
+  personName,
   now,
 }: RowParserOptions): (row: Row, readings: ReadingCells[]) => ParsedRow {
   const validateReading = createReadingValidator(now);
-  const dateColumns = columns.filter(({ role }) => role === 'date');
+  const nowText = now.toISOString();
+  const dateColumns = filterColumns(columns, 'date');
+  const readingColumns = columns.filter(isReadingColumn);
+  const personColumn = findColumn(columns, 'person');
   let isInOtherTable = false;
+  let previousRowNumber = 0;
 
-  /** Returns the columns of the table that holds `column`. Each further date column starts one. */
-  function getTableColumns(column: Column): Column[] {
-    const startIndexes = dateColumns.slice(1).map(({ index }) => index);
-    return columns.slice(
-      startIndexes.findLast((index) => index < column.index),
-      startIndexes.find((index) => index > column.index),
-    );
-  }
-
-  function parseDate(row: Row, column?: Column): { date: ReadingTime } | { reason: string } {
-    const text = getCell(row, column?.index);
-    if (text === '') return { reason: 'The date is missing.' };
-    const date = parseDateCell(text, dateOrder);
-    return date ? { date } : { reason: `“${text}” isn’t a date that Sorrel can read.` };
-  }
-
-  /** Of several time columns, the nearest one before the reading applies. */
-  function parseReadingTime(
-    row: Row,
-    tableColumns: Column[],
-    column: Column,
-  ): { time: ReadingTime } | { reason: string } {
-    const dateResult = parseDate(row, findColumn(tableColumns, 'date'));
-    if ('reason' in dateResult) return dateResult;
-    const { date } = dateResult;
-    const timeColumns = tableColumns.filter(({ role }) => role === 'time');
-    const timeColumn = timeColumns.findLast(({ index }) => index < column.index) ?? timeColumns[0];
-    const text = timeColumn ? getTimeText(row, timeColumn, columns) : '';
-    const localTime = parseTime(text);
-    if (text !== '' && localTime === null)
-      return { reason: `“${text}” isn’t a time that Sorrel can read.` };
-    const time = localTime === null ? date : { localDate: date.localDate, localTime };
-    return getInstant(time) > now ? { reason: 'The date or time is in the future.' } : { time };
+  function parseReading(row: Row, reading: ReadingCells, readings: ReadingCells[]) {
+    const { kind, source } = reading;
+    const timeResult = parseReadingTime(row, omitSharedTime(source, readings), dateOrder);
+    if ('reason' in timeResult) return timeResult;
+    const { time, dayPeriod } = timeResult;
+    if (time.takenAt > nowText) return { reason: 'The date or time is in the future.' };
+    const note = [dayPeriod, ...listNotes(row, source)].filter(Boolean).join('; ');
+    const defaultUnitId = correctedUnitIds[kind] ?? source.column.unitId ?? detectedUnitIds[kind];
+    return validateReading(reading, { time, note, defaultUnitId });
   }
 
   function parseReadings(row: Row, readings: ReadingCells[]): ParsedRow {
-    const results = readings.map((reading) => {
-      const { kind, column } = reading;
-      const tableColumns = getTableColumns(column);
-      const note = getNote(row, tableColumns);
-      const timeResult = parseReadingTime(row, tableColumns, column);
-      if ('reason' in timeResult) return timeResult;
-      const defaultUnitId = correctedUnitIds[kind] ?? column.unitId ?? detectedUnitIds[kind];
-      return validateReading(reading, { time: timeResult.time, note, defaultUnitId });
-    });
+    const results = readings.map((reading) => parseReading(row, reading, readings));
     return {
       measurements: results.flatMap((result) =>
         'measurement' in result ? result.measurement : [],
@@ -130,21 +97,35 @@ export function createRowParser({
     };
   }
 
+  /** `row` has no date. Unknown headers are words in the readings' columns, after an empty row. */
+  function isOtherHeader(row: Row, isAfterEmptyRow: boolean): boolean {
+    const readingTexts = readingColumns.map(({ index }) => getCell(row, index)).filter(Boolean);
+    const hasOnlyWords =
+      readingTexts.length > 0 && readingTexts.every((text) => /^[^\d#]/.test(text));
+    const hasDateHeader = parseHeader(getCell(row, dateColumns[0]?.index)).role === 'date';
+    return (hasOnlyWords && (hasDateHeader || isAfterEmptyRow)) || isHeaderRow(row.cells);
+  }
+
   return (row, readings) => {
-    const dateResult = parseDate(row, dateColumns[0]);
-    if ('reason' in dateResult && isHeaderRow(row.cells)) {
-      isInOtherTable = columns.some(({ header, index }) => header !== (row.cells[index] ?? ''));
-      if (!isInOtherTable) return { measurements: [], reasons: [] };
+    const isAfterEmptyRow = previousRowNumber > 0 && row.rowNumber > previousRowNumber + 1;
+    previousRowNumber = row.rowNumber;
+    const dateText = getCell(row, dateColumns[0]?.index);
+    const hasDate = parseDateCell(dateText, dateOrder) !== null;
+    if (!hasDate && isRepeatedHeader(row, table)) {
+      isInOtherTable = false;
+      return SKIPPED_ROW;
     }
 
+    isInOtherTable ||= !hasDate && isOtherHeader(row, isAfterEmptyRow);
     if (isInOtherTable)
       return rejectRow('This is part of a second table. Save that table as its own file.');
-    if (hasShiftedCells(row, columns)) {
+    if (hasShiftedCells(row, columns, table.delimiter))
       return rejectRow('It has more values than there are columns. Check for an extra comma.');
-    }
+    if (personColumn && personName && getCell(row, personColumn.index) !== personName)
+      return rejectRow('It doesn’t have the name that you chose.');
     if (readings.length > 0) return parseReadings(row, readings);
     return rejectRow(
-      'reason' in dateResult ? dateResult.reason : 'It has no reading that Sorrel tracks.',
+      hasDate ? 'It has no reading that Sorrel tracks.' : describeInvalidDate(dateText),
     );
   };
 }

@@ -1,115 +1,79 @@
-import Papa from 'papaparse';
-
-import { CsvImportError, MAX_CSV_ROW_COUNT } from './csvImportError';
-import { isDateCell } from './dateCells';
-import { countHeaderRoles } from './headers';
+import { getCell, type Row } from './cells';
+import { CsvImportError, MAX_CSV_COLUMN_COUNT, MAX_CSV_ROW_COUNT } from './csvImportError';
+import { findHeaderRows, isDataRow, mergeHeaderRows, type HeaderRows } from './headerRows';
+import { splitRows, type SplitRow } from './splitRows';
+import type { Steps } from './steps';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
-const MINIMUM_HEADER_ROLE_COUNT = 2;
-const BLANK_CELL_PATTERN = /^([-–—]*|n\/?a|#n\/a|null|nan)$/i;
-
-export interface Row {
-  /** As a spreadsheet numbers it, from 1. */
-  rowNumber: number;
-  cells: string[];
-}
+const ROWS_PER_STEP = 50;
 
 export interface Table {
-  /** Empty strings if the file has no header row. */
+  delimiter: string;
+  /** As the file has them. */
+  headerRows: string[][];
+  /** One per column. Empty strings if the file has no header row. */
   headers: string[];
+  /** The first value in each column, by column index. */
+  exampleTexts: Record<number, string>;
   /** The rows below the header that are not empty. */
   rows: Row[];
+  /** The rows above the header that have a date and a value. */
+  precedingRows: Row[];
 }
 
-interface TableStart {
-  delimiter: string;
-  headers: string[];
-  firstDataIndex: number;
-  /** The number of recognized columns. */
-  score: number;
-}
-
-/** Returns an empty string for an absent cell and for a placeholder such as "-" or "N/A". */
-export function getCell({ cells }: Row, columnIndex: number | undefined): string {
-  const cell = columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
-  return BLANK_CELL_PATTERN.test(cell) ? '' : cell;
-}
-
-export function isHeaderRow(cells: string[]): boolean {
-  return countHeaderRoles(cells) >= MINIMUM_HEADER_ROLE_COUNT && !cells.some(isDateCell);
-}
-
-function trimCells(cells: string[]): string[] {
-  return cells.map((cell) => cell.trim());
-}
-
-function isDataRow(cells: string[]): boolean {
-  return (
-    cells.some(isDateCell) &&
-    cells.filter((cell) => /^\d/.test(cell) || isDateCell(cell)).length >= 2
-  );
-}
-
-function findTableStart(text: string, delimiter: string): TableStart | undefined {
-  const rows = Papa.parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT }).data.map(
-    trimCells,
-  );
-  const dataIndex = rows.findIndex(isDataRow);
-  const headerIndex = rows.findIndex(isHeaderRow);
-  const headers = rows[headerIndex];
-  if (headers) {
-    return {
-      delimiter,
-      headers,
-      firstDataIndex: headerIndex + 1,
-      score: countHeaderRoles(headers),
-    };
+function listFirstRows(text: string, delimiter: string): string[][] {
+  const rows: string[][] = [];
+  for (const { cells, rowNumber } of splitRows(text, delimiter)) {
+    rows.push(cells.slice(0, MAX_CSV_COLUMN_COUNT));
+    if (rowNumber === HEADER_SEARCH_ROW_COUNT) break;
   }
-
-  // The headers are absent or unknown, so the user will assign the columns.
-  const dataCells = rows[dataIndex];
-  if (!dataCells) return undefined;
-  const previousCells = rows.slice(0, dataIndex).findLast((cells) => cells.some(Boolean)) ?? [];
-  const hasHeaders = previousCells.filter(Boolean).length > 1 && !previousCells.some(isDateCell);
-  return {
-    delimiter,
-    headers: hasHeaders ? previousCells : dataCells.map(() => ''),
-    firstDataIndex: dataIndex,
-    score: 1,
-  };
-}
-
-/** Parses row by row, so that it stops at the first row beyond MAX_CSV_ROW_COUNT. */
-function parseRows(text: string, { delimiter, firstDataIndex }: TableStart): Row[] {
-  const rows: Row[] = [];
-  let rowNumber = 0;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    step({ data, errors }) {
-      rowNumber += 1;
-      // An unbalanced quotation mark merges the following rows into one cell.
-      const quoteError = errors.find(({ type }) => type === 'Quotes');
-      if (quoteError) throw new CsvImportError('invalidQuotes', quoteError.message, { rowNumber });
-
-      const cells = trimCells(data);
-      if (rowNumber > firstDataIndex && cells.some(Boolean)) rows.push({ rowNumber, cells });
-      if (rows.length > MAX_CSV_ROW_COUNT)
-        throw new CsvImportError('tooManyRows', `text has more than ${MAX_CSV_ROW_COUNT} rows`);
-    },
-  });
   return rows;
 }
 
 /** Papa Parse's own delimiter detection is misled by title rows and decimal commas. */
-export function parseTable(fileText: string): Table {
-  const text = fileText.replace(/\r\n?/g, '\n');
-  const [start] = DELIMITERS.flatMap((delimiter) => findTableStart(text, delimiter) ?? []).sort(
-    (first, second) => second.score - first.score,
-  );
+function findTableStart(text: string): HeaderRows & { delimiter: string } {
+  const [start] = DELIMITERS.flatMap((delimiter) => {
+    const headerRows = findHeaderRows(listFirstRows(text, delimiter));
+    return headerRows ? { ...headerRows, delimiter } : [];
+  }).sort((first, second) => second.score - first.score);
   if (!start) throw new CsvImportError('noTable', 'text has no header row and no dated row');
+  return start;
+}
 
-  const rows = parseRows(text, start);
-  if (rows.length === 0) throw new CsvImportError('noTable', 'text has no row below its header');
-  return { headers: start.headers, rows };
+/** A spreadsheet can pad every row with thousands of empty cells, which this removes. */
+function validateRow({ rowNumber, cells, hasInvalidQuotes }: SplitRow): Row {
+  if (hasInvalidQuotes)
+    throw new CsvImportError('invalidQuotes', 'A quotation mark is unbalanced', { rowNumber });
+  if (cells.slice(MAX_CSV_COLUMN_COUNT).some(Boolean))
+    throw new CsvImportError('tooManyColumns', `text has over ${MAX_CSV_COLUMN_COUNT} columns`);
+  return { rowNumber, cells: cells.slice(0, MAX_CSV_COLUMN_COUNT) };
+}
+
+export function* parseTable(fileText: string): Steps<Table> {
+  // Files that were concatenated have a byte-order mark each.
+  const text = fileText.replace(/\r\n?/g, '\n').replace(/\uFEFF/g, '');
+  const { delimiter, headerRows, firstDataIndex } = findTableStart(text);
+
+  const rows: Row[] = [];
+  const precedingRows: Row[] = [];
+  const exampleTexts: Record<number, string> = {};
+  for (const splitRow of splitRows(text, delimiter)) {
+    const row = validateRow(splitRow);
+    if (row.rowNumber % ROWS_PER_STEP === 0) yield splitRow.endIndex / text.length;
+    if (row.rowNumber <= firstDataIndex) {
+      if (isDataRow(row.cells)) precedingRows.push(row);
+    } else if (row.cells.some(Boolean)) {
+      rows.push(row);
+      for (const index of row.cells.keys()) exampleTexts[index] ||= getCell(row, index);
+    }
+    if (rows.length > MAX_CSV_ROW_COUNT)
+      throw new CsvImportError('tooManyRows', `text has over ${MAX_CSV_ROW_COUNT} rows`);
+  }
+
+  const [firstRow] = rows;
+  if (!firstRow) throw new CsvImportError('noTable', 'text has no row below its header');
+  const headers =
+    headerRows.length > 0 ? mergeHeaderRows(headerRows) : firstRow.cells.map(() => '');
+  return { delimiter, headerRows, headers, exampleTexts, rows, precedingRows };
 }

@@ -2,6 +2,7 @@ import { MEASUREMENT_QUANTITIES } from '../measurements/measurement';
 import type { Column } from './columns';
 import { parseUnitId } from './headers';
 import type { ReadingCells } from './readingCells';
+import { forEachInSteps, type Steps } from './steps';
 
 /** The kinds that have more than one unit. */
 export const UNIT_CHOICE_KINDS = ['weight', 'glucose'] as const;
@@ -26,38 +27,45 @@ function isOpenScale2Export(columns: Column[]): boolean {
   );
 }
 
-function inferUnitId(kind: UnitChoiceKind, readings: ReadingCells[]): string | undefined {
+function* inferUnitId(kind: UnitChoiceKind, values: number[]): Steps<string | undefined> {
   const { units, minimum, maximum } = MEASUREMENT_QUANTITIES[kind];
-  const values = readings.map(({ valueText }) => Number(valueText)).filter((value) => value > 0);
-  const plausibleUnits = units.filter(({ factor }) => {
-    const inRangeValues = values.filter(
-      (value) => value * factor >= minimum && value * factor <= maximum,
-    );
-    return inRangeValues.length >= values.length * MINIMUM_IN_RANGE_SHARE;
-  });
-  return plausibleUnits.length === 1 ? plausibleUnits[0]?.id : undefined;
+  const plausibleUnitIds: string[] = [];
+  for (const { id, factor } of units) {
+    let inRangeCount = 0;
+    yield* forEachInSteps(values, (value) => {
+      if (value * factor >= minimum && value * factor <= maximum) inRangeCount += 1;
+    });
+    if (inRangeCount >= values.length * MINIMUM_IN_RANGE_SHARE) plausibleUnitIds.push(id);
+  }
+  return plausibleUnitIds.length === 1 ? plausibleUnitIds[0] : undefined;
 }
 
 /** Returns null if the file has no reading of `kind`. */
-export function detectUnit(
+export function* detectUnit(
   kind: UnitChoiceKind,
-  allReadings: ReadingCells[],
+  readings: ReadingCells[],
   columns: Column[],
-): UnitChoice | null {
-  const readings = allReadings.filter((reading) => reading.kind === kind);
-  if (readings.length === 0) return null;
+): Steps<UnitChoice | null> {
+  const unitTexts = new Set<string>();
+  const unitlessValues: number[] = [];
+  let example: ReadingCells | undefined;
+  yield* forEachInSteps(readings, (reading) => {
+    if (reading.kind !== kind) return;
+    unitTexts.add(reading.unitText);
+    const value = Number(reading.valueText);
+    if (reading.unitText !== '' || reading.isKindVague || !(value > 0)) return;
+    unitlessValues.push(value);
+    example ??= reading;
+  });
+  if (unitTexts.size === 0) return null;
 
-  const unitlessReadings = readings.filter(
-    ({ unitText, valueText }) => unitText === '' && Number(valueText) > 0,
-  );
-  const [example] = unitlessReadings;
   if (!example) {
-    const unitTexts = new Set(readings.map(({ unitText }) => unitText));
     const rowUnitIds = [...new Set([...unitTexts].flatMap((text) => parseUnitId(text) ?? []))];
     return { kind, unitId: undefined, rowUnitIds, exampleText: '' };
   }
 
   const sourceUnitId = kind === 'weight' && isOpenScale2Export(columns) ? 'kg' : undefined;
-  const unitId = example.column.unitId ?? sourceUnitId ?? inferUnitId(kind, unitlessReadings);
+  const unitId =
+    example.source.column.unitId ?? sourceUnitId ?? (yield* inferUnitId(kind, unitlessValues));
   return { kind, unitId, exampleText: example.sourceText };
 }

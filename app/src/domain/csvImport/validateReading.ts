@@ -14,14 +14,12 @@ import { DIASTOLIC } from '../measurements/quantities';
 import { EMPTY_PROFILE } from '../profile/profile';
 import type { Draft } from '../records/record';
 import { formatValidRange, getUnit, type Quantity, type Unit } from '../units/quantity';
-import { getInstant, type ReadingTime } from './dateCells';
+import { quoteCell } from './cells';
 import { parseUnitId } from './headers';
 import type { ReadingCells } from './readingCells';
+import type { ReadingTime } from './readingTime';
 
-export type CsvMeasurement = Draft<Measurement> & {
-  /** The time as the file gives it, which is the same in every device's time zone. */
-  sourceTime: string;
-};
+export type CsvMeasurement = Draft<Measurement> & ReadingTime;
 
 interface ReadingContext {
   time: ReadingTime;
@@ -47,10 +45,10 @@ function createForm(kind: MeasurementKind, now: Date): Form {
 function describeInvalidValue(quantity: Quantity, unit: Unit, text: string): string {
   if (text === '') return `${quantity.label} is missing.`;
   if (unit.minor) {
-    return `${quantity.label} “${text}” must be in stones and pounds, from ${formatValidRange(quantity, unit)}.`;
+    return `${quantity.label} ${quoteCell(text)} must be in stones and pounds, from ${formatValidRange(quantity, unit)}.`;
   }
   const numberName = quantity.isInteger ? 'a whole number' : 'a number';
-  return `${quantity.label} “${text}” must be ${numberName} from ${formatValidRange(quantity, unit)}.`;
+  return `${quantity.label} ${quoteCell(text)} must be ${numberName} from ${formatValidRange(quantity, unit)}.`;
 }
 
 /** The form's messages refer to its boxes, so an issue is worded again for a file. */
@@ -71,12 +69,14 @@ export function createReadingValidator(
 
   return (reading, { time, note, defaultUnitId }) => {
     const { kind, valueText, secondText, unitText } = reading;
+    if (reading.isKindVague)
+      return { reason: 'It needs a unit, because this type of reading could mean something else.' };
     const { units } = MEASUREMENT_QUANTITIES[kind];
     const unitId = unitText === '' ? (defaultUnitId ?? units[0].id) : parseUnitId(unitText);
     const unit = units.find(({ id }) => id === unitId);
     if (!unit) {
       return {
-        reason: `“${unitText || unitId}” isn’t a unit that Sorrel uses for ${getMeasurementLabel(kind).toLowerCase()}.`,
+        reason: `${quoteCell(unitText || String(unitId))} isn’t a unit that Sorrel uses for ${getMeasurementLabel(kind).toLowerCase()}.`,
       };
     }
 
@@ -93,9 +93,6 @@ export function createReadingValidator(
     if (!result.success)
       return { reason: describeIssue(result.error.issues[0]?.path[0], reading, unit) };
 
-    const { localDate, localTime, instant } = time;
-    const takenAt = getInstant(time).toISOString();
-    const sourceTime = instant ? takenAt : `${localDate}T${localTime}`;
-    return { measurement: { ...result.data, localDate, localTime, takenAt, sourceTime } };
+    return { measurement: { ...result.data, ...time } };
   };
 }

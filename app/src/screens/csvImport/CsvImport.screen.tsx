@@ -12,7 +12,16 @@ import { ColumnList } from './components/ColumnList';
 import { ImportPreview } from './components/ImportPreview';
 import { ImportResult } from './components/ImportResult';
 import { Introduction } from './components/Introduction';
-import { useCsvImport } from './hooks/useCsvImport';
+import { useCsvImport, type ImportTask } from './hooks/useCsvImport';
+
+/** About 2,000 rows. */
+const LONG_TEXT_LENGTH = 50_000;
+const PROGRESS_LABELS: Record<ImportTask, string> = {
+  opening: 'Opening your file',
+  reading: 'Reading your file',
+  correcting: 'Reading your file',
+  saving: 'Saving your readings',
+};
 
 /** Each step has its own `key`, so that it starts scrolled to the top. */
 export function CsvImportScreen(): ReactElement {
@@ -21,13 +30,13 @@ export function CsvImportScreen(): ReactElement {
     useCsvImport();
   const header = <Header title="CSV import" />;
 
-  if (progress && progress.task !== 'correcting') {
+  // A short file is corrected in place, so that the screen keeps its scroll position.
+  const isCorrectingInPlace =
+    progress?.task === 'correcting' && (review?.file.text.length ?? 0) < LONG_TEXT_LENGTH;
+  if (progress && !isCorrectingInPlace) {
     return (
       <Screen key="progress" header={header}>
-        <ProgressCard
-          label={progress.task === 'saving' ? 'Saving your readings' : 'Reading your file'}
-          percentage={progress.percentage}
-        />
+        <ProgressCard label={PROGRESS_LABELS[progress.task]} percentage={progress.percentage} />
       </Screen>
     );
   }

@@ -1,6 +1,9 @@
+import { truncateCell } from '@/domain/csvImport/cells';
 import type { Column } from '@/domain/csvImport/columns';
 import {
   CsvImportError,
+  MAX_CSV_COLUMN_COUNT,
+  MAX_CSV_READING_COUNT,
   MAX_CSV_ROW_COUNT,
   type CsvImportErrorCode,
 } from '@/domain/csvImport/csvImportError';
@@ -16,6 +19,7 @@ export const ROLE_LABELS: Record<ColumnRole, string> = {
   date: 'Date',
   time: 'Time',
   dayPeriod: 'AM or PM',
+  timeZone: 'Time zone',
   weight: 'Weight',
   remainingPounds: 'Pounds after stones',
   bloodPressure: 'Blood pressure',
@@ -25,6 +29,7 @@ export const ROLE_LABELS: Record<ColumnRole, string> = {
   glucose: 'Glucose',
   alcohol: 'Alcohol units',
   note: 'Note',
+  person: 'Person',
   kind: 'Type of reading',
   value: 'Value',
   unit: 'Unit',
@@ -35,12 +40,6 @@ export const DATE_ORDER_LABELS: Record<DateOrder, string> = {
   dayFirst: 'Day first',
   monthFirst: 'Month first',
   yearFirst: 'Year first',
-};
-
-export const UNIT_NAMES: Record<string, string> = {
-  kg: 'Kilograms',
-  lb: 'Pounds',
-  st: 'Stones',
 };
 
 export const SAVE_FAILURE: FailureText = {
@@ -56,6 +55,18 @@ const READ_FAILURES: Record<CsvImportErrorCode, FailureText> = {
   tooManyRows: {
     title: 'That file has too many rows',
     body: `Sorrel can import up to ${formatCount(MAX_CSV_ROW_COUNT, 'row')} at a time. Split it into smaller files.`,
+  },
+  tooManyReadings: {
+    title: 'That file has too many readings',
+    body: `Sorrel can import up to ${formatCount(MAX_CSV_READING_COUNT, 'reading')} at a time. Split it into smaller files.`,
+  },
+  tooManyColumns: {
+    title: 'That file has too many columns',
+    body: `Sorrel can read up to ${formatCount(MAX_CSV_COLUMN_COUNT, 'column')}. The file needs a row for each date.`,
+  },
+  pickerFailed: {
+    title: 'Your files didn’t open',
+    body: 'Try again. If the file is stored online, download it to this phone first.',
   },
   unreadable: {
     title: 'Sorrel couldn’t open that file',
@@ -89,5 +100,5 @@ export function formatCount(count: number, noun: string): string {
 }
 
 export function getColumnName({ header, index }: Column): string {
-  return header || `Column ${index + 1}`;
+  return truncateCell(header) || `Column ${index + 1}`;
 }

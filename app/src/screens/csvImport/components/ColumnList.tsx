@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { SectionHeading } from '@/components/SectionHeading';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
+import { truncateCell } from '@/domain/csvImport/cells';
 import { createRoleCorrections, type Column } from '@/domain/csvImport/columns';
 import type { ColumnRole } from '@/domain/csvImport/headers';
 import type { CsvCorrections } from '@/domain/csvImport/parseMeasurementsCsv';
@@ -16,7 +17,6 @@ import { formatCount, getColumnName, ROLE_LABELS } from '../importTexts';
 
 /** Up to this many ignored columns are listed at once. A scale's export has about 20. */
 const MAX_EXPANDED_IGNORED_COUNT = 3;
-const MAX_EXAMPLE_LENGTH = 40;
 const ROLE_OPTIONS = Object.entries(ROLE_LABELS).map(([value, label]) => ({
   value: value as ColumnRole,
   label,
@@ -29,9 +29,7 @@ interface ColumnListProps {
 }
 
 function formatExample({ exampleText }: Column): string {
-  if (exampleText.length > MAX_EXAMPLE_LENGTH)
-    return `${exampleText.slice(0, MAX_EXAMPLE_LENGTH)}…`;
-  return exampleText || 'Empty';
+  return truncateCell(exampleText) || 'Empty';
 }
 
 export function ColumnList({

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { truncateCell } from '@/domain/csvImport/cells';
 import type { RejectedRow } from '@/domain/csvImport/parseMeasurementsCsv';
 
 export function RejectedRowItem({ row }: { row: RejectedRow }): ReactElement {
@@ -14,7 +15,7 @@ export function RejectedRowItem({ row }: { row: RejectedRow }): ReactElement {
         {row.reason}
       </Text>
       <Text variant="caption" numberOfLines={2}>
-        {row.cells.filter(Boolean).join(' · ')}
+        {row.cells.filter(Boolean).map(truncateCell).join(' · ')}
       </Text>
     </View>
   );

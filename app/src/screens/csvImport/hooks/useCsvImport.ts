@@ -1,11 +1,13 @@
 import { useRef, useState } from 'react';
 
 import type { DecodedText } from '@/domain/csvImport/decodeText';
-import type { CsvCorrections } from '@/domain/csvImport/parseMeasurementsCsv';
+import { mergeCorrections, type CsvCorrections } from '@/domain/csvImport/layout';
 import type { CsvImportResult, CsvPreview } from '@/services/csvImport.service';
 import { useServices } from '@/stores/useServices';
 
 import { describeReadFailure, SAVE_FAILURE, type FailureText } from '../importTexts';
+
+export type ImportTask = 'opening' | 'reading' | 'correcting' | 'saving';
 
 export interface Review {
   file: DecodedText;
@@ -18,7 +20,7 @@ interface CsvImport {
   /** Set once `review` is saved. */
   result?: CsvImportResult;
   failure?: FailureText;
-  progress?: { task: 'reading' | 'correcting' | 'saving'; percentage: number };
+  progress?: { task: ImportTask; percentage: number };
   chooseFile(): void;
   applyCorrections(changes: CsvCorrections): void;
   saveMeasurements(): void;
@@ -47,12 +49,9 @@ export function useCsvImport(): CsvImport {
     }
   }
 
-  /** The returned listener is called for every row, so it renders only when the percentage changes. */
-  function startProgress(
-    task: NonNullable<CsvImport['progress']>['task'],
-  ): (fraction: number) => void {
-    let percentage = 0;
-    setProgress({ task, percentage });
+  /** The returned listener is called very often, so it renders only when the percentage changes. */
+  function createProgressListener(task: ImportTask): (fraction: number) => void {
+    let percentage: number | undefined;
     return (fraction) => {
       if (Math.floor(fraction * 100) === percentage) return;
       percentage = Math.floor(fraction * 100);
@@ -65,8 +64,9 @@ export function useCsvImport(): CsvImport {
     corrections: CsvCorrections,
     task: 'reading' | 'correcting',
   ): Promise<void> {
+    setProgress({ task, percentage: 0 });
     const preview = await csvImport.createPreview(file.text, corrections, {
-      onProgress: startProgress(task),
+      onProgress: createProgressListener(task),
     });
     setState({ review: { file, corrections, preview } });
   }
@@ -81,7 +81,7 @@ export function useCsvImport(): CsvImport {
 
     chooseFile() {
       void runExclusively(async () => {
-        const file = await csvImport.pickFile();
+        const file = await csvImport.pickFile({ onProgress: createProgressListener('opening') });
         if (file) await loadPreview(file, {}, 'reading');
       }, showReadFailure);
     },
@@ -89,13 +89,8 @@ export function useCsvImport(): CsvImport {
     applyCorrections(changes) {
       if (!review) return;
       const { file, corrections } = review;
-      const mergedCorrections = {
-        columnRoles: { ...corrections.columnRoles, ...changes.columnRoles },
-        dateOrder: changes.dateOrder ?? corrections.dateOrder,
-        unitIds: { ...corrections.unitIds, ...changes.unitIds },
-      };
       void runExclusively(
-        () => loadPreview(file, mergedCorrections, 'correcting'),
+        () => loadPreview(file, mergeCorrections(corrections, changes), 'correcting'),
         showReadFailure,
       );
     },
@@ -104,8 +99,9 @@ export function useCsvImport(): CsvImport {
       if (!review) return;
       void runExclusively(
         async () => {
+          setProgress({ task: 'saving', percentage: 0 });
           const result = await csvImport.saveMeasurements(review.preview.newMeasurements, {
-            onProgress: startProgress('saving'),
+            onProgress: createProgressListener('saving'),
           });
           setState({ review, result });
         },
