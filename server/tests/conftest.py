@@ -152,5 +152,5 @@ def refusing_port() -> Iterator[int]:
 
 @pytest.fixture
 async def inbox() -> AsyncIterator[Inbox]:
-    async with run_smtp_server(Inbox()) as inbox:
+    async with run_smtp_server() as inbox:
         yield inbox

@@ -26,7 +26,8 @@ class Inbox(MessageHandler):
 
 
 @asynccontextmanager
-async def run_smtp_server(inbox: Inbox) -> AsyncIterator[Inbox]:
+async def run_smtp_server() -> AsyncIterator[Inbox]:
+    inbox = Inbox()
     loop = asyncio.get_running_loop()
     async with await loop.create_server(lambda: SMTP(inbox, hostname=HOST), HOST, 0) as server:
         inbox.port = server.sockets[0].getsockname()[1]
