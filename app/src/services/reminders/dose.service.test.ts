@@ -1,31 +1,16 @@
-import { createFakeNotifications } from '@dev/fakes/fakeNotifications';
-import type { TestAdapterOptions } from '@dev/testing/createTestAdapters';
-import { openTestStore } from '@dev/testing/openTestStore';
-
 import { listDates } from '@/domain/dates/localDate';
 import { calculateRecentAdherence } from '@/domain/reminders/adherence';
 import { isDoseActionLog } from '@/domain/reminders/adherenceEvent';
 import { findDose, listDoses } from '@/domain/reminders/doseQueries';
 import { createDailyDetails, createDetails } from '@/domain/reminders/reminders.fixture';
-import { createReminderCollections } from '@/storage/reminderCollections';
 
-import { createReminderServices } from './createReminderServices';
+import { launchReminderApp } from './reminderServices.fixture';
 
 const MONDAY = '2027-06-07';
 
-async function launchApp(options?: TestAdapterOptions) {
-  const store = await openTestStore({ now: `${MONDAY}T07:00`, ...options });
-  const { adapters, connection } = store;
-  const database = { ...store.database, ...createReminderCollections(connection) };
-  const notifications = createFakeNotifications(adapters);
-  const services = createReminderServices({ ...adapters, connection, database, notifications });
-  await services.start();
-  return { ...services, adapters, database };
-}
-
 /** Creates a daily 08:00 reminder on Monday at 07:00, then moves the clock to `now`. */
 async function launchWithReminder(now = `${MONDAY}T08:03`, details = createDetails()) {
-  const app = await launchApp();
+  const app = await launchReminderApp();
   const { id } = app.schedules.createReminder(details);
   await app.notifications.requestPermission();
   app.adapters.clock.setNow(new Date(now));
@@ -36,8 +21,8 @@ async function launchWithReminder(now = `${MONDAY}T08:03`, details = createDetai
 
 test('doses that passed while the app was closed are missed, however often it reopens', async () => {
   const { storage } = (await launchWithReminder(`${MONDAY}T07:00`)).adapters;
-  await launchApp({ storage, now: '2027-06-10T09:00' });
-  const { database } = await launchApp({ storage, now: '2027-06-10T09:00' });
+  await launchReminderApp({ storage, now: '2027-06-10T09:00' });
+  const { database } = await launchReminderApp({ storage, now: '2027-06-10T09:00' });
 
   const range = { startDate: '2027-06-01', endDate: '2027-06-10' };
   const doses = listDoses(database, range, new Date('2027-06-10T09:00'));
@@ -90,7 +75,7 @@ test('undoing a correction restores the earlier outcome and its time', async () 
   expect(database.actionLogs.listAll()).toMatchObject([{ localTime: '08:03' }]);
 });
 
-test('undo leaves a dose that has changed again', async () => {
+test('undo does not revert a dose that has changed again', async () => {
   const { doses, slot, getStatus } = await launchWithReminder();
   const change = doses.recordDose(slot, 'skipped');
   doses.correctDose(slot, 'taken');
@@ -155,7 +140,10 @@ describe('the ActionLog of a dose', () => {
     adapters.keyValueStoreFactory.failWritesAfter(writeCount);
     expect(() => doses.recordDose(slot, 'taken')).toThrow('Simulated storage write failure');
 
-    const { database } = await launchApp({ storage: adapters.storage, now: '2027-09-01T09:00' });
+    const { database } = await launchReminderApp({
+      storage: adapters.storage,
+      now: '2027-09-01T09:00',
+    });
 
     expect(database.adherenceEvents.listAll()).toHaveLength(expectedCount);
     expect(database.actionLogs.listAll()).toHaveLength(expectedCount);
@@ -197,6 +185,8 @@ describe('the Medication tile', () => {
   });
 
   test('is an ordinary tile on a day without doses', async () => {
-    expect((await launchApp()).doses.pressMedicationTile()).toEqual({ kind: 'unscheduled' });
+    expect((await launchReminderApp()).doses.pressMedicationTile()).toEqual({
+      kind: 'unscheduled',
+    });
   });
 });

@@ -98,8 +98,9 @@ export function createNotificationService(dependencies: ReminderDependencies): N
 
   async function requestPermission(): Promise<void> {
     try {
-      if ((await notifications.getPermission()) !== 'undetermined')
+      if ((await notifications.getPermission()) !== 'undetermined') {
         return await reconcileRequests();
+      }
       await notifications.requestPermission();
       await rescheduleAll();
     } catch {

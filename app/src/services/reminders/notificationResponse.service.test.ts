@@ -1,46 +1,12 @@
-import { createFakeNotifications } from '@dev/fakes/fakeNotifications';
-import { createTestAdapters, type TestAdapterOptions } from '@dev/testing/createTestAdapters';
-
 import { createDailyDetails, createDetails } from '@/domain/reminders/reminders.fixture';
-import type { NotificationResponse } from '@/platform/notifications';
-import { createDatabase } from '@/storage/database';
-import { createReminderCollections } from '@/storage/reminderCollections';
-import { createStoreConnection } from '@/storage/storeConnection';
 
-import { createReminderServices } from './createReminderServices';
+import { createReminderApp, launchReminderApp } from './reminderServices.fixture';
 
 const MONDAY = '2027-06-07';
 
-/** Creates the services as a headless launch does: the store is closed and nothing is started. */
-function createApp(options: TestAdapterOptions) {
-  const adapters = createTestAdapters(options);
-  const connection = createStoreConnection(adapters);
-  const database = { ...createDatabase(connection), ...createReminderCollections(connection) };
-  const system = createFakeNotifications(adapters);
-  const services = createReminderServices({
-    ...adapters,
-    connection,
-    database,
-    notifications: system,
-  });
-  return {
-    ...services,
-    adapters,
-    connection,
-    database,
-    system,
-    setNow: (now: string) => adapters.clock.setNow(new Date(now)),
-    listTrayTitles: () => system.deliverDue().map(({ request }) => request.title),
-    pressLatest: (action: NotificationResponse['action']) =>
-      system.press(system.deliverDue()[0]?.request.id ?? '', action),
-  };
-}
-
 /** Saves `reminders` on Monday at 07:00, then moves the clock to `now`. */
-async function launchApp(now = `${MONDAY}T08:03`, reminders = [createDetails()]) {
-  const app = createApp({ now: `${MONDAY}T07:00` });
-  await app.connection.open();
-  await app.start();
+async function launchWithReminders(now = `${MONDAY}T08:03`, reminders = [createDetails()]) {
+  const app = await launchReminderApp();
   const [id = ''] = reminders.map((details) => app.schedules.createReminder(details).id);
   await app.notifications.requestPermission();
   app.setNow(now);
@@ -48,8 +14,8 @@ async function launchApp(now = `${MONDAY}T08:03`, reminders = [createDetails()])
 }
 
 async function createTerminatedApp() {
-  const { storage } = (await launchApp()).adapters;
-  return createApp({ storage, now: `${MONDAY}T08:03` });
+  const { storage } = (await launchWithReminders()).adapters;
+  return createReminderApp({ storage, now: `${MONDAY}T08:03` });
 }
 
 describe('with the app terminated', () => {
@@ -93,7 +59,7 @@ describe('with the app terminated', () => {
 });
 
 test('a dose confirmed in the app and in its notification has one event', async () => {
-  const app = await launchApp(`${MONDAY}T15:00`, [createDailyDetails('16:00')]);
+  const app = await launchWithReminders(`${MONDAY}T15:00`, [createDailyDetails('16:00')]);
   app.schedules.editReminder(app.id, createDailyDetails('17:50'));
   await app.notifications.reconcileRequests();
   app.setNow(`${MONDAY}T17:51`);
@@ -107,14 +73,18 @@ test('a dose confirmed in the app and in its notification has one event', async 
 });
 
 test('a button never overwrites a recorded dose', async () => {
-  const app = await launchApp();
+  const app = await launchWithReminders();
   app.doses.pressMedicationTile();
   await app.pressLatest('skipped');
   expect(app.database.adherenceEvents.listAll()).toMatchObject([{ status: 'taken' }]);
 });
 
 test('All taken records the open doses and leaves a skipped one', async () => {
-  const app = await launchApp(undefined, [createDetails(), createDetails(), createDetails()]);
+  const app = await launchWithReminders(undefined, [
+    createDetails(),
+    createDetails(),
+    createDetails(),
+  ]);
   app.doses.recordDose({ reminderId: app.id, localDate: MONDAY, time: '08:00' }, 'skipped');
   await app.pressLatest('taken');
   expect(app.database.adherenceEvents.listAll().map(({ status }) => status)).toEqual([
@@ -126,7 +96,7 @@ test('All taken records the open doses and leaves a skipped one', async () => {
 
 describe('a 23:55 dose that is snoozed and taken after midnight', () => {
   async function takeAfterMidnight() {
-    const app = await launchApp(`${MONDAY}T23:55`, [createDailyDetails('23:55')]);
+    const app = await launchWithReminders(`${MONDAY}T23:55`, [createDailyDetails('23:55')]);
     await app.pressLatest('snoozed');
     app.setNow('2027-06-08T00:06');
     await app.pressLatest('taken');
@@ -150,7 +120,7 @@ describe('a 23:55 dose that is snoozed and taken after midnight', () => {
 test.each([`${MONDAY}T10:00`, '2027-06-08T07:59'])(
   "Taken on Monday's 08:00 notification at %s records nothing and says so",
   async (now) => {
-    const app = await launchApp(now);
+    const app = await launchWithReminders(now);
     await app.pressLatest('taken');
     expect(app.database.adherenceEvents.listAll()).toEqual([]);
     expect(app.listTrayTitles()).toEqual(['That wasn’t recorded']);
@@ -158,14 +128,14 @@ test.each([`${MONDAY}T10:00`, '2027-06-08T07:59'])(
 );
 
 test('a notification of a deleted reminder records nothing', async () => {
-  const app = await launchApp();
+  const app = await launchWithReminders();
   app.schedules.deleteReminder(app.id);
   await app.pressLatest('taken');
   expect(app.database.adherenceEvents.listAll()).toEqual([]);
 });
 
 test('a response that is reported again does not restore an undone dose', async () => {
-  const app = await launchApp();
+  const app = await launchWithReminders();
   const response = await app.pressLatest('taken');
   app.doses.correctDose({ reminderId: app.id, localDate: MONDAY, time: '08:00' }, null);
 
@@ -175,14 +145,14 @@ test('a response that is reported again does not restore an undone dose', async 
 });
 
 test('pressing the body signals the UI and records nothing', async () => {
-  const app = await launchApp();
+  const app = await launchWithReminders();
   await app.pressLatest('open');
   expect(app.responses.wasOpened.getSnapshot()).toBe(true);
   expect(app.database.adherenceEvents.listAll()).toEqual([]);
 });
 
 test('a button pressed in the background does not signal the UI', async () => {
-  const app = await launchApp();
+  const app = await launchWithReminders();
   await app.pressLatest('taken');
   expect(app.responses.wasOpened.getSnapshot()).toBe(false);
 });
