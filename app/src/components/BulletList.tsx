@@ -14,7 +14,11 @@ export function BulletList({
     <View className="gap-1.5">
       {items.map((item, index) => (
         <View key={item} className="flex-row gap-2">
-          <Text aria-hidden={!isOrdered} variant="label" className="min-w-4 text-center text-muted">
+          <Text
+            aria-hidden={!isOrdered}
+            variant="label"
+            className="min-w-4 text-center leading-normal text-muted"
+          >
             {isOrdered ? `${index + 1}.` : '•'}
           </Text>
           <Text className="flex-1">{item}</Text>

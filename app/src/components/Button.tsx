@@ -5,6 +5,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
 import { useColor, type ColorToken } from '@/theme/colors';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { Icon } from './Icon';
 
@@ -44,6 +45,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { heroVariant, color, labelClass } = VARIANTS[variant];
   const spinnerColor = useColor(color);
+  const isLargeText = useIsLargeText();
   return (
     <HeroButton
       aria-label={accessibleLabel}
@@ -60,9 +62,11 @@ export function Button({
       {isLoading ? (
         <Spinner size="sm" color={spinnerColor} />
       ) : (
-        icon && <Icon icon={icon} color={color} size={18} />
+        icon && !isLargeText && <Icon icon={icon} color={color} size={18} />
       )}
-      <HeroButton.Label className={cn('shrink text-center font-semibold', labelClass)}>
+      <HeroButton.Label
+        className={cn('shrink text-center font-semibold leading-tight', labelClass)}
+      >
         {label}
       </HeroButton.Label>
     </HeroButton>

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { Card } from './Card';
 import { IconBadge } from './IconBadge';
@@ -17,10 +18,11 @@ interface DetailCardProps {
 
 /** A card of running text under an icon and a title. */
 export function DetailCard({ icon, tone, title, children }: DetailCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <IconBadge icon={icon} tone={tone} />
+        {!isLargeText && <IconBadge icon={icon} tone={tone} />}
         <Text variant="label" role="heading" className="flex-1">
           {title}
         </Text>

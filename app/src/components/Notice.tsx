@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TONE_CLASSES, type Tone } from '@/theme/colors';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -26,9 +27,10 @@ export function Notice({
   icon,
   children,
 }: NoticeProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const defaultIcon = tone === 'warning' || tone === 'danger' ? TriangleAlert : Info;
   return (
-    <View className="flex-row gap-3 rounded-3xl bg-surface p-4">
+    <View className={cn('rounded-3xl bg-surface p-4', isLargeText ? 'gap-1' : 'flex-row gap-3')}>
       <View
         className={cn(
           'absolute inset-0 rounded-3xl border',
@@ -36,10 +38,10 @@ export function Notice({
           TONE_CLASSES[tone].border,
         )}
       />
-      <View className="pt-0.5">
-        <Icon icon={icon ?? defaultIcon} color={tone} />
+      <View className="pt-px">
+        <Icon icon={icon ?? defaultIcon} color={tone} size={isLargeText ? 28 : 20} />
       </View>
-      <View className="flex-1 gap-1">
+      <View className={cn('gap-1', !isLargeText && 'flex-1')}>
         <Text variant="label">{title}</Text>
         {body !== undefined && (
           <Text variant="caption" className="text-foreground">

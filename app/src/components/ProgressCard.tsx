@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/Card';
-import { ProgressRing } from '@/components/ProgressRing';
-import { Text } from '@/components/Text';
+import { Card } from './Card';
+import { ProgressRing } from './ProgressRing';
+import { Text } from './Text';
 
 export function ProgressCard({
   label,

@@ -1,13 +1,13 @@
+import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { cn } from 'heroui-native/utils';
 
 const VARIANT_CLASSES = {
   display: 'font-bold text-5xl leading-tight tracking-tight text-foreground',
   value: 'font-bold text-4xl leading-tight tracking-tight text-foreground',
   title: 'font-bold text-3xl tracking-tight text-foreground',
   heading: 'font-bold text-xl text-foreground',
-  label: 'font-semibold text-base text-foreground',
+  label: 'font-semibold text-base leading-snug text-foreground',
   body: 'font-normal text-base text-foreground',
   caption: 'font-normal text-sm text-muted',
   footnote: 'font-normal text-xs text-muted',

@@ -15,6 +15,7 @@ import { BACKUP_ONBOARDING_ROUTES, BACKUP_ROUTES } from '@/screens/backup/routes
 import { ReplyNotificationRouter } from '@/screens/chat/ReplyNotificationRouter';
 import { CHAT_ROUTES } from '@/screens/chat/routes';
 import { CSV_IMPORT_ROUTES } from '@/screens/csvImport/routes';
+import { HealthPrivacyLinkRouter } from '@/screens/healthImport/HealthPrivacyLinkRouter';
 import { HEALTH_IMPORT_ROUTES } from '@/screens/healthImport/routes';
 import { LearnScreen } from '@/screens/learn/Learn.screen';
 import { LEARN_ROUTES } from '@/screens/learn/routes';
@@ -48,6 +49,7 @@ const Tabs = createBottomTabNavigator({
       <BackupInterruptionPrompt />
       <ReminderNotificationRouter />
       <ReplyNotificationRouter />
+      <HealthPrivacyLinkRouter />
     </>
   ),
   tabBar: (props) => <TabBar {...props} />,

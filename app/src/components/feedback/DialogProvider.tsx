@@ -87,8 +87,14 @@ export function DialogProvider({
               className="gap-5"
               style={{ maxHeight: windowHeight * MAX_HEIGHT_RATIO }}
             >
-              <ScrollView contentContainerClassName="gap-2" alwaysBounceVertical={false}>
-                <Dialog.Title className="font-bold text-xl">{dialog.title}</Dialog.Title>
+              <ScrollView
+                tabIndex={0}
+                contentContainerClassName="gap-2"
+                alwaysBounceVertical={false}
+              >
+                <Dialog.Title maxFontSizeMultiplier={1.6} className="font-bold text-xl">
+                  {dialog.title}
+                </Dialog.Title>
                 <Dialog.Description>{dialog.body}</Dialog.Description>
               </ScrollView>
               <View className="gap-2">

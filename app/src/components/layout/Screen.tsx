@@ -52,6 +52,8 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
     <View className="flex-1 bg-background" style={{ paddingTop: header ? 0 : top }}>
       {header}
       <KeyboardAwareScrollView
+        // A hardware keyboard must be able to scroll a screen that has no control.
+        tabIndex={0}
         bottomOffset={footerHeight + FIELD_ERROR_HEIGHT}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1 }}

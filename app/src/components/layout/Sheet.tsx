@@ -23,6 +23,7 @@ import { useConfirmDiscard } from '../feedback/useDiscardGuard';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useHideScreens } from './SheetProvider';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 /** The library's background is a focus stop for screen readers. */
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -52,6 +53,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
   const backdropColor = useColor('backdrop');
+  const { scrollViewRef, contentRef, handleLayout } = useScrollToFocusedInput();
   useHideScreens();
 
   async function requestClose(): Promise<void> {
@@ -97,8 +99,13 @@ export function Sheet({
       topInset={insets.top + 8}
       onDismiss={onClose}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        onLayout={handleLayout}
+      >
         <View
+          ref={contentRef}
           role="dialog"
           aria-modal
           aria-label={title}
