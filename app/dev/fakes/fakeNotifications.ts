@@ -26,6 +26,7 @@ export interface FakeNotificationsState {
   /** What the user answers at the permission prompt. */
   promptAnswer: 'granted' | 'denied';
   isSchedulingAvailable: boolean;
+  hasExactAlarmSetting: boolean;
   /** A request fires at the occurrences of its trigger after `checkedAt`. */
   pending: { request: NotificationRequest; checkedAt: Date }[];
   /** Newest first. A delivery replaces the one with the same request id. */
@@ -39,6 +40,8 @@ export interface FakeNotifications extends Notifications, Observable<FakeNotific
   setPromptAnswer(answer: 'granted' | 'denied'): void;
   /** While unavailable, `schedule` rejects. */
   setSchedulingAvailable(isAvailable: boolean): void;
+  /** Emulates Android 12 or later, from the next launch. */
+  addExactAlarmSetting(): void;
   /** Delivers the requests that are due, and returns the tray. Call it after the clock moves. */
   deliverDue(): DeliveredNotification[];
   /** Presses a button, or the body for `open`. Resolves when the listeners have finished. */
@@ -49,6 +52,7 @@ const INITIAL_STATE: FakeNotificationsState = {
   permission: 'undetermined',
   promptAnswer: 'granted',
   isSchedulingAvailable: true,
+  hasExactAlarmSetting: false,
   pending: [],
   tray: [],
   launchResponse: null,
@@ -139,6 +143,7 @@ export function createFakeNotifications({
     setPermission,
     setPromptAnswer: (promptAnswer) => updateState({ promptAnswer }),
     setSchedulingAvailable: (isSchedulingAvailable) => updateState({ isSchedulingAvailable }),
+    addExactAlarmSetting: () => updateState({ hasExactAlarmSetting: true }),
     deliverDue,
 
     async press(id, action) {
@@ -152,7 +157,7 @@ export function createFakeNotifications({
       return response;
     },
 
-    hasExactAlarmSetting: false,
+    hasExactAlarmSetting: store.getState().hasExactAlarmSetting,
     getPermission: async () => store.getState().permission,
     openSettings: async () => undefined,
     openExactAlarmSettings: async () => undefined,

@@ -51,13 +51,9 @@ function summarizeDoses(doses: Dose[]): AdherenceSummary {
   return { takenCount, skippedCount, missedCount, totalCount, percentage };
 }
 
-/** Covers medication reminders only, and reads only the events of `range`. */
-export function calculateAdherence(
-  records: ReminderRecords,
-  range: DateRange,
-  now: Date,
-): Adherence {
-  const doses = listDoses(records, range, now).filter(isMedicationDose);
+/** Covers the medication doses of `allDoses`, which must be ordered earliest first. */
+export function summarizeAdherence(allDoses: Dose[]): Adherence {
+  const doses = allDoses.filter(isMedicationDose);
   return {
     overall: summarizeDoses(doses),
     medicines: [...groupItems(doses, (dose) => dose.reminderId)].flatMap(([reminderId, group]) => {
@@ -70,6 +66,15 @@ export function calculateAdherence(
       ...summarizeDoses(group),
     })),
   };
+}
+
+/** Covers medication reminders only, and reads only the events of `range`. */
+export function calculateAdherence(
+  records: ReminderRecords,
+  range: DateRange,
+  now: Date,
+): Adherence {
+  return summarizeAdherence(listDoses(records, range, now));
 }
 
 /** Returns the adherence of the `dayCount` days that end today. */

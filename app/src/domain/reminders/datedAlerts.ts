@@ -23,8 +23,9 @@ export function listDatedAlerts(
     if (isDoseRecorded(dose)) continue;
     const purpose = isMedicationDose(dose) ? 'dose' : 'task';
     if (dose.snoozedUntil) alerts.push({ purpose, at: dose.snoozedUntil, doses: [dose] });
-    if (!repeatingTimes.includes(dose.time))
+    if (!repeatingTimes.includes(dose.time)) {
       alerts.push({ purpose, at: dose.dueAt, doses: [dose] });
+    }
     if (hasDayBeforeAlert(dose.version.details) && dose.localDate !== previousDate) {
       const at = toInstant(addDays(dose.localDate, -1), dose.time);
       alerts.push({ purpose: 'day-before', at, doses: [dose] });

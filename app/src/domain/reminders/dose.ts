@@ -48,6 +48,10 @@ export function isMedicationDose({ version }: Dose): boolean {
   return version.details.type === 'medication';
 }
 
+export function isMissedMedication(dose: Dose): boolean {
+  return dose.status === 'missed' && isMedicationDose(dose);
+}
+
 /** Returns the unrecorded doses of `doses` that one notification would announce together with `dose`. */
 export function listSimultaneousDoses(doses: Dose[], dose: Dose): Dose[] {
   return doses.filter(

@@ -18,18 +18,13 @@ import {
 } from './reminder';
 import { findNextDate, SCHEDULE_KINDS, type Schedule, type ScheduleKind } from './schedule';
 
-const REMINDER_LIMITS = {
-  titleLength: 60,
-  doseLength: 40,
-  timeCount: 12,
-  minIntervalDays: 2,
-  maxIntervalDays: 365,
-} as const;
-
-const { titleLength, doseLength, timeCount, minIntervalDays, maxIntervalDays } = REMINDER_LIMITS;
-
+const MAX_TITLE_LENGTH = 60;
+const MAX_DOSE_LENGTH = 40;
+const MAX_TIME_COUNT = 12;
+const MIN_INTERVAL_DAYS = 2;
+const MAX_INTERVAL_DAYS = 365;
 const DEFAULT_COURSE_DAY_COUNT = 7;
-/** `timeCount` hours, ordered so that any prefix is spread over the waking day. */
+/** `MAX_TIME_COUNT` hours, ordered so that any prefix is spread over the waking day. */
 const SUGGESTED_HOURS = ['08', '20', '14', '22', '12', '18', '10', '16', '06', '07', '09', '21'];
 
 const fieldsSchema = z.object({
@@ -38,13 +33,13 @@ const fieldsSchema = z.object({
     .string()
     .trim()
     .min(1, 'Enter a name.')
-    .max(titleLength, `Use ${titleLength} characters or fewer.`),
-  dose: z.string().trim().max(doseLength, `Use ${doseLength} characters or fewer.`),
+    .max(MAX_TITLE_LENGTH, `Use ${MAX_TITLE_LENGTH} characters or fewer.`),
+  dose: z.string().trim().max(MAX_DOSE_LENGTH, `Use ${MAX_DOSE_LENGTH} characters or fewer.`),
   kind: z.enum(SCHEDULE_KINDS),
   times: z
     .array(localTimeSchema)
     .min(1, 'Add a time.')
-    .max(timeCount, `A reminder can have up to ${timeCount} times a day.`)
+    .max(MAX_TIME_COUNT, `A reminder can have up to ${MAX_TIME_COUNT} times a day.`)
     .refine((times) => new Set(times).size === times.length, 'Each time can be added only once.'),
   days: z.array(z.int().min(0).max(6)),
   /** The text of the number field. */
@@ -91,7 +86,7 @@ export function getDefaultScheduleKind(
 
 /** Returns a time that is not in `times`, or undefined if `times` is at its limit. */
 export function suggestAdditionalTime(times: LocalTime[]): LocalTime | undefined {
-  if (times.length >= timeCount) return undefined;
+  if (times.length >= MAX_TIME_COUNT) return undefined;
   return SUGGESTED_HOURS.map((hour) => `${hour}:00`).find((time) => !times.includes(time));
 }
 
@@ -131,7 +126,9 @@ function toDetails(values: ReminderFormValues): ReminderDetails {
 }
 
 function isValidInterval(text: string): boolean {
-  return /^\d+$/.test(text) && Number(text) >= minIntervalDays && Number(text) <= maxIntervalDays;
+  return (
+    /^\d+$/.test(text) && Number(text) >= MIN_INTERVAL_DAYS && Number(text) <= MAX_INTERVAL_DAYS
+  );
 }
 
 function validateOneOffDate(
@@ -172,7 +169,9 @@ function validateSchedule(values: ReminderFormValues, context: ReminderFormConte
   if (kind === 'once') return validateOneOffDate(values, context);
   if (kind === 'weekly' && days.length === 0) return { days: 'Choose at least one day.' };
   if (kind === 'interval' && !isValidInterval(intervalDays)) {
-    return { intervalDays: `Enter a whole number from ${minIntervalDays} to ${maxIntervalDays}.` };
+    return {
+      intervalDays: `Enter a whole number from ${MIN_INTERVAL_DAYS} to ${MAX_INTERVAL_DAYS}.`,
+    };
   }
   return validateEndDate(values, context);
 }
@@ -209,7 +208,7 @@ export function getReminderFormValues(
     kind: schedule?.kind ?? 'daily',
     times: schedule?.times ?? ['08:00'],
     days: schedule?.days ?? [],
-    intervalDays: String(schedule?.intervalDays ?? minIntervalDays),
+    intervalDays: String(schedule?.intervalDays ?? MIN_INTERVAL_DAYS),
     date: schedule?.date ?? toLocalDate(now),
     endDate: savedDetails?.endDate ?? null,
     alertsDayBefore: savedDetails?.alertsDayBefore ?? true,

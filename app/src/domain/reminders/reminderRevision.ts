@@ -1,7 +1,13 @@
 import { toInstant, toLocalDate, type LocalTime } from '../dates/localDate';
 import { getNextUpdatedAt, type Draft } from '../records/record';
 
-import { isDosePending, isDoseRecorded, isMedicationDose, type Dose } from './dose';
+import {
+  isDosePending,
+  isDoseRecorded,
+  isMedicationDose,
+  isMissedMedication,
+  type Dose,
+} from './dose';
 import { createUpcomingDoseReader, listDosesOnDate } from './doseQueries';
 import { groupVersions, type Reminder, type ReminderVersion } from './reminder';
 import { findReminder } from './reminderQueries';
@@ -10,10 +16,6 @@ import { findMovedTime, findNearestTime, listScheduledTimes } from './scheduledS
 
 export type ReminderChange = Pick<ReminderVersion, 'reminderId' | 'state' | 'details'>;
 type FirstDayPlan = Pick<ReminderVersion, 'retainedTimes' | 'firstDayTimes'>;
-
-function isMissedMedication(dose: Dose): boolean {
-  return dose.status === 'missed' && isMedicationDose(dose);
-}
 
 /**
  * Returns whether an edit must not change `dose`. A missed dose of a repeating medicine may

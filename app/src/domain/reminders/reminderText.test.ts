@@ -1,6 +1,8 @@
 import { createDateFormatter } from '../dates/dateFormatter';
 
-import { formatRepetition, splitDayPeriod } from './reminderText';
+import { listTodayDoses } from './doseQueries';
+import { createDailyDetails, createTestRecords } from './reminders.fixture';
+import { formatDayCaption, formatRepetition, splitDayPeriod } from './reminderText';
 import type { Schedule } from './schedule';
 
 const dateFormatter = createDateFormatter({ languageTag: 'en-GB', uses24HourClock: true });
@@ -25,3 +27,19 @@ test.each([
 ])('splitDayPeriod(%s) returns "%s" and "%s"', (timeText, digits, dayPeriod) => {
   expect(splitDayPeriod(timeText)).toEqual({ digits, dayPeriod });
 });
+
+test.each([
+  ['07:30', '2 doses left today'],
+  ['12:00', '1 dose left today'],
+  ['23:00', '2 doses missed today'],
+])(
+  'formatDayCaption at %s, for unrecorded doses at 08:00 and 20:00, returns "%s"',
+  (time, expected) => {
+    const records = createTestRecords();
+    records.saveVersion('2027-06-07T07:00', createDailyDetails('08:00', '20:00'));
+
+    expect(formatDayCaption(listTodayDoses(records, new Date(`2027-06-07T${time}`)))).toBe(
+      expected,
+    );
+  },
+);

@@ -2,7 +2,7 @@ import type { DateFormatter } from '../dates/dateFormatter';
 import { formatCount } from '../text/formatCount';
 
 import type { AdherenceSummary } from './adherence';
-import type { Dose } from './dose';
+import { isDosePending, isMedicationDose, isMissedMedication, type Dose } from './dose';
 import type { ReminderDetails } from './reminder';
 import type { Schedule } from './schedule';
 
@@ -54,4 +54,16 @@ export function formatPercentage({ percentage }: Pick<AdherenceSummary, 'percent
 export function formatTakenCount({ takenCount, totalCount }: AdherenceSummary): string {
   if (totalCount === 0) return NO_DOSES_TEXT;
   return `${takenCount} of ${formatCount(totalCount, 'dose')} taken`;
+}
+
+/** Formats "2 doses left today", or "1 dose missed today" when none is left. */
+export function formatDayCaption(todayDoses: Dose[]): string {
+  const medicationDoses = todayDoses.filter(isMedicationDose);
+  if (medicationDoses.length === 0) return 'Your schedule';
+  const pendingCount = medicationDoses.filter(isDosePending).length;
+  if (pendingCount > 0) return `${formatCount(pendingCount, 'dose')} left today`;
+  const missedCount = medicationDoses.filter(isMissedMedication).length;
+  return missedCount > 0
+    ? `${formatCount(missedCount, 'dose')} missed today`
+    : 'No doses left today';
 }

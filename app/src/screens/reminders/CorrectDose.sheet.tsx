@@ -9,15 +9,28 @@ import { DoseStatusChip, getStatusAppearance } from '@/components/reminders/Dose
 import { useDoseActions } from '@/components/reminders/useDoseActions';
 import { useFormatDayAndTime } from '@/components/reminders/useFormatDayAndTime';
 import { toLocalDate, toLocalTime } from '@/domain/dates/localDate';
-import { isMedicationDose, type Dose, type DoseOutcome } from '@/domain/reminders/dose';
+import { isMissedMedication, type Dose, type DoseOutcome } from '@/domain/reminders/dose';
 import { formatReminderName } from '@/domain/reminders/reminder';
+import { useServices } from '@/stores/useServices';
 
 import { REMINDER_APPEARANCES } from './reminderAppearance';
 
 const OUTCOMES: DoseOutcome[] = ['taken', 'skipped'];
 
-export function CorrectDoseSheet({ dose, onClose }: { dose: Dose; onClose(): void }): ReactElement {
-  const { correctDose } = useDoseActions();
+interface CorrectDoseSheetProps {
+  dose: Dose;
+  /** The unrecorded doses with the time of `dose`. */
+  simultaneousDoses: Dose[];
+  onClose(): void;
+}
+
+export function CorrectDoseSheet({
+  dose,
+  simultaneousDoses,
+  onClose,
+}: CorrectDoseSheetProps): ReactElement {
+  const { dateFormatter } = useServices();
+  const { correctDose, recordDoses } = useDoseActions();
   const formatDayAndTime = useFormatDayAndTime();
   const { recordedAt, status, version } = dose;
   const { icon, tone } = REMINDER_APPEARANCES[version.details.type];
@@ -28,6 +41,11 @@ export function CorrectDoseSheet({ dose, onClose }: { dose: Dose; onClose(): voi
   function chooseOutcome(outcome: DoseOutcome | null): void {
     onClose();
     correctDose(dose, outcome);
+  }
+
+  function recordAllTaken(): void {
+    onClose();
+    recordDoses(simultaneousDoses, 'taken');
   }
 
   return (
@@ -52,11 +70,18 @@ export function CorrectDoseSheet({ dose, onClose }: { dose: Dose; onClose(): voi
             />
           );
         })}
+        {isMissedMedication(dose) && simultaneousDoses.length > 1 && (
+          <Button
+            label={`Mark all ${simultaneousDoses.length} at ${dateFormatter.formatTime(dose.time)} as taken`}
+            variant="text"
+            onPress={recordAllTaken}
+          />
+        )}
         {recordedAt && (
           <Button label="Clear this record" variant="text" onPress={() => chooseOutcome(null)} />
         )}
       </View>
-      {status === 'missed' && isMedicationDose(dose) && (
+      {isMissedMedication(dose) && (
         <Footnote>
           Don’t take two doses to make up for a missed one. Check the leaflet or ask a pharmacist.
         </Footnote>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PillBottle from 'lucide-react-native/icons/pill-bottle';
@@ -46,6 +47,11 @@ export function ReminderDetailsSheet({
   function openSupply(): void {
     onClose();
     navigation.navigate('Supply', { reminderId: id });
+  }
+
+  function openReports(): void {
+    onClose();
+    navigation.navigate('Reports');
   }
 
   function pauseReminder(): void {
@@ -97,6 +103,14 @@ export function ReminderDetailsSheet({
             icon={PillBottle}
             variant="secondary"
             onPress={openSupply}
+          />
+        )}
+        {details.type === 'appointment' && state === 'active' && (
+          <Button
+            label="Prepare a report"
+            icon={FileText}
+            variant="secondary"
+            onPress={openReports}
           />
         )}
         <Button label="Delete reminder" variant="dangerText" onPress={deleteReminder} />

@@ -5,7 +5,7 @@ import {
   renderApp,
   type TestApp,
 } from '@dev/testing/renderApp';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createDailyDetails } from '@/domain/reminders/reminders.fixture';
 
@@ -116,6 +116,40 @@ test('a locked schedule opens Pro and keeps the input', async () => {
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Entecavir');
   expect(screen.getByRole('radio', { name: 'Daily' })).toBeChecked();
+});
+
+test('a purchase selects the locked schedule that opened Pro', async () => {
+  const { services } = await openNewReminder();
+  await pressControl('Weekly, needs Pro', 'radio');
+
+  await act(() => services.pro.purchase());
+  await pressControl('Done');
+
+  expect(screen.getByRole('radio', { name: 'Weekly' })).toBeChecked();
+});
+
+test('without Pro, a lab test can become an appointment with a date', async () => {
+  const app = await openNewReminder();
+  await pressControl('Lab test', 'radio');
+
+  await pressControl('Make it an appointment');
+  await pickDateTime('Date', '2027-01-21');
+  await pressControl('Save');
+
+  expect(listSavedDetails(app)).toMatchObject([
+    { type: 'appointment', schedule: { kind: 'once' } },
+  ]);
+});
+
+test('the 6 months preset saves an interval of 182 days', async () => {
+  const app = await openNewReminder(({ services }) => services.pro.purchase());
+  await pressControl('Lab test', 'radio');
+  await pressControl('Interval', 'radio');
+
+  await pressControl('6 months', 'radio');
+  await pressControl('Save');
+
+  expect(listSavedDetails(app)).toMatchObject([{ schedule: { intervalDays: 182 } }]);
 });
 
 test('an appointment has a date and an alert the day before without Pro', async () => {

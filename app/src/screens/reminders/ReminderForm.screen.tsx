@@ -67,9 +67,14 @@ export function ReminderFormScreen({
     await countForm.handleSubmit((count) => saveReminder(details, count), reportInvalidInput)();
   }
 
+  /** Marks the count's invalid fields too, while the reminder's own fields are invalid. */
+  async function validateCount(): Promise<void> {
+    await countForm.handleSubmit(reportInvalidInput, reportInvalidInput)();
+  }
+
   const submitForm = form.handleSubmit(
     (details) => (hasCount ? submitCount(details) : saveReminder(details)),
-    reportInvalidInput,
+    () => (hasCount ? validateCount() : reportInvalidInput()),
   );
 
   return (

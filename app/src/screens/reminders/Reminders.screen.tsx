@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { ListGroup } from '@/components/ListGroup';
@@ -15,34 +13,29 @@ import { LowSupplyNotice } from '@/components/reminders/LowSupplyNotice';
 import { TimeZoneNotice } from '@/components/reminders/TimeZoneNotice';
 import { SectionHeading } from '@/components/SectionHeading';
 import { toLocalDate } from '@/domain/dates/localDate';
-import { isDosePending, isMedicationDose, type Dose } from '@/domain/reminders/dose';
 import { listTodayDoses } from '@/domain/reminders/doseQueries';
 import {
   findFirstMedicationDate,
   findFirstReminderDate,
   listReminders,
 } from '@/domain/reminders/reminderQueries';
-import { formatCount } from '@/domain/text/formatCount';
+import { formatDayCaption } from '@/domain/reminders/reminderText';
 import { useNow } from '@/stores/clock';
 import { useReminderRecords } from '@/stores/useReminderRecords';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { AdherenceHero } from './components/AdherenceHero';
 import { DoseList } from './components/DoseList';
+import { FirstReminderPrompt } from './components/FirstReminderPrompt';
 import { NotificationProblemNotice } from './components/NotificationProblemNotice';
 import { ReminderList } from './components/ReminderList';
 import { SupplyList } from './components/SupplyList';
-
-function formatCaption(todayDoses: Dose[]): string {
-  const medicationDoses = todayDoses.filter(isMedicationDose);
-  if (medicationDoses.length === 0) return 'Your schedule';
-  const pendingCount = medicationDoses.filter(isDosePending).length;
-  return `${pendingCount === 0 ? 'No doses' : formatCount(pendingCount, 'dose')} left today`;
-}
 
 export function RemindersScreen(): ReactElement {
   const navigation = useNavigation();
   const records = useReminderRecords();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const today = toLocalDate(now);
   const reminders = listReminders(records, now);
   const todayDoses = listTodayDoses(records, now);
@@ -55,18 +48,20 @@ export function RemindersScreen(): ReactElement {
   };
 
   return (
-    <Screen header={<TabHeader title="Reminders" caption={formatCaption(todayDoses)} />}>
+    <Screen header={<TabHeader title="Reminders" caption={formatDayCaption(todayDoses)} />}>
       <NotificationProblemNotice />
       <TimeZoneNotice />
-      <LowSupplyNotice />
-      {hasMedicationHistory && <AdherenceHero />}
+      {hasMedicationHistory && !isLargeText && <AdherenceHero />}
       {todayDoses.length > 0 && (
         <>
           <SectionHeading>Today</SectionHeading>
           {/* The key gives each day's doses a double-tap guard of their own. */}
-          <DoseList key={today} doses={todayDoses} date={today} />
+          <DoseList key={today} doses={todayDoses} date={today} isCollapsible />
         </>
       )}
+      {/* At a large text size, the card would push today's doses out of the viewport. */}
+      {hasMedicationHistory && isLargeText && <AdherenceHero />}
+      <LowSupplyNotice />
       {reminders.length > 0 ? (
         <>
           <ReminderList reminders={reminders} />
@@ -74,13 +69,9 @@ export function RemindersScreen(): ReactElement {
           <SupplyList />
         </>
       ) : (
-        <EmptyState
-          icon={BellRing}
-          title="No reminders yet"
-          body="Add a medicine, appointment, lab test or vaccine. Sorrel will tell you when it’s due."
-        >
+        <FirstReminderPrompt>
           <Button {...addButtonProps} />
-        </EmptyState>
+        </FirstReminderPrompt>
       )}
       <ListGroup>
         {hasHistory && !hasMedicationHistory && (
@@ -94,9 +85,9 @@ export function RemindersScreen(): ReactElement {
         )}
         <ListRow
           icon={Bell}
-          tone="violet"
+          tone="pink"
           title="Notifications"
-          description="Choose what they show"
+          description="How your reminders appear"
           onPress={() => navigation.navigate('NotificationSettings')}
         />
       </ListGroup>

@@ -55,12 +55,7 @@ export function NotificationProblemNotice(): ReactElement | null {
   const { buttonLabel, ...notice } = PROBLEM_CONTENTS[problem];
   return (
     <Notice {...notice}>
-      <Button
-        label={buttonLabel}
-        isCompact
-        className="max-w-full"
-        onPress={handlersByProblem[problem]}
-      />
+      <Button label={buttonLabel} isCompact onPress={handlersByProblem[problem]} />
     </Notice>
   );
 }

@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DateField } from '@/components/fields/DateTimeField';
 import { FieldError } from '@/components/fields/Field';
-import { FieldRow } from '@/components/fields/FieldRow';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
-import { TextField } from '@/components/fields/TextField';
-import { Footnote } from '@/components/Footnote';
-import { Text } from '@/components/Text';
+import { Notice } from '@/components/Notice';
 import { isScheduleLocked } from '@/domain/reminders/reminderForm';
 import { SCHEDULE_KINDS, type ScheduleKind } from '@/domain/reminders/schedule';
 import { useToday } from '@/stores/clock';
 
 import type { ReminderFormProps } from '../hooks/useReminderForm';
+import { IntervalField } from './IntervalField';
 import { TimesField } from './TimesField';
 import { WeekdaysField } from './WeekdaysField';
 
@@ -40,9 +39,26 @@ export function ScheduleFields({ form, context }: ReminderFormProps): ReactEleme
     onChange: dateField.onChange,
   };
 
+  // A purchase selects the locked schedule that led to it.
+  const requestedKindRef = useRef<ScheduleKind | null>(null);
+  useEffect(() => {
+    const requestedKind = requestedKindRef.current;
+    if (!context.isPro || requestedKind === null) return;
+    requestedKindRef.current = null;
+    form.setValue('kind', requestedKind, { shouldDirty: true });
+  }, [context.isPro, form]);
+
   function changeKind(newKind: ScheduleKind): void {
-    if (isScheduleLocked(type, newKind, context)) navigation.navigate('Pro');
+    const isLocked = isScheduleLocked(type, newKind, context);
+    requestedKindRef.current = isLocked ? newKind : null;
+    if (isLocked) navigation.navigate('Pro');
     else kindField.onChange(newKind);
+  }
+
+  function changeToAppointment(): void {
+    requestedKindRef.current = null;
+    kindField.onChange('once');
+    form.setValue('type', 'appointment', { shouldDirty: true });
   }
 
   return (
@@ -59,24 +75,22 @@ export function ScheduleFields({ form, context }: ReminderFormProps): ReactEleme
       />
       {kindState.error?.message !== undefined && <FieldError message={kindState.error.message} />}
       {type !== 'medication' && isScheduleLocked(type, 'once', context) && (
-        <Footnote icon={Lock}>
-          Other schedules need Sorrel Pro. To set one date for free, choose Appointment.
-        </Footnote>
+        <Notice
+          icon={Lock}
+          tone="accent"
+          title="Need just one date?"
+          body="Appointments are free. Other schedules need Sorrel Pro."
+        >
+          <Button label="Make it an appointment" isCompact onPress={changeToAppointment} />
+        </Notice>
       )}
       <Card className="gap-4">
         {kind === 'weekly' && <WeekdaysField form={form} />}
         {kind === 'interval' && (
-          <FieldRow>
-            <TextField
-              control={control}
-              name="intervalDays"
-              label="Repeat every"
-              inputMode="numeric"
-              selectTextOnFocus
-              trailing={<Text className="text-muted">days</Text>}
-            />
+          <>
+            <IntervalField form={form} />
             <DateField label="First day" {...dateProps} />
-          </FieldRow>
+          </>
         )}
         {kind === 'once' && <DateField label="Date" minimumDate={today} {...dateProps} />}
         <TimesField form={form} />

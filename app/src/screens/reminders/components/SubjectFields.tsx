@@ -2,21 +2,14 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { Card } from '@/components/Card';
-import { ChoiceChips } from '@/components/fields/ChoiceChips';
-import { Field } from '@/components/fields/Field';
 import { TextField } from '@/components/fields/TextField';
-import { REMINDER_TYPES, type ReminderType } from '@/domain/reminders/reminder';
+import type { ReminderType } from '@/domain/reminders/reminder';
 import { canHaveDose, getDefaultScheduleKind } from '@/domain/reminders/reminderForm';
 
 import type { ReminderFormProps } from '../hooks/useReminderForm';
-import { REMINDER_APPEARANCES } from '../reminderAppearance';
+import { TypeField } from './TypeField';
 
-const TYPE_OPTIONS = REMINDER_TYPES.map((value) => ({
-  value,
-  label: REMINDER_APPEARANCES[value].label,
-}));
-
-const TITLE_PLACEHOLDERS: Record<ReminderType, string> = {
+const TITLE_HINTS: Record<ReminderType, string> = {
   medication: 'As on the packet',
   appointment: 'Who or where',
   lab: 'Which test',
@@ -36,19 +29,12 @@ export function SubjectFields({ form, context }: ReminderFormProps): ReactElemen
 
   return (
     <Card className="gap-4">
-      <Field label="Type">
-        <ChoiceChips
-          accessibleLabel="Type"
-          options={TYPE_OPTIONS}
-          value={type}
-          onChange={changeType}
-        />
-      </Field>
+      <TypeField value={type} onChange={changeType} />
       <TextField
         control={control}
         name="title"
         label="Name"
-        placeholder={TITLE_PLACEHOLDERS[type]}
+        hint={TITLE_HINTS[type]}
         autoCorrect={false}
         returnKeyType={canHaveDose(type) ? 'next' : 'done'}
         onSubmitEditing={() => canHaveDose(type) && form.setFocus('dose')}
@@ -58,8 +44,7 @@ export function SubjectFields({ form, context }: ReminderFormProps): ReactElemen
           control={control}
           name="dose"
           label="Dose"
-          hint="Optional"
-          placeholder="Amount and unit"
+          hint="Optional, such as 500 mg"
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="done"
