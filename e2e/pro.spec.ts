@@ -1,22 +1,12 @@
-import { expect, test, type Locator, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import type { FakeBillingOutcome } from '../app/dev/fakes/fakeBilling';
 import { evaluateOnDevice, getButton, getVisibleText, openApp } from './support/preview';
+import { getHouseAd, purchasePro } from './support/pro';
 
-const PURCHASE_LABEL = 'Unlock Pro for £14.99';
-
-function getHouseAd(page: Page): Locator {
-  return getButton(page, /^Sorrel Pro\s*Ad/);
-}
-
-async function purchasePro(page: Page, outcome: FakeBillingOutcome): Promise<void> {
-  await evaluateOnDevice(
-    page,
-    ({ adapters }, value) => adapters.billing.setNextOutcome(value),
-    outcome,
-  );
+async function purchaseFromAd(page: Page, outcome: FakeBillingOutcome): Promise<void> {
   await getHouseAd(page).click();
-  await getButton(page, PURCHASE_LABEL).click();
+  await purchasePro(page, outcome);
 }
 
 async function expectAdHiddenOnToday(page: Page): Promise<void> {
@@ -27,14 +17,14 @@ async function expectAdHiddenOnToday(page: Page): Promise<void> {
 test.beforeEach(({ page }) => openApp(page));
 
 test('a purchase hides the ad', async ({ page }) => {
-  await purchasePro(page, 'success');
+  await purchaseFromAd(page, 'success');
   await getButton(page, 'Done').click();
 
   await expectAdHiddenOnToday(page);
 });
 
 test('Pro stays unlocked after a restart with an unreachable store', async ({ page }) => {
-  await purchasePro(page, 'success');
+  await purchaseFromAd(page, 'success');
   await expect(getVisibleText(page, 'Pro is yours')).toBeVisible();
 
   await evaluateOnDevice(page, ({ adapters }) => adapters.billing.setReachable(false));
@@ -44,7 +34,7 @@ test('Pro stays unlocked after a restart with an unreachable store', async ({ pa
 });
 
 test('a cancelled purchase changes nothing', async ({ page }) => {
-  await purchasePro(page, 'cancel');
+  await purchaseFromAd(page, 'cancel');
   await expect(getVisibleText(page, 'Cancelled. You haven’t been charged.')).toBeVisible();
   await getButton(page, 'Back').click();
 
@@ -52,7 +42,7 @@ test('a cancelled purchase changes nothing', async ({ page }) => {
 });
 
 test('a failed purchase changes nothing', async ({ page }) => {
-  await purchasePro(page, 'error');
+  await purchaseFromAd(page, 'error');
   await expect(getVisibleText(page, 'The purchase didn’t go through')).toBeVisible();
   await getButton(page, 'OK').click();
   await getButton(page, 'Back').click();
@@ -61,7 +51,7 @@ test('a failed purchase changes nothing', async ({ page }) => {
 });
 
 test('a pending purchase unlocks Pro when the store completes it', async ({ page }) => {
-  await purchasePro(page, 'pending');
+  await purchaseFromAd(page, 'pending');
   await expect(getVisibleText(page, 'Waiting for your payment')).toBeVisible();
 
   await evaluateOnDevice(page, ({ adapters }) => adapters.billing.completePendingPurchase());
@@ -80,7 +70,7 @@ test('a restore of an earlier purchase hides the ad', async ({ page }) => {
 });
 
 test('a refund shows the ad again', async ({ page }) => {
-  await purchasePro(page, 'success');
+  await purchaseFromAd(page, 'success');
   await getButton(page, 'Done').click();
 
   await evaluateOnDevice(page, ({ adapters }) => adapters.billing.refundPurchase());

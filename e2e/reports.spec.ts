@@ -1,15 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 import { extractText, getDocumentProxy } from 'unpdf';
 
-import {
-  evaluateOnDevice,
-  fillField,
-  getButton,
-  getVisibleText,
-  openApp,
-  openTab,
-} from './support/preview';
+import { evaluateOnDevice, fillField, getButton, getVisibleText, openApp } from './support/preview';
+import { chooseImportFile, downloadExport, openExport, openReports } from './support/reports';
 
 const DISCLAIMER = 'Not a replacement for medical advice, diagnosis or treatment.';
 
@@ -17,16 +10,6 @@ interface Pdf {
   pageTexts: string[];
   /** In points. */
   pageWidth: number;
-}
-
-async function openReports(page: Page): Promise<void> {
-  await openTab(page, 'Track');
-  await getButton(page, /^Reports/).click();
-}
-
-async function openExport(page: Page): Promise<void> {
-  await openReports(page);
-  await getButton(page, /^Export or import/).click();
 }
 
 async function loadSampleData(page: Page): Promise<void> {
@@ -77,20 +60,6 @@ async function saveDailyWeights(page: Page, notes: (string | null)[]): Promise<v
       ),
     notes,
   );
-}
-
-async function downloadExport(page: Page): Promise<string> {
-  const download = page.waitForEvent('download');
-  await getButton(page, /^Everything/).click();
-  return readFile(await (await download).path(), 'utf8');
-}
-
-async function chooseFile(page: Page, text: string): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await getButton(page, /^Choose a file/).click();
-  await (
-    await chooser
-  ).setFiles({ name: 'export.json', mimeType: 'application/json', buffer: Buffer.from(text) });
 }
 
 test.beforeEach(({ page }) => openApp(page, '2027-06-30T09:00'));
@@ -190,7 +159,7 @@ test('an export imported on a second device exports the same records', async ({
   await openApp(secondPage, '2027-07-01T09:00');
   await openExport(secondPage);
 
-  await chooseFile(secondPage, firstExport);
+  await chooseImportFile(secondPage, firstExport);
   await getButton(secondPage, 'Import').click();
   await getButton(secondPage, 'OK').click();
 
@@ -203,7 +172,7 @@ test('an export imported on a second device exports the same records', async ({
 test('a truncated export is refused with a message', async ({ page }) => {
   await openExport(page);
 
-  await chooseFile(page, (await downloadExport(page)).slice(0, -20));
+  await chooseImportFile(page, (await downloadExport(page)).slice(0, -20));
 
   await expect(getVisibleText(page, 'That file is damaged')).toBeVisible();
 });

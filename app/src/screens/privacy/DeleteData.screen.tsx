@@ -17,7 +17,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
+import { ScreenIntroduction } from '@/components/ScreenIntroduction';
 import { hasActiveSession } from '@/domain/account/account';
 import { describeRequestFailure, hasErrorCode } from '@/domain/account/requestFailure';
 import { belongsToOtherAccount } from '@/domain/backup/backupLink';
@@ -74,8 +74,8 @@ export function DeleteDataScreen(): ReactElement {
     const isConfirmed = await confirm({
       title: 'Delete all your data?',
       body: isSignedIn
-        ? `Your record, and the backup, messages and account of ${account?.email}, will be gone for good. This can’t be undone.`
-        : 'Your whole record will be gone for good. This can’t be undone.',
+        ? `This can’t be undone. Your record, backup and messages will be gone for good, with the account ${account?.email}.`
+        : 'This can’t be undone. Your whole record will be gone for good.',
       confirmLabel: 'Delete for good',
       isDestructive: true,
     });
@@ -135,22 +135,9 @@ export function DeleteDataScreen(): ReactElement {
         </View>
       )}
       {isLargeText && phoneOnlyButton}
-      <View className="gap-1 px-1 py-2">
-        <Text variant="title" role="heading">
-          What gets deleted
-        </Text>
-        <Text className="text-muted">
-          This can’t be undone. Sorrel starts again as if it were new.
-        </Text>
-      </View>
-      <DetailCard icon={Smartphone} tone="danger" title="From this phone">
-        <BulletList items={PHONE_ITEMS} />
-      </DetailCard>
-      {hasUsedAccount && (
-        <DetailCard icon={Server} tone="danger" title="From our server">
-          <BulletList items={SERVER_ITEMS} />
-        </DetailCard>
-      )}
+      <ScreenIntroduction title="What gets deleted">
+        This can’t be undone. Sorrel starts again as if it were new.
+      </ScreenIntroduction>
       <ListGroup>
         <ListRow
           icon={Download}
@@ -159,6 +146,14 @@ export function DeleteDataScreen(): ReactElement {
           onPress={() => navigation.navigate('ExportData')}
         />
       </ListGroup>
+      <DetailCard icon={Smartphone} tone="danger" title="From this phone">
+        <BulletList items={PHONE_ITEMS} />
+      </DetailCard>
+      {hasUsedAccount && (
+        <DetailCard icon={Server} tone="danger" title="From our server">
+          <BulletList items={SERVER_ITEMS} />
+        </DetailCard>
+      )}
       <Footnote>
         Your other phones, an iPhone’s own backups and files you’ve shared keep their copies. A Pro
         purchase stays with your store account.

@@ -18,25 +18,25 @@ interface ProBenefit {
   description: string;
 }
 
-/** In display order. Add a benefit in the change that ships its feature. */
+/** In display order. */
 export const PRO_BENEFITS: readonly ProBenefit[] = [
   {
     icon: ChartLine,
     tone: 'accent',
     title: 'Charts for any period',
-    description: 'Look back over months and years',
+    description: 'Look back months or years',
   },
   {
     icon: Lightbulb,
     tone: 'violet',
     title: 'Insights',
-    description: 'Habits, weight and FIB-4 side by side',
+    description: 'Habits beside your results',
   },
   {
     icon: CloudUpload,
     tone: 'blue',
     title: 'Backup and sync',
-    description: 'Encrypted, and on all your phones',
+    description: 'Encrypted, on all your phones',
   },
   {
     icon: FileText,
@@ -48,7 +48,7 @@ export const PRO_BENEFITS: readonly ProBenefit[] = [
     icon: CalendarClock,
     tone: 'pink',
     title: 'Flexible reminders',
-    description: 'Weekly, every few days or just once',
+    description: 'Weekly, by interval or one-off',
   },
   {
     icon: ChefHat,
@@ -66,7 +66,7 @@ export const PRO_BENEFITS: readonly ProBenefit[] = [
     icon: MessageCircle,
     tone: 'blue',
     title: 'Priority in chat',
-    description: 'Move up the clinical team’s queue',
+    description: 'Move up the team’s queue',
   },
   {
     icon: MegaphoneOff,

@@ -14,7 +14,7 @@ beforeEach(async () => {
   app = await renderApp();
   await pressControl('Track', 'tab');
   await pressControl(/^Reports/);
-  await pressControl(/^Export or import/);
+  await pressControl(/^Export and import/);
 });
 
 test('a free user exports everything as JSON', async () => {

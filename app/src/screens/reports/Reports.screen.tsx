@@ -70,7 +70,7 @@ export function ReportsScreen(): ReactElement {
         <ListRow
           icon={Download}
           tone="blue"
-          title="Export or import"
+          title="Export and import"
           description="Your records as files"
           onPress={() => navigation.navigate('ExportData')}
         />

@@ -1,21 +1,17 @@
+import type { DialogMessage } from '@/components/feedback/useShowMessage';
 import { ImportError, type ImportErrorCode } from '@/domain/export/exportFile';
 
-export interface FailureText {
-  title: string;
-  body: string;
-}
-
-export const EXPORT_FAILURE: FailureText = {
+export const EXPORT_FAILURE: DialogMessage = {
   title: 'We couldn’t make the file',
   body: 'Your phone may be out of storage. Free up some space and try again.',
 };
 
-const INTERRUPTED_IMPORT: FailureText = {
+const INTERRUPTED_IMPORT: DialogMessage = {
   title: 'The import didn’t finish',
   body: 'Nothing on this phone was lost. Free up some storage, then import the same file again.',
 };
 
-const REFUSALS: Record<ImportErrorCode, FailureText> = {
+const MESSAGES_BY_ERROR_CODE: Record<ImportErrorCode, DialogMessage> = {
   tooLarge: {
     title: 'That file is too big',
     body: 'Sorrel imports files of up to 64 MB. Check that you chose the right one.',
@@ -38,8 +34,8 @@ const REFUSALS: Record<ImportErrorCode, FailureText> = {
   },
 };
 
-export function getImportFailure(error: unknown): FailureText {
+export function getImportFailure(error: unknown): DialogMessage {
   if (!(error instanceof ImportError)) return INTERRUPTED_IMPORT;
-  const { title, body } = REFUSALS[error.code];
+  const { title, body } = MESSAGES_BY_ERROR_CODE[error.code];
   return { title, body: `${body} Nothing on this phone has changed.` };
 }

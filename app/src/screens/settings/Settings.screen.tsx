@@ -14,7 +14,6 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { ProSettingsRow } from '@/components/pro/ProSettingsRow';
 import { SEX_LABELS } from '@/components/profile/ProfileFormCard';
 import { SectionHeading } from '@/components/SectionHeading';
 import type { Account } from '@/domain/account/account';
@@ -25,6 +24,7 @@ import { useAccount } from '@/stores/useAccount';
 import { useProfile } from '@/stores/useProfile';
 
 import { DataSettings } from './components/DataSettings';
+import { ProSettingsRow } from './components/ProSettingsRow';
 import { ThemeSetting } from './components/ThemeSetting';
 import { UnitSettings } from './components/UnitSettings';
 

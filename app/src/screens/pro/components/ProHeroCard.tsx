@@ -57,9 +57,7 @@ export function ProHeroCard({ isOwned }: { isOwned: boolean }): ReactElement {
           {isOwned ? 'Pro is yours' : 'See how far you’ve come'}
         </Text>
         <Text className="text-hero-muted">
-          {isOwned
-            ? 'Thank you. There is nothing more to pay.'
-            : 'Pay once and keep it. No subscription.'}
+          {isOwned ? 'Thank you. There’s nothing more to pay.' : 'Pay once. No subscription.'}
         </Text>
       </View>
       <GrowthIllustration />

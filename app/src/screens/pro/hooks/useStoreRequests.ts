@@ -1,17 +1,14 @@
 import { useState } from 'react';
 
-import { useConfirm } from '@/components/feedback/DialogProvider';
 import { useAnnounce } from '@/components/feedback/useAnnounce';
+import { useShowMessage, type DialogMessage } from '@/components/feedback/useShowMessage';
 import type { RestoreOutcome } from '@/services/pro.service';
 import { useServices } from '@/stores/useServices';
 
 type RequestKind = 'purchase' | 'restore';
 
 /** The outcomes that the screen does not show by itself. */
-const OUTCOME_DIALOGS: Record<
-  RequestKind,
-  Partial<Record<RestoreOutcome, { title: string; body: string }>>
-> = {
+const OUTCOME_MESSAGES: Record<RequestKind, Partial<Record<RestoreOutcome, DialogMessage>>> = {
   purchase: {
     failed: {
       title: 'The purchase didn’t go through',
@@ -45,7 +42,7 @@ export interface StoreRequests {
 export function useStoreRequests(): StoreRequests {
   const { haptics, pro } = useServices();
   const announce = useAnnounce();
-  const confirm = useConfirm();
+  const showMessage = useShowMessage();
   const [activeKind, setActiveKind] = useState<RequestKind | null>(null);
   const [isPurchaseCancelled, setIsPurchaseCancelled] = useState(false);
 
@@ -61,8 +58,8 @@ export function useStoreRequests(): StoreRequests {
       haptics.playSuccess();
       announce('Sorrel Pro is unlocked');
     }
-    const dialog = OUTCOME_DIALOGS[kind][outcome];
-    if (dialog) await confirm({ ...dialog, confirmLabel: 'OK', cancelLabel: null });
+    const message = OUTCOME_MESSAGES[kind][outcome];
+    if (message) showMessage(message);
   }
 
   return { activeKind, isPurchaseCancelled, sendRequest };

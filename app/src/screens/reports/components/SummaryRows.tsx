@@ -39,10 +39,11 @@ function SummaryRow({
 }
 
 export function ScoreRow({ score: { name, result } }: { score: ScoreSummary }): ReactElement {
-  if (!result)
+  if (!result) {
     return (
       <SummaryRow title={name} trailing={<Text variant="caption">{REPORT_TEXTS.noScore}</Text>} />
     );
+  }
   return (
     <SummaryRow
       title={name}

@@ -27,7 +27,7 @@ export function VisitDetailsCard(): ReactElement {
 
   return (
     <Card>
-      <Field label="Your name" hint="optional">
+      <Field label="Your name" hint="Optional">
         <InputBox
           aria-label="Your name"
           autoCapitalize="words"
@@ -37,7 +37,7 @@ export function VisitDetailsCard(): ReactElement {
           onChangeText={(text) => saveChanges({ name: text })}
         />
       </Field>
-      <Field label="Questions for your visit" hint="one per line">
+      <Field label="Questions for your visit" hint="One per line">
         <InputBox
           aria-label="Questions for your visit"
           multiline

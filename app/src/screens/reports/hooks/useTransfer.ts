@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useConfirm } from '@/components/feedback/DialogProvider';
+import { useShowMessage, type DialogMessage } from '@/components/feedback/useShowMessage';
 import { toLocalDate } from '@/domain/dates/localDate';
 import { ImportError } from '@/domain/export/exportFile';
 import { countRecords } from '@/domain/records/recordSet';
@@ -21,10 +22,7 @@ interface Transfer {
   runImport(): Promise<void>;
 }
 
-function describeImport({ addedCount, updatedCount }: MergeCounts): {
-  title: string;
-  body: string;
-} {
+function describeImport({ addedCount, updatedCount }: MergeCounts): DialogMessage {
   if (addedCount + updatedCount === 0) {
     return {
       title: 'Nothing new to import',
@@ -42,6 +40,7 @@ function describeImport({ addedCount, updatedCount }: MergeCounts): {
 export function useTransfer(): Transfer {
   const { dateFormatter, reports } = useServices();
   const confirm = useConfirm();
+  const showMessage = useShowMessage();
   const { percentage, onProgress } = useProgress();
   const [label, setLabel] = useState<string | null>(null);
 
@@ -53,10 +52,6 @@ export function useTransfer(): Transfer {
     } finally {
       setLabel(null);
     }
-  }
-
-  function showMessage(text: { title: string; body: string }): void {
-    void confirm({ ...text, confirmLabel: 'OK', cancelLabel: null });
   }
 
   async function importPickedFile(): Promise<void> {

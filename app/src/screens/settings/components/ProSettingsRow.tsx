@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
+import { ListRow } from '@/components/ListRow';
 import type { Ownership } from '@/platform/billing';
 import { useServices } from '@/stores/useServices';
 import { useSnapshot } from '@/stores/useSnapshot';
-
-import { ListRow } from '../ListRow';
 
 const DESCRIPTIONS: Record<Ownership, string> = {
   owned: 'Unlocked',
