@@ -62,6 +62,21 @@ test('the "Send and next" shortcut keeps the focus in the reply field', async ()
   await waitFor(() => expect(document.activeElement).toBe(nextField));
 });
 
+test('a click on "Send and next" focuses the next reply field', async () => {
+  await userEvent.type(await renderThread(), 'Hello');
+  await userEvent.click(screen.getByText('Send and next'));
+  const nextField = await screen.findByPlaceholderText('Reply to Patient X7Y8Z9');
+
+  await waitFor(() => expect(document.activeElement).toBe(nextField));
+});
+
+test('"Next thread" opens the next thread without a reply', async () => {
+  await renderThread();
+  await userEvent.click(await screen.findByText('Next thread'));
+
+  expect(await screen.findByPlaceholderText('Reply to Patient X7Y8Z9')).toBeDefined();
+});
+
 test('a reply over the limit is explained and not sent', async () => {
   const fakes = createFakes();
   await userEvent.click(await renderThread(fakes));
@@ -149,6 +164,25 @@ test('the close dialog repeats a message that has just arrived', async () => {
 
   expect(screen.getByRole('alertdialog').textContent).toContain('Message 2');
 });
+
+test.each([
+  ['answered', 'clinician', 1],
+  ['open', 'user', 0],
+] as const)(
+  'E and Enter on an %s thread that ends with a %s message send %i close requests',
+  async (status, senderRole, expectedCount) => {
+    const fakes = createFakes();
+    const thread = buildThread({ status });
+    fakes.api.getThreadHistory.mockResolvedValue(
+      buildHistory({ thread, messages: [buildMessage(1, { senderRole })] }),
+    );
+    fakes.socket.closeThread.mockResolvedValue(thread);
+    await renderThread(fakes);
+    await userEvent.keyboard('e{Enter}');
+
+    expect(fakes.socket.closeThread).toHaveBeenCalledTimes(expectedCount);
+  },
+);
 
 test('a thread with an unsent reply cannot be closed', async () => {
   const fakes = createFakes();

@@ -13,7 +13,7 @@ export type Tone =
   | 'brown'
   | 'pink';
 
-/** The `--color-*` variables of global.css that code reads. */
+/** The `--color-*` variables of colors.css that code reads. */
 export type ColorToken =
   | Tone
   | 'accent-foreground'

@@ -9,6 +9,8 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   isDestructive?: boolean;
   isPending?: boolean;
+  /** Focuses the confirm button, so that Enter confirms. */
+  isConfirmDefault?: boolean;
   onCancel(): void;
   onConfirm(): void;
   children: ReactNode;
@@ -30,6 +32,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
             </Button>
             <BusyButton
               variant={isDestructive ? 'danger' : 'primary'}
+              autoFocus={props.isConfirmDefault}
               isBusy={isPending}
               onPress={props.onConfirm}
             >

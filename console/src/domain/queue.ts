@@ -23,23 +23,46 @@ export function listUniqueThreads(pages: QueuePage[]): QueueThread[] {
   return [...new Map(threads.map((thread) => [thread.id, thread])).values()];
 }
 
-function isUrgentOrOverdue({ isUrgent, waitingSince }: QueueThread, now: Date): boolean {
-  return isUrgent || (waitingSince !== null && isLongWait(waitingSince, now));
+/** Replaces an older version of `thread` in `page`, or removes it if its status has changed. */
+export function mergeQueueThread(page: QueuePage, thread: QueueThread): QueuePage {
+  const threads = page.threads.flatMap((cached) => {
+    if (cached.id !== thread.id || cached.version >= thread.version) {
+      return cached;
+    }
+    return cached.status === thread.status ? thread : [];
+  });
+  return { ...page, threads };
+}
+
+export function isAssignedToColleague({ assigneeId }: QueueThread, clinicianId: string): boolean {
+  return assigneeId !== null && assigneeId !== clinicianId;
+}
+
+interface NextThreadOptions {
+  clinicianId: string;
+  /** The `lastMessageId` of each thread that the clinician has viewed, least recent first. */
+  viewedMessageIds: string[];
+  now: Date;
 }
 
 /**
- * Returns the first thread that is unassigned or assigned to `clinicianId`. Without one, it returns
- * a colleague's thread that is urgent or overdue, because that colleague may be absent.
+ * Follows the queue's order, with two exceptions. A colleague's thread that is not urgent is
+ * returned only after a long wait, and after all others. A viewed thread comes last until it has a
+ * new message, so that repeated skipping reaches every thread.
  */
 export function findNextThread(
   openThreads: QueueThread[],
-  clinicianId: string,
-  excludedThreadIds: string[],
-  now: Date,
+  { clinicianId, viewedMessageIds, now }: NextThreadOptions,
 ): QueueThread | undefined {
-  const candidates = openThreads.filter(({ id }) => !excludedThreadIds.includes(id));
-  return (
-    candidates.find(({ assigneeId }) => assigneeId === null || assigneeId === clinicianId) ??
-    candidates.find((thread) => isUrgentOrOverdue(thread, now))
+  const availableThreads = openThreads.filter(
+    (thread) => thread.isUrgent || !isAssignedToColleague(thread, clinicianId),
   );
+  const overdueThreads = openThreads.filter(
+    ({ waitingSince }) => waitingSince !== null && isLongWait(waitingSince, now),
+  );
+  const getViewIndex = (thread: QueueThread): number =>
+    viewedMessageIds.indexOf(thread.lastMessageId);
+  return [...availableThreads, ...overdueThreads]
+    .sort((first, second) => getViewIndex(first) - getViewIndex(second))
+    .at(0);
 }

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
-export function useNow(intervalMs = 15_000): Date {
+export function useNow(intervalMilliseconds = 15_000): Date {
   const [now, setNow] = useState(() => new Date());
   useEffect(() => {
-    const timer = setInterval(() => setNow(new Date()), intervalMs);
+    const timer = setInterval(() => setNow(new Date()), intervalMilliseconds);
     return () => clearInterval(timer);
-  }, [intervalMs]);
+  }, [intervalMilliseconds]);
   return now;
 }

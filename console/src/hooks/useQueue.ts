@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tansta
 import { useStore } from 'zustand';
 
 import { findNextThread, listUniqueThreads } from '../domain/queue';
-import { QUEUE_KEY } from '../services/queue.service';
+import { QUEUE_KEY, QUEUE_LIST_KEY } from '../services/queue.service';
 import { useNow } from './useNow';
 import { useRoute } from './useRoute';
 import { useServices } from './useServices';
@@ -15,7 +15,7 @@ export function useQueue(status: ThreadStatus): UseInfiniteQueryResult<QueueThre
   const { api } = useServices();
   return useInfiniteQuery({
     ...POLLING_OPTIONS,
-    queryKey: [...QUEUE_KEY, status],
+    queryKey: [...QUEUE_LIST_KEY, status],
     queryFn: ({ pageParam }) => api.getQueue({ status, cursor: pageParam }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
@@ -31,11 +31,15 @@ export function useQueueCounts(): QueueCounts | undefined {
 
 /** Skips the displayed thread, and threads that stay open only because a reply is unsent. */
 export function useNextThread(): QueueThread | undefined {
-  const { account, replyStore } = useServices();
+  const { account, replyStore, viewStore } = useServices();
   const { threadId } = useRoute();
   const now = useNow();
   const { data: openThreads = [] } = useQueue('open');
   const outbox = useStore(replyStore, (state) => state.outbox);
+  const viewedMessageIds = useStore(viewStore, (state) => state.messageIds);
   const excludedThreadIds = outbox.map((reply) => reply.threadId).concat(threadId ?? []);
-  return findNextThread(openThreads, account.id, excludedThreadIds, now);
+  return findNextThread(
+    openThreads.filter(({ id }) => !excludedThreadIds.includes(id)),
+    { clinicianId: account.id, viewedMessageIds, now },
+  );
 }

@@ -16,6 +16,7 @@ import {
   type ReplyStore,
 } from '../stores/replyStore';
 import type { SessionState } from '../stores/sessionStore';
+import { createViewStore, type ViewStore } from '../stores/viewStore';
 import type { Adapters } from './adapters';
 import { createConversationService, type ConversationService } from './conversation.service';
 import { createQueryClient } from './createQueryClient';
@@ -32,6 +33,7 @@ export interface Services {
   queryClient: QueryClient;
   connectionStore: StoreApi<ConnectionStatus>;
   replyStore: ReplyStore;
+  viewStore: ViewStore;
   conversations: ConversationService;
   queue: QueueService;
   outbox: OutboxService;
@@ -70,7 +72,7 @@ export function createServices(
 
   function applyThreadUpdate(thread: QueueThread): void {
     conversations.storeThread(thread);
-    void queue.refreshQueue();
+    queue.storeThread(thread);
   }
 
   function connect(): () => void {
@@ -117,6 +119,7 @@ export function createServices(
     queryClient,
     connectionStore,
     replyStore,
+    viewStore: createViewStore(),
     conversations,
     queue,
     outbox,

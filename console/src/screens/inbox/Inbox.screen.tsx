@@ -3,10 +3,11 @@ import { useEffect, type ReactElement } from 'react';
 
 import { formatQueueCount } from '../../domain/queue';
 import { useNextThread, useQueueCounts } from '../../hooks/useQueue';
-import { updateRoute, useRoute } from '../../hooks/useRoute';
+import { useRoute } from '../../hooks/useRoute';
 import { useShortcut } from '../../hooks/useShortcut';
 import { InboxHeader } from './InboxHeader';
 import { InboxNotices } from './InboxNotices';
+import { openThread } from './openThread';
 import { QueueSummary } from './QueueSummary';
 import { QueuePane } from './queue/QueuePane';
 import { ThreadPane } from './thread/ThreadPane';
@@ -24,7 +25,7 @@ export function InboxScreen(): ReactElement {
   useUnloadWarning();
   useShortcut('openNextThread', () => {
     if (nextThread) {
-      updateRoute({ status: 'open', threadId: nextThread.id });
+      openThread(nextThread.id);
     }
   });
   useEffect(() => {

@@ -3,11 +3,15 @@ import { ArrowRight } from 'lucide-react';
 import type { ReactElement } from 'react';
 
 import { HeroCard } from '../../components/HeroCard';
-import { formatQueueCount } from '../../domain/queue';
-import { useNextThread, useQueueCounts } from '../../hooks/useQueue';
-import { updateRoute } from '../../hooks/useRoute';
+import { formatQueueCount, isAssignedToColleague } from '../../domain/queue';
+import { useNextThread, useQueue, useQueueCounts } from '../../hooks/useQueue';
+import { useServices } from '../../hooks/useServices';
+import { openThreadOnPress } from './openThread';
 
-function describeQueue(openCount: number | undefined): { title: string; description: string } {
+function describeQueue(
+  openCount: number | undefined,
+  colleagueThreadCount: number,
+): { title: string; description: string } {
   if (openCount === undefined) {
     return { title: 'Your queue', description: 'Choose a thread to read and answer it.' };
   }
@@ -19,14 +23,22 @@ function describeQueue(openCount: number | undefined): { title: string; descript
       openCount === 1
         ? '1 patient is waiting'
         : `${formatQueueCount(openCount)} patients are waiting`,
-    description: 'Urgent comes first, then priority, then the longest wait.',
+    description:
+      colleagueThreadCount === openCount
+        ? 'Every open thread is with a colleague. Choose one to take it over.'
+        : 'Urgent comes first, then priority, then the longest wait.',
   };
 }
 
 /** Fills the thread's pane while no thread is selected. */
 export function QueueSummary(): ReactElement {
   const nextThread = useNextThread();
-  const { title, description } = describeQueue(useQueueCounts()?.open);
+  const { account } = useServices();
+  const { data: openThreads = [] } = useQueue('open');
+  const { title, description } = describeQueue(
+    useQueueCounts()?.open,
+    openThreads.filter((thread) => isAssignedToColleague(thread, account.id)).length,
+  );
 
   return (
     <div className="flex flex-1 flex-col items-center justify-center gap-5 rounded-3xl bg-surface p-6 max-md:hidden">
@@ -36,7 +48,7 @@ export function QueueSummary(): ReactElement {
         {nextThread && (
           <Button
             className="mt-8 bg-hero-accent px-5 text-base text-hero-end"
-            onPress={() => updateRoute({ status: 'open', threadId: nextThread.id })}
+            onPress={(event) => openThreadOnPress(nextThread.id, event)}
           >
             Open next thread
             <ArrowRight />

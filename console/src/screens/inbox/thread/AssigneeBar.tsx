@@ -1,11 +1,13 @@
 import { Button, cn } from '@heroui/react';
 import type { QueueThread } from '@sorrel/api-client';
-import { UserRound } from 'lucide-react';
+import { ArrowRight, UserRound } from 'lucide-react';
 import type { ReactElement } from 'react';
 
 import { ThreadFlags } from '../../../components/ThreadFlags';
 import { TONE_CLASSES } from '../../../components/tones';
+import { useNextThread } from '../../../hooks/useQueue';
 import { useServices } from '../../../hooks/useServices';
+import { openThreadOnPress } from '../openThread';
 import type { ThreadActions } from './useThreadActions';
 
 interface Assignment {
@@ -35,6 +37,7 @@ interface AssigneeBarProps {
 
 export function AssigneeBar({ thread, actions }: AssigneeBarProps): ReactElement {
   const { text, buttonLabel, className } = describeAssignment(thread, useServices().account.id);
+  const nextThread = useNextThread();
   return (
     <div className="flex flex-wrap items-center gap-x-3 gap-y-2 px-3 pb-3 md:px-4">
       <div
@@ -55,6 +58,16 @@ export function AssigneeBar({ thread, actions }: AssigneeBarProps): ReactElement
       <div className="flex gap-1.5 empty:hidden">
         <ThreadFlags thread={thread} />
       </div>
+      {nextThread && (
+        <Button
+          variant="ghost"
+          className="ml-auto h-9 text-accent max-md:hidden"
+          onPress={(event) => openThreadOnPress(nextThread.id, event)}
+        >
+          Next thread
+          <ArrowRight />
+        </Button>
+      )}
     </div>
   );
 }

@@ -19,6 +19,7 @@ interface CloseDialogProps {
 export function CloseDialog({ snapshot, actions }: CloseDialogProps): ReactElement {
   const now = useNow();
   const { thread, messages } = snapshot;
+  const isUnanswered = thread.status === 'open' || messages.at(-1)?.senderRole === 'user';
   const hasDraft = useStore(useServices().replyStore, ({ drafts }) =>
     Boolean(drafts[thread.id]?.trim()),
   );
@@ -29,6 +30,7 @@ export function CloseDialog({ snapshot, actions }: CloseDialogProps): ReactEleme
       cancelLabel="Keep open"
       confirmLabel="Close thread"
       isPending={actions.isPending}
+      isConfirmDefault={!isUnanswered && !hasDraft}
       onCancel={actions.cancelClose}
       onConfirm={actions.confirmClose}
     >
@@ -50,9 +52,7 @@ export function CloseDialog({ snapshot, actions }: CloseDialogProps): ReactEleme
           ))}
         </div>
       </div>
-      {messages.at(-1)?.senderRole === 'user' && (
-        <Notice tone="warning">Nobody has replied to this yet.</Notice>
-      )}
+      {isUnanswered && <Notice tone="warning">Nobody has replied to this yet.</Notice>}
       {hasDraft && <Notice tone="warning">Your draft will be deleted.</Notice>}
     </ConfirmDialog>
   );

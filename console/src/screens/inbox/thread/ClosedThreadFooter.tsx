@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 import { Notice } from '../../../components/Notice';
 import { NoticeButton } from '../../../components/NoticeButton';
 import { useNextThread } from '../../../hooks/useQueue';
-import { updateRoute } from '../../../hooks/useRoute';
 import { useServices } from '../../../hooks/useServices';
 import { setDraft } from '../../../stores/replyStore';
+import { openThreadOnPress } from '../openThread';
 
 export function ClosedThreadFooter({ threadId }: { threadId: string }): ReactElement {
   const { replyStore } = useServices();
@@ -41,7 +41,7 @@ export function ClosedThreadFooter({ threadId }: { threadId: string }): ReactEle
         icon={Archive}
         action={
           nextThread && (
-            <NoticeButton onPress={() => updateRoute({ status: 'open', threadId: nextThread.id })}>
+            <NoticeButton onPress={(event) => openThreadOnPress(nextThread.id, event)}>
               Open next
             </NoticeButton>
           )

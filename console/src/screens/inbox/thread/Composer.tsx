@@ -1,16 +1,17 @@
-import { Button, cn, Kbd, TextArea } from '@heroui/react';
+import { Button, cn, Kbd, TextArea, type PressEvent } from '@heroui/react';
 import { ArrowRight } from 'lucide-react';
 import { useEffect, useId, useRef, type KeyboardEvent, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { Conversation } from '../../../domain/conversation';
+import { isAssignedToColleague } from '../../../domain/queue';
 import { getReplyLength, isReplySendable, MAX_REPLY_LENGTH } from '../../../domain/replyBody';
 import { useNextThread } from '../../../hooks/useQueue';
-import { updateRoute } from '../../../hooks/useRoute';
 import { useServices } from '../../../hooks/useServices';
 import { COMMAND_KEY_LABEL, useShortcut } from '../../../hooks/useShortcut';
 import { focusStore } from '../../../stores/focusStore';
 import { setDraft } from '../../../stores/replyStore';
+import { openThread, openThreadOnPress } from '../openThread';
 
 const COUNTER_THRESHOLD = MAX_REPLY_LENGTH - 500;
 
@@ -20,10 +21,10 @@ interface ComposerProps {
 }
 
 export function Composer({ conversation, onSubmitted }: ComposerProps): ReactElement {
-  const { outbox, replyStore } = useServices();
-  const { id: threadId, patientName } = conversation.thread;
+  const { account, outbox, replyStore } = useServices();
+  const { id: threadId, assigneeName, patientName } = conversation.thread;
   const draft = useStore(replyStore, ({ drafts }) => drafts[threadId] ?? '');
-  const nextThread = useNextThread();
+  const nextThreadId = useNextThread()?.id ?? null;
   const fieldRef = useRef<HTMLTextAreaElement>(null);
   const hintId = useId();
   const length = getReplyLength(draft);
@@ -46,13 +47,9 @@ export function Composer({ conversation, onSubmitted }: ComposerProps): ReactEle
     }
   }
 
-  function sendReplyAndOpenNext(): void {
+  function sendReplyAndOpenNext(event: PressEvent): void {
     if (outbox.submitDraft(conversation)) {
-      const nextThreadId = nextThread?.id ?? null;
-      // If the focus left the field, typing the next reply would trigger shortcuts.
-      const hasFocus = document.activeElement === fieldRef.current;
-      focusStore.setState({ threadId: hasFocus ? nextThreadId : null });
-      updateRoute({ status: 'open', threadId: nextThreadId });
+      openThreadOnPress(nextThreadId, event);
     }
   }
 
@@ -64,8 +61,12 @@ export function Composer({ conversation, onSubmitted }: ComposerProps): ReactEle
       event.currentTarget.blur();
     } else if (event.key === 'Enter' && (event.ctrlKey || event.metaKey)) {
       event.preventDefault();
-      const send = event.shiftKey ? sendReplyAndOpenNext : sendReply;
-      send();
+      if (!event.shiftKey) {
+        sendReply();
+      } else if (outbox.submitDraft(conversation)) {
+        // If the focus left the field, typing the next reply would trigger shortcuts.
+        openThread(nextThreadId, { shouldFocusReply: true });
+      }
     }
   }
 
@@ -84,7 +85,11 @@ export function Composer({ conversation, onSubmitted }: ComposerProps): ReactEle
         aria-describedby={hintId}
         aria-invalid={isTooLong}
         dir="auto"
-        placeholder={`Reply to ${patientName}`}
+        placeholder={
+          isAssignedToColleague(conversation.thread, account.id)
+            ? `${assigneeName} may be replying`
+            : `Reply to ${patientName}`
+        }
         className="block field-sizing-content max-h-[28dvh] min-h-9 w-full resize-none rounded-none border-0 bg-transparent px-4 py-0 text-base shadow-none ring-0 outline-none md:min-h-14"
         value={draft}
         onChange={(event) => setDraft(replyStore, threadId, event.target.value)}

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { Notice } from '../../../components/Notice';
 import { NoticeButton } from '../../../components/NoticeButton';
 import type { Conversation } from '../../../domain/conversation';
+import { useServices } from '../../../hooks/useServices';
 import { useShortcut } from '../../../hooks/useShortcut';
+import { recordView } from '../../../stores/viewStore';
 import { AssigneeBar } from './AssigneeBar';
 import { CloseDialog } from './CloseDialog';
 import { ClosedThreadFooter } from './ClosedThreadFooter';
@@ -23,12 +25,14 @@ export function ConversationView({
   isOutdated,
   onRefresh,
 }: ConversationViewProps): ReactElement {
+  const { viewStore } = useServices();
   const { thread } = conversation;
   const isClosed = thread.status === 'closed';
   const actions = useThreadActions(conversation);
   useShortcut('toggleUrgency', actions.toggleUrgency);
   useShortcut('toggleAssignment', actions.toggleAssignment);
   useShortcut('closeThread', actions.requestClose);
+  useEffect(() => recordView(viewStore, thread.lastMessageId), [viewStore, thread.lastMessageId]);
 
   return (
     <>

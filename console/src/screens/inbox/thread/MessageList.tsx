@@ -8,7 +8,7 @@ import { useServices } from '../../../hooks/useServices';
 import { ThreadMessages } from './ThreadMessages';
 import { UnsentReply } from './UnsentReply';
 
-const SCROLL_END_TOLERANCE_PX = 24;
+const SCROLL_END_TOLERANCE_PIXELS = 24;
 
 export function MessageList({ conversation }: { conversation: Conversation }): ReactElement {
   const { replyStore } = useServices();
@@ -33,7 +33,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
   }, [lastUnsentId]);
 
   function trackScroll({ currentTarget }: UIEvent): void {
-    const isAtEnd = currentTarget.scrollTop > -SCROLL_END_TOLERANCE_PX;
+    const isAtEnd = currentTarget.scrollTop > -SCROLL_END_TOLERANCE_PIXELS;
     setLastViewedSequence((sequence) => (isAtEnd ? null : (sequence ?? lastSequence)));
   }
 
