@@ -72,8 +72,8 @@ export function groupColumns(columns: Column[]): Column[][] {
 }
 
 /**
- * Returns the column of `role` that belongs to `readingColumn`: the nearest one before it, or the
- * nearest one after it if the group's first reading precedes every column of that role.
+ * Returns the column of `role` that belongs to `readingColumn`. That is the one for the same part of
+ * the day, or else the nearest one on the side on which the group's first reading has its own.
  */
 export function findRelatedColumn(
   group: Column[],
@@ -81,6 +81,11 @@ export function findRelatedColumn(
   role: ColumnRole,
 ): Column | undefined {
   const candidates = filterColumns(group, role);
+  const samePeriodColumns = candidates.filter(
+    ({ dayPeriod }) => dayPeriod && dayPeriod === readingColumn.dayPeriod,
+  );
+  if (samePeriodColumns.length === 1) return samePeriodColumns[0];
+
   const firstIndex = group.find((column) => column.role === role || isReadingColumn(column))?.index;
   return candidates[0]?.index === firstIndex
     ? candidates.findLast(({ index }) => index < readingColumn.index)

@@ -41,14 +41,17 @@ function isRemainingPounds(column: Column, previousColumns: Column[], table: Tab
   );
 }
 
-/** Returns true for a column that repeats an earlier one of its table in another unit. */
-function isConversion({ role, unitId, dayPeriod }: Column, previousColumns: Column[]): boolean {
-  const dateIndex = previousColumns.findLastIndex((previous) => previous.role === 'date');
-  return (
-    (role === 'weight' || role === 'glucose') &&
-    filterColumns(previousColumns.slice(dateIndex + 1), role).some(
-      (previous) => previous.unitId !== unitId && previous.dayPeriod === dayPeriod,
-    )
+/** Returns an earlier column with the same date, time and role, if that role has a choice of units. */
+function findSimilarColumn(
+  { role, dayPeriod }: Column,
+  previousColumns: Column[],
+): Column | undefined {
+  if (role !== 'weight' && role !== 'glucose') return undefined;
+  const startIndex = previousColumns.findLastIndex((previous) =>
+    ['date', 'time'].includes(previous.role),
+  );
+  return filterColumns(previousColumns.slice(startIndex + 1), role).find(
+    (previous) => !previous.isVague && previous.dayPeriod === dayPeriod,
   );
 }
 
@@ -78,18 +81,26 @@ function detectRole(column: Column, previousColumns: Column[], table: Table): De
   )
     return { role: 'time', isVague: true };
 
-  const isRepeated = SINGLE_COLUMN_ROLES.includes(role) && findColumn(previousColumns, role);
-  return isRepeated || isConversion(column, previousColumns) ? { role: 'ignored' } : column;
+  if (SINGLE_COLUMN_ROLES.includes(role) && findColumn(previousColumns, role))
+    return { role: 'ignored' };
+
+  const similarColumn = findSimilarColumn(column, previousColumns);
+  if (!similarColumn) return column;
+  // In another unit, it is a conversion. Without a name of its own, it can be one, or a difference.
+  if (similarColumn.unitId !== column.unitId) return { role: 'ignored' };
+  return { role, isVague: column.isVague || column.isUnitOnly || similarColumn.header === header };
 }
 
-/** A reading below an unknown label, such as "Goal" or a person's name, is vague. */
+/** If only one of two header rows is known, as in "Goal" above "Weight", a reading is vague. */
 function parseColumnHeader({ headers, headerRows }: Table, index: number): Header {
   const header = parseHeader(headers[index] ?? '');
-  if (header.role !== 'ignored') return header;
-  const lowerHeader = parseHeader(headerRows[1]?.[index] ?? '');
-  return lowerHeader.role === 'ignored' || lowerHeader.isUnitOnly
-    ? header
-    : { ...lowerHeader, isVague: ROLE_KINDS[lowerHeader.role] !== undefined };
+  if (header.role !== 'ignored' || headerRows.length < 2) return header;
+  const partialHeader = headerRows
+    .map((cells) => parseHeader(cells[index] ?? ''))
+    .findLast(({ role, isUnitOnly }) => role !== 'ignored' && !isUnitOnly);
+  return partialHeader
+    ? { ...partialHeader, isVague: ROLE_KINDS[partialHeader.role] !== undefined }
+    : header;
 }
 
 /** Returns true if the column's values, or the column after it, name the unit. */

@@ -16,7 +16,7 @@ const MONTH_NAMES =
   );
 
 const TRAILING_TIME_PATTERN =
-  /(?:T|,?\s+(?:at\s+)?)(\d{1,2}[:.]\d{2}[\d:.,]*(?:\s*[ap]\.?\s?m\.?)?|\d{1,2}\s*[ap]m)\s*(Z|(?:UTC|GMT)?[+-][\d:]+|UTC|GMT)?$/i;
+  /(?:T|,?\s+(?:at\s+)?)(\d{1,2}[:.]\d{2}[\d:.,]*(?:\s*[ap]\.?\s?m\.?)?|\d{1,2}\s*[ap]m)\s*(Z|(?:UTC|GMT)?[+-][\d:]+|UTC|[a-z]{2,3}T)?$/i;
 /** "Jan 10-16" is a week, not 10 January 2016. */
 const DAY_RANGE_PATTERN = /^[a-z]+\.?\s+\d{1,2}\s*-\s*\d{1,2}$/i;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
@@ -108,7 +108,9 @@ export function parseDateCell(text: string, order: DateOrder): DateCell | null {
   const [, timeText = '', zoneText = ''] = timeMatch;
   const time = parseTime(timeText);
   const utcOffset = parseUtcOffset(zoneText);
-  return time && (zoneText === '' || utcOffset) ? { date, time, utcOffset } : null;
+  // A zone's abbreviation, such as EST, names no single offset, so its time is read as local.
+  const isInvalidOffset = utcOffset === undefined && /\d/.test(zoneText);
+  return time && !isInvalidOffset ? { date, time, utcOffset } : null;
 }
 
 export function isDateCell(text: string): boolean {

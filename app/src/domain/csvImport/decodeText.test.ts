@@ -18,3 +18,12 @@ test.each([
     expect.objectContaining({ code: 'notText' }),
   );
 });
+
+test('decodeText decodes a UTF-8 character that spans two chunks', () => {
+  const text = '€'.repeat(20_000);
+
+  expect(runSteps(decodeText(new TextEncoder().encode(text)))).toEqual({
+    text,
+    isEncodingAssumed: false,
+  });
+});

@@ -1,5 +1,5 @@
 import { isDateCell } from './dateCells';
-import { parseHeader, ROLE_KINDS } from './headers';
+import { parseHeader, parseUnitId, ROLE_KINDS } from './headers';
 
 const MINIMUM_HEADER_ROLE_COUNT = 2;
 
@@ -45,13 +45,17 @@ function isSubheaderRow(cells: string[], headers: string[]): boolean {
   );
 }
 
-/** Returns true if `cells` distinguish repeated headers, or name a column that has no header. */
+/** Returns true if `cells` label readings' columns, or name a column that has no header. */
 function isGroupRow(cells: string[], headers: string[]): boolean {
+  // A preamble such as "Name,Anna" starts in the first column.
+  const canBePreamble = cells[0] !== '';
   return (
     isLabelRow(cells) &&
-    headers.some((header, index) =>
-      header === '' ? cells[index] : isReadingHeader(header) && headers.indexOf(header) < index,
-    )
+    headers.some((header, index) => {
+      if (header === '') return Boolean(cells[index]);
+      const isRepeated = headers.indexOf(header) < index;
+      return isReadingHeader(header) && (isRepeated || (!canBePreamble && cells[index]));
+    })
   );
 }
 
@@ -62,7 +66,9 @@ export function mergeHeaderRows([upperCells = [], lowerCells]: string[][]): stri
   return Array.from({ length: Math.max(upperCells.length, lowerCells.length) }, (_, index) => {
     const lowerCell = lowerCells[index] ?? '';
     groupLabel = upperCells[index] || (lowerCell && lowerCells[index - 1] ? groupLabel : '');
-    return `${groupLabel} ${lowerCell}`.trim();
+    const unitId = parseUnitId(lowerCell);
+    const isRepeatedUnit = unitId !== undefined && unitId === parseHeader(groupLabel).unitId;
+    return isRepeatedUnit ? groupLabel : `${groupLabel} ${lowerCell}`.trim();
   });
 }
 

@@ -5,6 +5,7 @@ import { parseHeader, parseUnitId, ROLE_KINDS, type Header } from './headers';
 import { listReadingSources, type ReadingSource } from './readingSources';
 
 const NUMBER_WITH_UNIT_PATTERN = /^([\d.,]+)\s*([a-z/][a-z/. ]*)$/i;
+const SCIENTIFIC_NOTATION_PATTERN = /^\d(\.\d+)?e[+-]\d{1,2}$/i;
 const STONES_AND_POUNDS_PATTERN = /^(\d+)\s*(?:st|stones?)\s*([\d.,]+)\s*(?:lbs?|pounds?)?$/i;
 const PRESSURE_PAIR_PATTERN = /^(\d+)\s*(?:\/|over)\s*(\d+)\s*(?:mm ?hg)?$/i;
 
@@ -31,7 +32,8 @@ function getValueCell(row: Row, column: Column | undefined): string {
 
 /** No valid reading reaches 1000, so a comma is never a thousands separator. */
 function normalizeNumber(text: string): string {
-  return text.replace(',', '.').replace(/^['+]/, '');
+  const numberText = text.replace(',', '.').replace(/^['+]/, '');
+  return SCIENTIFIC_NOTATION_PATTERN.test(numberText) ? String(Number(numberText)) : numberText;
 }
 
 function splitValue(kind: MeasurementKind, text: string): Partial<ReadingCells> {

@@ -14,10 +14,21 @@ export interface ReadingSource {
   noteColumns: Column[];
 }
 
+/** The nth systolic column has the nth diastolic one. If their counts differ, only neighbours pair. */
+function findDiastolicColumn(group: Column[], column: Column): Column | undefined {
+  const systolicColumns = filterColumns(group, column.role);
+  const diastolicColumns = filterColumns(group, 'diastolic');
+  const isPairedInOrder =
+    systolicColumns.length === diastolicColumns.length &&
+    (column.role === 'systolic' || !findColumn(group, 'systolic'));
+  return isPairedInOrder
+    ? diastolicColumns[systolicColumns.indexOf(column)]
+    : diastolicColumns.find(({ index }) => index === column.index + 1);
+}
+
 function createReadingSource(group: Column[], column: Column): ReadingSource {
   const nextColumn = group[group.indexOf(column) + 1];
-  // The nth systolic column has the nth diastolic one.
-  const pairIndex = filterColumns(group, column.role).indexOf(column);
+
   return {
     column,
     dateColumn: findColumn(group, 'date'),
@@ -25,7 +36,7 @@ function createReadingSource(group: Column[], column: Column): ReadingSource {
     dayPeriodColumn: findRelatedColumn(group, column, 'dayPeriod'),
     timeZoneColumn: findRelatedColumn(group, column, 'timeZone'),
     unitColumn: findRelatedColumn(group, column, 'unit'),
-    diastolicColumn: filterColumns(group, 'diastolic')[pairIndex],
+    diastolicColumn: findDiastolicColumn(group, column),
     remainingPoundsColumn: nextColumn?.role === 'remainingPounds' ? nextColumn : undefined,
     noteColumns: filterColumns(group, 'note').filter(
       ({ dayPeriod }) => !dayPeriod || !column.dayPeriod || dayPeriod === column.dayPeriod,

@@ -8,14 +8,7 @@ import {
 import { getCell, quoteCell, type Row } from './cells';
 import { parseDateCell, type DateCell, type DateOrder } from './dateCells';
 import type { ReadingSource } from './readingSources';
-import {
-  applyDayPeriod,
-  parseDayPeriod,
-  parseTime,
-  parseUtcOffset,
-  UTC,
-  type DayPeriod,
-} from './timeCells';
+import { applyDayPeriod, parseDayPeriod, parseTime, parseUtcOffset, UTC } from './timeCells';
 
 /** Midnight has passed on every date up to today, so a row without a time is never in the future. */
 const DEFAULT_TIME = '00:00';
@@ -29,8 +22,8 @@ export interface ReadingTime {
 }
 
 type ReadingTimeResult =
-  /** `dayPeriod` is set if the file gives one in place of a time. */
-  { time: ReadingTime; dayPeriod?: DayPeriod } | { reason: string };
+  /** `timeLabel` is a word such as "Evening" that the file gives in place of a time. */
+  { time: ReadingTime; timeLabel?: string } | { reason: string };
 
 /** UTC is converted to the device's time zone. A time with an offset keeps its written clock time. */
 function createReadingTime({ date, time, utcOffset, instant }: DateCell): ReadingTime {
@@ -83,7 +76,10 @@ export function parseReadingTime(
 
   const dayPeriod = rowPeriod ?? timeColumn?.dayPeriod ?? column.dayPeriod;
   const writtenTime = separateTime ?? dateCell.time;
-  if (!writtenTime) return { time: createReadingTime(dateCell), dayPeriod };
+  if (!writtenTime)
+    return { time: createReadingTime(dateCell), timeLabel: periodText || dayPeriod };
+  if (periodText !== '' && !rowPeriod && !parseTime(periodText) && !writtenTime.isExact)
+    return { reason: `${quoteCell(periodText)} doesn’t say whether the time is AM or PM.` };
 
   const utcOffset =
     (separateTime ? timeColumn?.utcOffset : dateCell.utcOffset) ??

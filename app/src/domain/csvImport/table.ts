@@ -6,6 +6,8 @@ import type { Steps } from './steps';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
+/** With a wrong delimiter, a quotation mark can make the whole file one row. */
+const HEADER_SEARCH_LENGTH = 64 * 1024;
 const ROWS_PER_STEP = 50;
 
 export interface Table {
@@ -24,7 +26,7 @@ export interface Table {
 
 function listFirstRows(text: string, delimiter: string): string[][] {
   const rows: string[][] = [];
-  for (const { cells, rowNumber } of splitRows(text, delimiter)) {
+  for (const { cells, rowNumber } of splitRows(text.slice(0, HEADER_SEARCH_LENGTH), delimiter)) {
     rows.push(cells.slice(0, MAX_CSV_COLUMN_COUNT));
     if (rowNumber === HEADER_SEARCH_ROW_COUNT) break;
   }

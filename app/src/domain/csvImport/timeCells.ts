@@ -40,7 +40,7 @@ export function parseTime(text: string): ClockTime | null {
 }
 
 export function parseDayPeriod(text: string): DayPeriod | undefined {
-  const name = text.replaceAll('.', '').toLowerCase();
+  const name = text.replace(/[.\s]/g, '').toLowerCase();
   return DAY_PERIODS.find((period) => period.toLowerCase() === name);
 }
 

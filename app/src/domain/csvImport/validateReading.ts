@@ -28,7 +28,7 @@ interface ReadingContext {
   defaultUnitId: string | undefined;
 }
 
-type Validation = { measurement: CsvMeasurement } | { reason: string };
+export type Validation = { measurement: CsvMeasurement } | { reason: string };
 
 interface Form {
   schema: ReturnType<typeof createMeasurementFormSchema>;

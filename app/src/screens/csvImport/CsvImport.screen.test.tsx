@@ -64,6 +64,35 @@ test('the answers about the date order and the unit are both applied', async () 
   expect(listWeights()).toMatchObject([{ localDate: '2026-01-02', value1: 90.718474 }]);
 });
 
+test('the answers about the date column, a vague header and the person are all applied', async () => {
+  await chooseFile(
+    'Timestamp,Date,Name,Weight (kg),Sugar\n2027-01-14,2027-01-10,Anna,84.2,25\n2027-01-14,2027-01-11,Ben,91.5,31',
+  );
+
+  await pressControl(/^Date/);
+  await pressControl(/^Something else/);
+  await pressControl('Anna');
+  await pressControl('Import 1 reading');
+
+  expect(listWeights()).toMatchObject([{ localDate: '2027-01-10', value1: 84.2 }]);
+});
+
+test('a confirmed decimal comma keeps its decimals', async () => {
+  await chooseFile('Date,Weight (kg),Mood\n2027-01-10,84,2');
+
+  await pressControl(/^Yes, one number/);
+
+  expect(screen.getByText(/Latest 84.2 kg/)).toBeOnTheScreen();
+});
+
+test('an error of the file picker is shown', async () => {
+  jest.spyOn(app.adapters.filePicker, 'pickFile').mockRejectedValue(new Error('No provider'));
+
+  await pressControl('Choose a file');
+
+  expect(screen.getByText('The file picker didn’t open')).toBeOnTheScreen();
+});
+
 test('a corrected unit updates the preview', async () => {
   await chooseFile(WEIGHTS_CSV);
 

@@ -65,7 +65,7 @@ const READ_FAILURES: Record<CsvImportErrorCode, FailureText> = {
     body: `Sorrel can read up to ${formatCount(MAX_CSV_COLUMN_COUNT, 'column')}. The file needs a row for each date.`,
   },
   pickerFailed: {
-    title: 'Your files didn’t open',
+    title: 'The file picker didn’t open',
     body: 'Try again. If the file is stored online, download it to this phone first.',
   },
   unreadable: {

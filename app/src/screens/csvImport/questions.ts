@@ -50,7 +50,7 @@ function createDateColumnQuestion({ rowNumber, options }: DateColumnChoice): Que
   return {
     icon: CalendarDays,
     title: 'Which column says when you measured?',
-    body: `They differ in row ${rowNumber}.`,
+    body: `Their dates or times differ, as in row ${rowNumber}.`,
     answers: options.map(({ column, text }) => ({
       title: getColumnName(column),
       description: truncateCell(text) || 'Empty',
