@@ -31,7 +31,7 @@ export function ProfileFormCard({ control }: Pick<ProfileForm, 'control'>): Reac
         name="birthYear"
         quantity={birthYearQuantity}
         placeholder="YYYY"
-        hint="Fills in your age for FIB-4"
+        hint="Used for liver scores"
       />
       <Field label="Sex" hint="Used by the risk screener">
         <ChoiceChips

@@ -21,6 +21,7 @@ export type ProfileFormOutput = Pick<ProfileFields, 'birthYear' | 'sex' | 'heigh
 export function createBirthYearQuantity(currentYear: number): Quantity {
   return {
     label: 'Birth year',
+    valueName: 'a year',
     minimum: currentYear - AGE.maximum,
     maximum: currentYear - AGE.minimum,
     isInteger: true,

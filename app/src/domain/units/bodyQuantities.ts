@@ -25,6 +25,7 @@ export const WEIGHT: Quantity<'kg' | 'lb' | 'st'> = {
 
 export const HEIGHT: Quantity<'cm' | 'ft'> = {
   label: 'Height',
+  valueName: 'a height',
   minimum: 100,
   maximum: 250,
   units: [

@@ -15,7 +15,7 @@ test.each([
 test.each([
   ['20 to 400 kg', WEIGHT, 'kg'],
   ['44.1 to 881.8 lb', WEIGHT, 'lb'],
-  ['3 ft 3.4 in to 8 ft 2.4 in', HEIGHT, 'ft'],
+  ['3 ft 4 in to 8 ft 2 in', HEIGHT, 'ft'],
   ['18 to 720 mg/dL', GLUCOSE, 'mg/dL'],
 ])('formatValidRange returns %s', (expectedText, quantity, unitId) => {
   expect(formatValidRange(quantity, getUnit(quantity, unitId))).toBe(expectedText);

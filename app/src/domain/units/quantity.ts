@@ -25,6 +25,8 @@ export interface Quantity<UnitId extends string = string> {
   minimum: number;
   maximum: number;
   isInteger?: boolean;
+  /** Replaces "a number" or "a whole number" in the message of an invalid value. */
+  valueName?: string;
   /** The first unit is the canonical one. */
   units: readonly [Unit<UnitId>, ...Unit<UnitId>[]];
 }
@@ -82,16 +84,21 @@ export function getDisplayParts(
   ];
 }
 
-/** Formats a value with its unit: "84.2 kg", "13 st 3.6 lb". */
-export function formatQuantity(canonicalValue: number, unit: Unit): string {
-  return getDisplayParts(canonicalValue, unit)
-    .map(({ text, symbol }) => `${text} ${symbol}`.trim())
-    .join(' ');
+export function formatDisplayParts(parts: readonly DisplayPart[]): string {
+  return parts.map(({ text, symbol }) => `${text} ${symbol}`.trim()).join(' ');
 }
 
-/** Formats the valid range in `unit`, rounded inward so that both displayed limits are accepted. */
+/** Formats a value with its unit: "84.2 kg", "13 st 3.6 lb". */
+export function formatQuantity(canonicalValue: number, unit: Unit): string {
+  return formatDisplayParts(getDisplayParts(canonicalValue, unit));
+}
+
+/**
+ * Formats the valid range in `unit`, rounded inward so that both displayed limits are accepted.
+ * The limits of a compound unit are whole minor units.
+ */
 export function formatValidRange(quantity: Quantity, unit: Unit): string {
-  const step = unit.factor / (unit.minor?.countPerMajor ?? 1) / 10 ** unit.decimalCount;
+  const step = unit.factor / (unit.minor?.countPerMajor ?? 10 ** unit.decimalCount);
   const minimum = Math.ceil(removeFloatError(quantity.minimum / step)) * step;
   const maximum = Math.floor(removeFloatError(quantity.maximum / step)) * step;
   const minimumText = unit.minor

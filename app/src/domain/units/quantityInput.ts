@@ -52,8 +52,8 @@ function parseText(text: string, unit: Unit): number | null {
 /** Returns the canonical value, or a message for the user that names the valid range. */
 export function parseQuantityInput(quantity: Quantity, input: QuantityInput): ParseResult {
   const unit = getUnit(quantity, input.unitId);
-  const numberName = quantity.isInteger ? 'a whole number' : 'a number';
-  const rangeMessage = `Enter ${numberName} from ${formatValidRange(quantity, unit)}.`;
+  const valueName = quantity.valueName ?? (quantity.isInteger ? 'a whole number' : 'a number');
+  const rangeMessage = `Enter ${valueName} from ${formatValidRange(quantity, unit)}.`;
 
   let value = input.prefilledValue;
   if (value === null) {

@@ -5,10 +5,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { OptionCard } from '@/components/fields/OptionCard';
 import { Footnote } from '@/components/Footnote';
-import type { UnitSystem } from '@/domain/profile/profile';
+import { SectionHeading } from '@/components/SectionHeading';
+import { DEFAULT_UNITS, type UnitSystem } from '@/domain/profile/profile';
 import { useServices } from '@/stores/useServices';
 
 import { StepLayout } from './components/StepLayout';
+import { UnitExamples } from './components/UnitExamples';
 
 export function ChooseUnitsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -40,6 +42,8 @@ export function ChooseUnitsScreen(): ReactElement {
           onPress={() => setUnitSystem('imperial')}
         />
       </View>
+      <SectionHeading>For example</SectionHeading>
+      <UnitExamples units={DEFAULT_UNITS[unitSystem]} />
       <Footnote>Prefer stones, or a mix? You can change each unit in Settings.</Footnote>
     </StepLayout>
   );

@@ -3,13 +3,12 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
+import { ScreenIntroduction } from '@/components/ScreenIntroduction';
 
 import { WelcomeIllustration } from './components/WelcomeIllustration';
 
@@ -33,12 +32,9 @@ export function WelcomeScreen(): ReactElement {
       }
     >
       <WelcomeIllustration />
-      <View className="gap-1 px-1 py-2">
-        <Text variant="title" role="heading">
-          Welcome to Sorrel
-        </Text>
-        <Text className="text-muted">Look after your liver, one day at a time.</Text>
-      </View>
+      <ScreenIntroduction title="Welcome to Sorrel">
+        Look after your liver, one day at a time.
+      </ScreenIntroduction>
       <ListGroup>
         <ListRow
           icon={Sun}

@@ -37,6 +37,6 @@ test('an invalid birth year shows the valid range and saves nothing', async () =
 
   await pressControl('Start using Sorrel');
 
-  expect(screen.getByText('Enter a whole number from 1927 to 2009.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a year from 1927 to 2009.')).toBeOnTheScreen();
   expect(services.database.profiles.listAll()).toEqual([]);
 });

@@ -26,7 +26,7 @@ const EXPLANATIONS: Record<StorageErrorCode | 'unexpected', Explanation> = {
   keyUnavailable: {
     icon: KeyRound,
     title: 'Sorrel can’t unlock your record',
-    body: 'Your phone didn’t hand over the key. Nothing has been changed. Try again, or restart your phone.',
+    body: 'Your phone didn’t unlock it this time. Nothing has been changed. Try again, or restart your phone.',
   },
   keyMissing: {
     icon: KeyRound,

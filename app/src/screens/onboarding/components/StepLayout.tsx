@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
-import { Text } from '@/components/Text';
+import { ScreenIntroduction } from '@/components/ScreenIntroduction';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 const STEP_NUMBERS = [1, 2, 3];
 
@@ -22,7 +23,8 @@ export function StepLayout({
   footer,
   children,
 }: StepLayoutProps): ReactElement {
-  const progress = (
+  // At a large text size the title needs the header's full width.
+  const progress = !useIsLargeText() && (
     <View aria-hidden className="flex-row gap-1.5 pr-1">
       {STEP_NUMBERS.map((number) => (
         <View
@@ -38,12 +40,7 @@ export function StepLayout({
       header={<Header title={`Step ${stepNumber} of ${STEP_NUMBERS.length}`} actions={progress} />}
       footer={footer}
     >
-      <View className="gap-1 px-1 py-2">
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-        <Text className="text-muted">{introduction}</Text>
-      </View>
+      <ScreenIntroduction title={title}>{introduction}</ScreenIntroduction>
       {children}
     </Screen>
   );
