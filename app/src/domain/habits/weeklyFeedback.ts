@@ -75,14 +75,23 @@ const DAY_COUNT_TEMPLATES: Record<ActionTypeId, (dayCount: number) => string> = 
 };
 
 /** A decrease is stated without its comparison, so that feedback never scolds. */
-export function formatFeedback({
-  actionTypeId,
-  dayCount,
-  previousDayCount,
-}: HabitComparison): string {
-  const statement = `${DAY_COUNT_TEMPLATES[actionTypeId](dayCount)} this week`;
+function appendComparison(
+  statement: string,
+  { dayCount, previousDayCount }: HabitComparison,
+): string {
   if (previousDayCount === 0 || dayCount < previousDayCount) return statement;
   return dayCount === previousDayCount
     ? `${statement}, matching last week`
     : `${statement}, up from ${previousDayCount}`;
+}
+
+/** Returns a sentence such as "4 alcohol-free days this week, up from 2". */
+export function formatFeedback(comparison: HabitComparison): string {
+  const { actionTypeId, dayCount } = comparison;
+  return appendComparison(`${DAY_COUNT_TEMPLATES[actionTypeId](dayCount)} this week`, comparison);
+}
+
+/** Returns a phrase such as "4 days, up from 2", for a row that names the habit. */
+export function formatShortFeedback(comparison: HabitComparison): string {
+  return appendComparison(formatCount(comparison.dayCount, 'day'), comparison);
 }

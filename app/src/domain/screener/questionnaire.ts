@@ -1,3 +1,4 @@
+import type { BandTone } from '../calculators/bandTones';
 import type { LocalDate } from '../dates/localDate';
 import type { Quantity } from '../units/quantity';
 import type { QuestionnaireVersion, ScreenerAnswers, ScreenerBand } from './screenerResult';
@@ -61,8 +62,7 @@ export interface Scoring {
 
 export interface BandText {
   label: string;
-  /** The color in which the band is shown. */
-  tone: 'success' | 'warning' | 'danger';
+  tone: BandTone;
   explanation: string;
   advice: string;
 }

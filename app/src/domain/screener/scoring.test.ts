@@ -1,6 +1,11 @@
 import { getQuestionnaire } from '@content/screener/questionnaires';
 
-import { calculateScore, createScreenerResult, getScreenerBand, listCaveats } from './scoring';
+import {
+  calculateScreenerScore,
+  createScreenerResult,
+  getScreenerBand,
+  listCaveats,
+} from './scoring';
 import { screenerResultSchema, type ScreenerAnswers } from './screenerResult';
 
 const questionnaire = getQuestionnaire('lee-2014-v1');
@@ -25,10 +30,10 @@ function createAnswers({
 }
 
 function getScore(overrides: Parameters<typeof createAnswers>[0]): number {
-  return calculateScore(questionnaire, createAnswers(overrides));
+  return calculateScreenerScore(questionnaire, createAnswers(overrides));
 }
 
-describe('calculateScore', () => {
+describe('calculateScreenerScore', () => {
   test.each([
     [
       10,

@@ -29,7 +29,10 @@ function listTables({ tables }: Scoring, sex: ScreenerAnswers['sex']): ScoringTa
 }
 
 /** For sex "unspecified", returns the higher of the two tables' scores. */
-export function calculateScore({ scoring }: Questionnaire, answers: ScreenerAnswers): number {
+export function calculateScreenerScore(
+  { scoring }: Questionnaire,
+  answers: ScreenerAnswers,
+): number {
   return Math.max(...listTables(scoring, answers.sex).map((table) => sumPoints(table, answers)));
 }
 
@@ -59,7 +62,7 @@ export function createScreenerResult(
   answers: ScreenerAnswers,
   now: Date,
 ): Draft<ScreenerResult> {
-  const score = calculateScore(questionnaire, answers);
+  const score = calculateScreenerScore(questionnaire, answers);
   return {
     questionnaireVersion: questionnaire.version,
     answers,

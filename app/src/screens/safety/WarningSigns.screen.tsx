@@ -1,4 +1,5 @@
 import { WARNING_SIGNS, type WarningSignsSection } from '@content/warningSigns';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Droplet from 'lucide-react-native/icons/droplet';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
@@ -24,13 +25,26 @@ const SECTION_APPEARANCES: Record<WarningSignsSection['id'], { icon: LucideIcon;
   alcoholWithdrawal: { icon: Wine, tone: 'violet' },
 };
 
-/** With `onBack`, it renders outside a navigator, as on the lock screen. */
-export function WarningSignsPage({ onBack }: { onBack?(): void }): ReactElement {
+interface WarningSignsPageProps {
+  /** The section to show first, for a link about one topic. */
+  leadingSectionId?: WarningSignsSection['id'];
+  /** Lets the page render outside a navigator, as on the lock screen. */
+  onBack?(): void;
+}
+
+export function WarningSignsPage({
+  leadingSectionId,
+  onBack,
+}: WarningSignsPageProps): ReactElement {
   const { introduction, sections, closingNote, sources } = WARNING_SIGNS;
+  const orderedSections = [
+    ...sections.filter(({ id }) => id === leadingSectionId),
+    ...sections.filter(({ id }) => id !== leadingSectionId),
+  ];
   return (
     <Screen header={<Header title="Warning signs" onBack={onBack} />}>
       <Text className="px-1 text-muted">{introduction}</Text>
-      {sections.map((section) => {
+      {orderedSections.map((section) => {
         const { icon, tone } = SECTION_APPEARANCES[section.id];
         return (
           <DetailCard key={section.id} icon={icon} tone={tone} title={section.title}>
@@ -50,6 +64,8 @@ export function WarningSignsPage({ onBack }: { onBack?(): void }): ReactElement 
   );
 }
 
-export function WarningSignsScreen(): ReactElement {
-  return <WarningSignsPage />;
+export function WarningSignsScreen({
+  route,
+}: StaticScreenProps<Pick<WarningSignsPageProps, 'leadingSectionId'> | undefined>): ReactElement {
+  return <WarningSignsPage {...route.params} />;
 }

@@ -12,7 +12,6 @@ import { useToday } from '@/stores/clock';
 import { ActionGrid } from './components/ActionGrid';
 import { ActionLogRow } from './components/ActionLogRow';
 import { DaySelector } from './components/DaySelector';
-import { WithdrawalNotice } from './components/WithdrawalNotice';
 import { useActionLogs } from './hooks/useActionLogs';
 
 export function DayEntriesScreen(): ReactElement {
@@ -31,7 +30,6 @@ export function DayEntriesScreen(): ReactElement {
     >
       <DaySelector date={date} onChange={setSelectedDate} />
       <ActionGrid date={date} />
-      <WithdrawalNotice date={date} />
       <SectionHeading>Logged</SectionHeading>
       {logs.length === 0 && (
         <ListGroup>

@@ -13,14 +13,15 @@ import { Pressable } from '@/components/Pressable';
 import { DoseStatusChip, formatDoseStatus } from '@/components/reminders/DoseStatusChip';
 import { useFormatDayAndTime } from '@/components/reminders/useFormatDayAndTime';
 import type { Dose } from '@/domain/reminders/dose';
-import { formatReminderName } from '@/domain/reminders/reminder';
 import { useServices } from '@/stores/useServices';
+
+import { formatDoseName } from './formatDoseName';
 
 function DoseCheckbox({ dose }: { dose: Dose }): ReactElement {
   const { dateFormatter, haptics, reminders } = useServices();
   const runWrite = useRunWrite();
   const timeText = useFormatDayAndTime()(dose);
-  const name = formatReminderName(dose.version.details);
+  const name = formatDoseName(dose.version.details);
   const isTaken = dose.status === 'taken';
 
   function toggleDose(): void {

@@ -104,6 +104,16 @@ test('the first alcohol-free tap shows the withdrawal warning and still logs', a
   expect(listLogs(app)).toMatchObject([{ actionTypeId: 'alcoholFree' }]);
 });
 
+test('the withdrawal warning opens Warning signs with its section first', async () => {
+  await renderApp();
+  await pressControl(/^Alcohol-free, /);
+
+  await pressControl('Warning signs');
+
+  const [firstSectionTitle] = screen.getAllByText(/^(Get emergency care|If you drink heavily, do)/);
+  expect(firstSectionTitle).toHaveTextContent('If you drink heavily, do not stop suddenly');
+});
+
 test('Got it dismisses the withdrawal warning', async () => {
   await renderApp();
   await pressControl(/^Alcohol-free, /);

@@ -17,7 +17,6 @@ import { ActionGrid } from './components/ActionGrid';
 import { FeedbackCard } from './components/FeedbackCard';
 import { NextDoseCard } from './components/NextDoseCard';
 import { StreakCard } from './components/StreakCard';
-import { WithdrawalNotice } from './components/WithdrawalNotice';
 
 export function TodayScreen(): ReactElement {
   const navigation = useNavigation();
@@ -29,7 +28,6 @@ export function TodayScreen(): ReactElement {
       <TimeZoneNotice />
       <StreakCard />
       <ActionGrid date={today} />
-      <WithdrawalNotice date={today} />
       <NextDoseCard />
       <LowSupplyNotice />
       <FeedbackCard />
@@ -39,14 +37,14 @@ export function TodayScreen(): ReactElement {
           icon={CalendarDays}
           tone="blue"
           title="Your entries"
-          description="Remove one, or fill in a past day"
+          description="Edit today or a past day"
           onPress={() => navigation.navigate('DayEntries')}
         />
         <ListRow
           icon={LayoutGrid}
           tone="violet"
           title="Choose your habits"
-          description="Hide any that don’t suit you"
+          description="Show or hide each one"
           onPress={() => navigation.navigate('ChooseHabits')}
         />
       </ListGroup>

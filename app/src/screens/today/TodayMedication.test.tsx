@@ -67,7 +67,22 @@ describe('the Medication tile', () => {
 });
 
 describe('the next dose', () => {
-  test('Take records a due dose, and tomorrow’s cannot be taken', async () => {
+  test('Take all records every dose of one time', async () => {
+    const app = await renderApp({
+      now: '2027-01-15T07:00',
+      arrange({ adapters, services: { reminders } }) {
+        reminders.schedules.createReminder(createDailyDetails('08:00', '09:00'));
+        reminders.schedules.createReminder({ ...createDailyDetails('08:00'), title: 'Lactulose' });
+        adapters.clock.setNow(new Date('2027-01-15T09:05'));
+      },
+    });
+
+    await pressControl('Take all 2 medicines, 08:00');
+
+    expect(listEvents(app)).toMatchObject([{ time: '08:00' }, { time: '08:00' }]);
+  });
+
+  test('tomorrow’s dose is shown without Take once today’s is recorded', async () => {
     await renderWithDoses('08:00');
 
     await pressControl('Take Tenofovir 245 mg, 08:00');

@@ -7,15 +7,17 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/ListGroup';
 import { Text } from '@/components/Text';
-import { formatFeedback } from '@/domain/habits/weeklyFeedback';
+import { formatShortFeedback } from '@/domain/habits/weeklyFeedback';
 import { ACTION_APPEARANCES } from '@/theme/actionAppearance';
 import { TONE_CLASSES } from '@/theme/colors';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { WeekDots } from './components/WeekDots';
 import { useWeeklyComparisons } from './hooks/useWeeklyComparisons';
 
 export function WeekScreen(): ReactElement {
   const { comparisons, logs } = useWeeklyComparisons();
+  const isLargeText = useIsLargeText();
 
   return (
     <Screen header={<Header title="Your week" />}>
@@ -25,12 +27,12 @@ export function WeekScreen(): ReactElement {
           const { label, icon, tone } = ACTION_APPEARANCES[actionTypeId];
           return (
             <View key={actionTypeId} className="flex-row gap-3 py-3">
-              <IconBadge icon={icon} tone={tone} />
+              {!isLargeText && <IconBadge icon={icon} tone={tone} />}
               <View className="flex-1 gap-2">
                 <View>
                   <Text variant="label">{label}</Text>
                   <Text variant="caption">
-                    {dayCount > 0 ? formatFeedback(comparison) : 'Not logged yet this week'}
+                    {dayCount > 0 ? formatShortFeedback(comparison) : 'Not logged yet this week'}
                   </Text>
                 </View>
                 <WeekDots

@@ -1,12 +1,10 @@
 import { DISCLAIMER_LINE } from '@content/disclaimer';
 import { getQuestionnaire } from '@content/screener/questionnaires';
-import { useNavigation } from '@react-navigation/native';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement, ReactNode } from 'react';
 
 import { BulletList } from '@/components/BulletList';
-import { Button } from '@/components/Button';
 import { DetailCard } from '@/components/DetailCard';
 import { Footnote } from '@/components/Footnote';
 import { Header } from '@/components/layout/Header';
@@ -15,6 +13,7 @@ import { ArticleRow } from '@/components/learn/ArticleRow';
 import { ListGroup } from '@/components/ListGroup';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { WarningSignsButton } from '@/components/WarningSignsButton';
 import type { Draft } from '@/domain/records/record';
 import { listCaveats } from '@/domain/screener/scoring';
 import type { ScreenerResult } from '@/domain/screener/screenerResult';
@@ -38,12 +37,11 @@ export function ScreenerResultLayout({
   headerActions,
   footer,
 }: ScreenerResultLayoutProps): ReactElement {
-  const navigation = useNavigation();
   const questionnaire = getQuestionnaire(result.questionnaireVersion);
   const { bandTexts, hepatitisTesting, limitations, source } = questionnaire;
 
   return (
-    <Screen header={<Header title="Your result" actions={headerActions} />} footer={footer}>
+    <Screen header={<Header title={questionnaire.title} actions={headerActions} />} footer={footer}>
       <ScreenerScoreCard questionnaire={questionnaire} result={result} />
       {listCaveats(questionnaire, result.answers).map(({ title, text, linksToWarningSigns }) => (
         <Notice
@@ -52,14 +50,7 @@ export function ScreenerResultLayout({
           title={title}
           body={text}
         >
-          {linksToWarningSigns && (
-            <Button
-              label="Warning signs"
-              className="max-w-full"
-              isCompact
-              onPress={() => navigation.navigate('WarningSigns')}
-            />
-          )}
+          {linksToWarningSigns && <WarningSignsButton leadingSectionId="alcoholWithdrawal" />}
         </Notice>
       ))}
       <Footnote>{DISCLAIMER_LINE}</Footnote>

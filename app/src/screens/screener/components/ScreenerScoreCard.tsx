@@ -60,7 +60,7 @@ export function ScreenerScoreCard({
       <Text className="text-center">{explanation}</Text>
       <Separator />
       <Text variant="footnote" className="text-center">
-        {title} on {dateFormatter.formatDate(localDate)}
+        Answered on {dateFormatter.formatDate(localDate)}
       </Text>
     </Card>
   );

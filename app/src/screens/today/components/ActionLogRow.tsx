@@ -9,10 +9,11 @@ import { useDoseActions } from '@/components/reminders/useDoseActions';
 import type { ActionLog } from '@/domain/habits/actionLog';
 import { isDoseActionLog } from '@/domain/reminders/adherenceEvent';
 import { findLoggedDetails } from '@/domain/reminders/doseQueries';
-import { formatReminderName } from '@/domain/reminders/reminder';
 import { useReminderRecords } from '@/stores/useReminderRecords';
 import { useServices } from '@/stores/useServices';
 import { ACTION_APPEARANCES } from '@/theme/actionAppearance';
+
+import { formatDoseName } from '../formatDoseName';
 
 interface ActionLogRowProps {
   log: ActionLog;
@@ -27,7 +28,7 @@ export function ActionLogRow({ log, guardPress }: ActionLogRowProps): ReactEleme
   const { showOutcome } = useDoseActions();
   const { label, icon, tone } = ACTION_APPEARANCES[log.actionTypeId];
   const details = findLoggedDetails(useReminderRecords(), log);
-  const title = details ? formatReminderName(details) : label;
+  const title = details ? formatDoseName(details) : label;
   const timeText = log.localTime === null ? 'Added later' : dateFormatter.formatTime(log.localTime);
 
   function removeLog(): void {

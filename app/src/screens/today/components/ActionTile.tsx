@@ -1,5 +1,6 @@
 import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -19,6 +20,8 @@ export interface ActionTileProps {
   actionTypeId: ActionTypeId;
   caption: string;
   isLogged: boolean;
+  /** Puts the icon beside the text, for a tile that spans the screen. */
+  isRow: boolean;
   onPress(): void;
 }
 
@@ -26,6 +29,7 @@ export function ActionTile({
   actionTypeId,
   caption,
   isLogged,
+  isRow,
   onPress,
 }: ActionTileProps): ReactElement {
   const { label, icon, tone } = ACTION_APPEARANCES[actionTypeId];
@@ -37,7 +41,8 @@ export function ActionTile({
     <Pressable
       aria-label={`${label}, ${caption}`}
       className={cn(
-        'grow items-center gap-1.5 rounded-3xl border-[1.5px] bg-surface py-2.5',
+        'grow items-center rounded-3xl border-[1.5px] bg-surface py-2.5',
+        isRow ? 'flex-row gap-3 px-4' : 'gap-1.5',
         isLogged ? TONE_CLASSES[tone].border : 'border-surface',
       )}
       onPress={() => {
@@ -48,12 +53,17 @@ export function ActionTile({
       <Animated.View style={iconStyle}>
         <IconBadge icon={icon} tone={tone} isFilled={isLogged} />
       </Animated.View>
-      <Text variant="caption" className="text-center font-semibold text-foreground">
-        {label}
-      </Text>
-      <Text variant="caption" className="-mt-1.5 text-center">
-        {caption}
-      </Text>
+      <View className={cn(isRow && 'flex-1')}>
+        <Text
+          variant="caption"
+          className={cn('font-semibold tracking-tight text-foreground', !isRow && 'text-center')}
+        >
+          {label}
+        </Text>
+        <Text variant="caption" className={cn(!isRow && 'text-center')}>
+          {caption}
+        </Text>
+      </View>
     </Pressable>
   );
 }

@@ -12,15 +12,15 @@ import { useWeeklyComparisons } from '../hooks/useWeeklyComparisons';
 export function FeedbackCard(): ReactElement {
   const navigation = useNavigation();
   const best = findBestComparison(useWeeklyComparisons().comparisons);
-  const isCompared =
-    best !== undefined && best.previousDayCount > 0 && best.dayCount >= best.previousDayCount;
+  const isImproved =
+    best !== undefined && best.previousDayCount > 0 && best.dayCount > best.previousDayCount;
 
   return (
     <ListGroup>
       <ListRow
-        icon={isCompared ? TrendingUp : Sprout}
+        icon={isImproved ? TrendingUp : Sprout}
         title={best ? formatFeedback(best) : 'Your week starts with one tap'}
-        description={isCompared ? 'Compared with this point last week' : 'Small steps add up'}
+        description={isImproved ? 'Compared with this point last week' : 'Small steps add up'}
         onPress={() => navigation.navigate('Week')}
       />
     </ListGroup>

@@ -41,7 +41,7 @@ export function MedicationActionTile({
   return (
     <>
       <ActionTile
-        actionTypeId="medication"
+        {...habitProps}
         caption={hasDoses ? `${takenCount} of ${scheduledCount} taken` : habitProps.caption}
         isLogged={hasDoses ? takenCount > 0 : habitProps.isLogged}
         onPress={pressTile}

@@ -51,7 +51,7 @@ export function StreakCard(): ReactElement {
           <Text variant="caption" className="text-hero-muted">
             {todayLogs.length === 0
               ? 'Tap an action to start'
-              : `${loggedCount} of ${formatCount(actionTypeIds.length, 'habit')} logged today`}
+              : `${loggedCount} of ${formatCount(actionTypeIds.length, 'habit')} today`}
           </Text>
         </View>
         <WeekDots
