@@ -102,6 +102,7 @@ test('a blood pressure flag leads to its article', async ({ page }) => {
   await fillField(page, 'Systolic', '150');
   await fillField(page, 'Diastolic', '95');
   await getButton(page, 'Save').click();
+  await getButton(page, 'Close').click();
   await getButton(page, /^Blood pressure/).click();
 
   await getButton(page, /^Learn more/).click();

@@ -94,7 +94,7 @@ export function PeriodSelector({
       {isSheetOpen && (
         <DateRangeSheet
           initialRange={range}
-          onConfirm={(chosenRange) => onChange({ kind: 'fixed', range: chosenRange })}
+          onConfirm={(selectedRange) => onChange({ kind: 'fixed', range: selectedRange })}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

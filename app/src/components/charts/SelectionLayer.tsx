@@ -8,6 +8,8 @@ import { clampValue } from '@/domain/numbers/precision';
 import { Text } from '../Text';
 
 const TOOLTIP_WIDTH = 164;
+/** The distance from the top of the tooltip to the point below it. */
+const TOOLTIP_OFFSET = 66;
 const MARKER_SIZE = 14;
 
 interface SelectionLayerProps {
@@ -52,7 +54,7 @@ export function SelectionLayer({ plot, points, getPointLabel }: SelectionLayerPr
               0,
               plot.width + 2 * PLOT_MARGIN - TOOLTIP_WIDTH,
             ),
-            top: y > 66 ? y - 66 : y + MARKER_SIZE,
+            top: y > TOOLTIP_OFFSET ? y - TOOLTIP_OFFSET : y + MARKER_SIZE,
           }}
         >
           <Text variant="label" maxFontSizeMultiplier={1.2} className="text-center text-background">

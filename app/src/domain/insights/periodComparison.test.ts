@@ -1,12 +1,18 @@
-import type { Measurement } from '../measurements/measurement';
+import type { Measurement, MeasurementKind } from '../measurements/measurement';
 import { DEFAULT_UNITS } from '../profile/profile';
 import { comparePeriods, type PeriodRecords } from './periodComparison';
 
-function createPeriod(weightsKg: number[]): PeriodRecords {
-  const weights = weightsKg.map(
-    (value1) => ({ kind: 'weight', value1, value2: null }) as Measurement,
-  );
-  return { actionLogs: [], weights, bloodPressures: [], alcoholEntries: [], fib4Scores: [] };
+const EMPTY_PERIOD: PeriodRecords = {
+  actionLogs: [],
+  weights: [],
+  bloodPressures: [],
+  glucoseReadings: [],
+  alcoholEntries: [],
+  fib4Scores: [],
+};
+
+function createMeasurements(kind: MeasurementKind, values: number[]): Measurement[] {
+  return values.map((value1) => ({ kind, value1, value2: null }) as Measurement);
 }
 
 test.each([
@@ -16,10 +22,18 @@ test.each([
   [[], [87], []],
 ])('weights %j against %j', (weights, previousWeights, expectedSentences) => {
   const insights = comparePeriods(
-    createPeriod(weights),
-    createPeriod(previousWeights),
+    { ...EMPTY_PERIOD, weights: createMeasurements('weight', weights) },
+    { ...EMPTY_PERIOD, weights: createMeasurements('weight', previousWeights) },
     DEFAULT_UNITS.metric,
   );
 
   expect(insights.map(({ sentence }) => sentence)).toEqual(expectedSentences);
+});
+
+test('glucose is averaged in the preferred unit', () => {
+  const period = { ...EMPTY_PERIOD, glucoseReadings: createMeasurements('glucose', [6, 8]) };
+
+  expect(comparePeriods(period, EMPTY_PERIOD, DEFAULT_UNITS.imperial)).toEqual([
+    { topic: 'glucose', sentence: 'Your glucose averaged 126 mg/dL.' },
+  ]);
 });

@@ -11,11 +11,13 @@ export interface PeriodRecords {
   actionLogs: Pick<ActionLog, 'actionTypeId' | 'localDate'>[];
   weights: Measurement[];
   bloodPressures: Measurement[];
+  glucoseReadings: Measurement[];
   alcoholEntries: Measurement[];
   fib4Scores: Score[];
 }
 
-export type InsightTopic = 'habits' | 'alcoholFree' | 'alcohol' | 'weight' | 'bp' | 'fib4';
+export type InsightTopic =
+  'habits' | 'alcoholFree' | 'alcohol' | 'weight' | 'bp' | 'glucose' | 'fib4';
 
 export interface Insight {
   topic: InsightTopic;
@@ -66,6 +68,11 @@ const TOPIC_RULES: TopicRule[] = [
     topic: 'bp',
     formatFigure: ({ bloodPressures }, units) => formatAverage(bloodPressures, units),
     formatStatement: (figure) => `Your blood pressure averaged ${figure}`,
+  },
+  {
+    topic: 'glucose',
+    formatFigure: ({ glucoseReadings }, units) => formatAverage(glucoseReadings, units),
+    formatStatement: (figure) => `Your glucose averaged ${figure}`,
   },
   {
     topic: 'fib4',

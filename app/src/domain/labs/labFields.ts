@@ -30,7 +30,8 @@ export const LAB_FIELDS = {
     maximum: 2000,
     confirmationThreshold: 20,
     units: [
-      { id: '10^9/L', symbol: '×10⁹/L', optionLabel: '×10⁹/L or K/µL', factor: 1, decimalCount: 1 },
+      { id: '10^9/L', symbol: '×10⁹/L', factor: 1, decimalCount: 1 },
+      { id: '10^3/uL', symbol: 'K/µL', optionLabel: 'K/µL or ×10³/µL', factor: 1, decimalCount: 1 },
       { id: '/uL', symbol: 'per µL', factor: 0.001, decimalCount: 0, hasDigitGrouping: true },
       { id: 'lakh/uL', symbol: 'lakh/µL', factor: 100, decimalCount: 2 },
       { id: '10^4/uL', symbol: '×10⁴/µL', factor: 10, decimalCount: 1 },
@@ -74,9 +75,11 @@ export const ENZYME_FIELD_IDS: readonly string[] = ['ast', 'alt', 'astUpperLimit
 
 export const DEFAULT_AST_UPPER_LIMIT = 40;
 
-/** Labs that report glucose in mg/dL use conventional units for bilirubin and albumin too. */
+/** Labs that report glucose in mg/dL use conventional units for these values too. */
 export function getDefaultLabUnitIds(glucoseUnitId: string): Record<string, string> {
-  return glucoseUnitId === 'mg/dL' ? { bilirubin: 'mg/dL', albumin: 'g/dL' } : {};
+  return glucoseUnitId === 'mg/dL'
+    ? { plateletCount: '10^3/uL', bilirubin: 'mg/dL', albumin: 'g/dL' }
+    : {};
 }
 
 export function isLabFieldId(fieldId: string): fieldId is LabFieldId {

@@ -1,6 +1,7 @@
-import type { Measurement, MeasurementKind } from './measurement';
+import { millisecondsInHour } from 'date-fns/constants';
 
-const MILLISECONDS_PER_HOUR = 3_600_000;
+import type { Flag } from './flags';
+import type { Measurement, MeasurementKind } from './measurement';
 
 /** A reading of this age can need action at once. */
 const IMMEDIATE_ADVICE_HOURS = 3;
@@ -15,8 +16,12 @@ const ADVICE_HOURS: Record<MeasurementKind, number> = {
 
 type TimedReading = Pick<Measurement, 'kind' | 'takenAt'>;
 
+export interface FlaggedReading extends TimedReading {
+  flags: Flag[];
+}
+
 function getAgeHours({ takenAt }: TimedReading, now: Date): number {
-  return (now.getTime() - Date.parse(takenAt)) / MILLISECONDS_PER_HOUR;
+  return (now.getTime() - Date.parse(takenAt)) / millisecondsInHour;
 }
 
 /** Advice such as "have sugar now" is wrong for an older reading, which keeps only its flag. */
@@ -24,7 +29,21 @@ export function isAdviceCurrent(reading: TimedReading, now: Date): boolean {
   return getAgeHours(reading, now) <= ADVICE_HOURS[reading.kind];
 }
 
-/** True if a flag's advice should interrupt the user on saving. The weekly alcohol flag never does. */
-export function isAdviceImmediate(reading: TimedReading, now: Date): boolean {
-  return reading.kind !== 'alcohol' && getAgeHours(reading, now) <= IMMEDIATE_ADVICE_HOURS;
+/**
+ * Returns the flag whose advice opens when `reading` is saved. Advice that is still current from
+ * `previousReading` is repeated only if it links to Warning signs. The weekly alcohol flag opens none.
+ */
+export function findAdviceFlag(
+  reading: FlaggedReading,
+  previousReading: FlaggedReading | undefined,
+  now: Date,
+): Flag | undefined {
+  if (reading.kind === 'alcohol' || getAgeHours(reading, now) > IMMEDIATE_ADVICE_HOURS) {
+    return undefined;
+  }
+  const advisedFlags =
+    previousReading && isAdviceCurrent(previousReading, now) ? previousReading.flags : [];
+  return reading.flags.find(
+    (flag) => flag.linksToWarningSigns || !advisedFlags.some(({ id }) => id === flag.id),
+  );
 }

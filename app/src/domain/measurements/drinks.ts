@@ -74,3 +74,10 @@ export function calculateAlcoholUnits({ volumeMl, strengthPercent }: Drink): num
   const alcoholMl = (volumeMl * strengthPercent) / 100;
   return roundToDecimals(alcoholMl / ALCOHOL_ML_PER_UNIT, ALCOHOL.units[0].decimalCount);
 }
+
+export function sumAlcoholUnits(drinks: readonly Drink[]): number {
+  return roundToDecimals(
+    drinks.reduce((sum, drink) => sum + calculateAlcoholUnits(drink), 0),
+    1,
+  );
+}

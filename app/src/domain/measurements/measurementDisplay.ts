@@ -1,7 +1,13 @@
 import { roundToDecimals } from '../numbers/precision';
 import type { UnitPreferences } from '../profile/profile';
 import { WEIGHT } from '../units/bodyQuantities';
-import { getDisplayParts, getUnit, type DisplayPart, type Unit } from '../units/quantity';
+import {
+  formatDisplayParts,
+  getDisplayParts,
+  getUnit,
+  type DisplayPart,
+  type Unit,
+} from '../units/quantity';
 import { MEASUREMENT_QUANTITIES, type Measurement, type MeasurementKind } from './measurement';
 
 type MeasuredValues = Pick<Measurement, 'kind' | 'value1' | 'value2'>;
@@ -24,9 +30,7 @@ export function getMeasurementParts(
 }
 
 export function formatMeasurement(measurement: MeasuredValues, units: UnitPreferences): string {
-  return getMeasurementParts(measurement, units)
-    .map(({ text, symbol }) => `${text} ${symbol}`)
-    .join(' ');
+  return formatDisplayParts(getMeasurementParts(measurement, units));
 }
 
 /** Formats the size of a change, in pounds for a user of stones. Returns null if it rounds to zero. */

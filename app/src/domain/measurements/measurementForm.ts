@@ -7,7 +7,6 @@ import {
   type LocalDate,
   type LocalTime,
 } from '../dates/localDate';
-import { roundToDecimals } from '../numbers/precision';
 import type { UnitPreferences } from '../profile/profile';
 import type { Draft } from '../records/record';
 import { getUnit, type Quantity } from '../units/quantity';
@@ -16,7 +15,7 @@ import {
   parseQuantityInput,
   type QuantityInput,
 } from '../units/quantityInput';
-import { calculateAlcoholUnits, DRINK_STRENGTH, DRINK_VOLUME, type Drink } from './drinks';
+import { DRINK_STRENGTH, DRINK_VOLUME, sumAlcoholUnits, type Drink } from './drinks';
 import {
   MAX_NOTE_LENGTH,
   MEASUREMENT_QUANTITIES,
@@ -66,13 +65,6 @@ export function createMeasurementFormInput(
     localTime: saved?.localTime ?? toLocalTime(now),
     note: saved?.note ?? '',
   };
-}
-
-export function sumAlcoholUnits(drinks: readonly Drink[]): number {
-  return roundToDecimals(
-    drinks.reduce((sum, drink) => sum + calculateAlcoholUnits(drink), 0),
-    1,
-  );
 }
 
 /** Returns the drinks that the alcohol form describes so far. */
@@ -131,19 +123,22 @@ export function createMeasurementFormSchema(
     const quantity = MEASUREMENT_QUANTITIES[kind];
     const value1 = input.entryMode === 'value' ? parseField('value1', quantity) : parseDrinks();
     const value2 = kind === 'bp' ? parseField('value2', DIASTOLIC) : null;
-    if (value2 !== null && value2 >= value1)
+    if (value2 !== null && value2 >= value1) {
       addError('value2', 'The bottom number must be lower than the top number.');
+    }
 
     // An unchanged date and time keep their instant, which may be from another time zone.
     const { localDate, localTime } = input;
     const isTimeUnchanged = saved?.localDate === localDate && saved.localTime === localTime;
     const takenAt = isTimeUnchanged ? new Date(saved.takenAt) : toInstant(localDate, localTime);
-    if (!isTimeUnchanged && takenAt > getNow())
+    if (!isTimeUnchanged && takenAt > getNow()) {
       addError('localTime', 'Choose a time that has passed.');
+    }
 
     const note = input.note.trim();
-    if (note.length > MAX_NOTE_LENGTH)
+    if (note.length > MAX_NOTE_LENGTH) {
       addError('note', `Keep the note to ${MAX_NOTE_LENGTH} characters.`);
+    }
 
     return {
       kind,

@@ -7,6 +7,8 @@ import {
 } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
+import { DEFAULT_UNITS } from '@/domain/profile/profile';
+
 async function openCalculator(name: RegExp, arrange?: (app: TestApp) => unknown) {
   const app = await renderApp({ arrange });
   await pressControl('Tools', 'tab');
@@ -62,6 +64,14 @@ test('selecting the AST unit also selects the ALT unit', async () => {
   await pressControl('µkat/L', 'radio');
 
   expect(screen.getByRole('button', { name: 'ALT unit: µkat/L' })).toBeOnTheScreen();
+});
+
+test('glucose in mg/dL selects K/µL for platelets', async () => {
+  await openCalculator(/^FIB-4/, ({ services }) =>
+    services.profile.updateProfile({ units: DEFAULT_UNITS.imperial }),
+  );
+
+  expect(screen.getByRole('button', { name: /^Platelets unit: K\/µL/ })).toBeOnTheScreen();
 });
 
 test('the prefilled age follows the date of the test', async () => {

@@ -20,6 +20,7 @@ import {
 } from '@/domain/calculators/calculation';
 import { getLabUnitIds } from '@/domain/labs/valuesForm';
 import type { Quantity } from '@/domain/units/quantity';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { PrefillCard } from './components/PrefillCard';
 import { useCalculatorForm } from './hooks/useCalculatorForm';
@@ -30,6 +31,7 @@ export function CalculatorScreen({
   const { kind } = route.params;
   const navigation = useNavigation();
   const confirmLabValues = useConfirmLabValues();
+  const isLargeText = useIsLargeText();
   const form = useCalculatorForm(kind);
   const { ageYears, ...otherFields }: Record<string, Quantity> = CALCULATOR_FIELDS[kind];
   useDiscardGuard(form.formState.isDirty);
@@ -46,12 +48,17 @@ export function CalculatorScreen({
     });
   });
 
+  // At a large text size the introduction follows the fields, which it would push off the screen.
+  const introduction = (
+    <Text className="px-1 text-muted">{CALCULATOR_TEXTS[kind].introduction}</Text>
+  );
+
   return (
     <Screen
       header={<Header title={`${CALCULATOR_TEXTS[kind].name} calculator`} />}
       footer={<Button label="Calculate" onPress={showResult} />}
     >
-      <Text className="px-1 text-muted">{CALCULATOR_TEXTS[kind].introduction}</Text>
+      {!isLargeText && introduction}
       <PrefillCard kind={kind} form={form} />
       <Card className="gap-4">
         <FieldRow>
@@ -62,6 +69,7 @@ export function CalculatorScreen({
           <ValueField key={fieldId} form={form} fieldId={fieldId} quantity={quantity} />
         ))}
       </Card>
+      {isLargeText && introduction}
     </Screen>
   );
 }

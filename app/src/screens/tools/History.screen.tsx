@@ -1,73 +1,49 @@
-import { getQuestionnaire } from '@content/screener/questionnaires';
 import { useNavigation } from '@react-navigation/native';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import History from 'lucide-react-native/icons/history';
+import TestTube from 'lucide-react-native/icons/test-tube';
 import { useMemo, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/layout/Header';
 import { ListScreen } from '@/components/layout/ListScreen';
-import { Screen } from '@/components/layout/Screen';
+import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { BandedValue, ScoreSummary } from '@/components/ScoreSummary';
-import type { Calculation } from '@/domain/calculators/calculation';
-import { isScreenerResult, mergeSavedResults } from '@/domain/screener/resultHistory';
-import type { ScreenerResult } from '@/domain/screener/screenerResult';
+import { mergeSavedResults } from '@/domain/screener/resultHistory';
 import { useServices } from '@/stores/useServices';
 import { useSnapshot } from '@/stores/useSnapshot';
-import { CALCULATOR_APPEARANCES } from '@/theme/scoreAppearance';
 
-function CalculationRow({ calculation }: { calculation: Calculation }): ReactElement {
-  const navigation = useNavigation();
-  const { dateFormatter } = useServices();
-  const { label, icon, tone } = CALCULATOR_APPEARANCES[calculation.kind];
-  return (
-    <ListRow
-      icon={icon}
-      tone={tone}
-      title={label}
-      description={dateFormatter.formatDate(calculation.localDate)}
-      trailing={<ScoreSummary score={calculation} />}
-      onPress={() => navigation.navigate('SavedResult', { calculation })}
-    />
-  );
-}
-
-function ScreenerResultRow({ result }: { result: ScreenerResult }): ReactElement {
-  const navigation = useNavigation();
-  const { dateFormatter } = useServices();
-  const { title, scoring, bandTexts } = getQuestionnaire(result.questionnaireVersion);
-  const { label, tone } = bandTexts[result.band];
-  return (
-    <ListRow
-      icon={ClipboardList}
-      tone="orange"
-      title={title}
-      description={dateFormatter.formatDate(result.localDate)}
-      trailing={
-        <BandedValue text={`${result.score}/${scoring.maximumScore}`} label={label} tone={tone} />
-      }
-      onPress={() => navigation.navigate('SavedScreenerResult', { result })}
-    />
-  );
-}
+import { HistoryRow } from './components/HistoryRow';
 
 export function HistoryScreen(): ReactElement {
   const navigation = useNavigation();
   const { database } = useServices();
   const calculations = useSnapshot(database.calculations);
   const screenerResults = useSnapshot(database.screenerResults);
-  const items = useMemo(
+  const hasBloodTests = useSnapshot(database.bloodTests).findLatest() !== undefined;
+  const results = useMemo(
     () => mergeSavedResults(calculations.listAll(), screenerResults.listAll()),
     [calculations, screenerResults],
   );
 
-  const header = <Header title="Calculation history" />;
-
-  if (items.length === 0) {
-    return (
-      <Screen header={header}>
+  return (
+    <ListScreen
+      header={<Header title="Calculation history" />}
+      items={results}
+      renderRow={(result) => <HistoryRow result={result} />}
+    >
+      {hasBloodTests && (
+        <ListGroup>
+          <ListRow
+            icon={TestTube}
+            tone="danger"
+            title="Your blood tests"
+            description="Each has its own scores"
+            onPress={() => navigation.navigate('BloodTests')}
+          />
+        </ListGroup>
+      )}
+      {results.length === 0 && (
         <EmptyState
           icon={History}
           tone="blue"
@@ -84,20 +60,7 @@ export function HistoryScreen(): ReactElement {
             onPress={() => navigation.navigate('Screener')}
           />
         </EmptyState>
-      </Screen>
-    );
-  }
-  return (
-    <ListScreen
-      header={header}
-      items={items}
-      renderRow={(item) =>
-        isScreenerResult(item) ? (
-          <ScreenerResultRow result={item} />
-        ) : (
-          <CalculationRow calculation={item} />
-        )
-      }
-    />
+      )}
+    </ListScreen>
   );
 }

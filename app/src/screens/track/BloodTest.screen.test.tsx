@@ -34,6 +34,15 @@ test('a report without ALT names what FIB-4 needs', async () => {
   expect(screen.getByText('Needs: ALT')).toBeOnTheScreen();
 });
 
+test('a score that lacks a value opens the form', async () => {
+  await openBloodTests();
+  await addBloodTest({ AST: '40', Platelets: '200' });
+
+  await pressControl('FIB-4');
+
+  expect(screen.getByText('Edit blood test')).toBeOnTheScreen();
+});
+
 test('an empty report is refused', async () => {
   const { services } = await openBloodTests();
 

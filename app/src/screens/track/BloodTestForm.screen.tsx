@@ -13,6 +13,7 @@ import { FieldError } from '@/components/fields/Field';
 import { FieldRow } from '@/components/fields/FieldRow';
 import { TestDateField } from '@/components/labs/TestDateField';
 import { useConfirmLabValues } from '@/components/labs/useConfirmLabValues';
+import { useLabUnitIds } from '@/components/labs/useLabUnitIds';
 import { ValueField } from '@/components/labs/ValueField';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
@@ -24,7 +25,7 @@ import {
   hasMeasuredValue,
   type BloodTest,
 } from '@/domain/labs/bloodTest';
-import { DEFAULT_AST_UPPER_LIMIT, getDefaultLabUnitIds } from '@/domain/labs/labFields';
+import { DEFAULT_AST_UPPER_LIMIT } from '@/domain/labs/labFields';
 import {
   createValuesFormInput,
   createValuesFormSchema,
@@ -32,7 +33,7 @@ import {
 } from '@/domain/labs/valuesForm';
 import { estimateAge } from '@/domain/profile/profile';
 import { useToday } from '@/stores/clock';
-import { usePreferences, useProfile } from '@/stores/useProfile';
+import { useProfile } from '@/stores/useProfile';
 import { useServices } from '@/stores/useServices';
 
 const FORM_SCHEMA = createValuesFormSchema(BLOOD_TEST_FIELDS, { isOptional: true });
@@ -44,8 +45,8 @@ export function BloodTestFormScreen({
   const navigation = useNavigation();
   const { database, haptics, profile } = useServices();
   const today = useToday();
-  const { birthYear, units } = useProfile();
-  const { labUnitIds } = usePreferences();
+  const { birthYear } = useProfile();
+  const labUnitIds = useLabUnitIds();
   const confirmLabValues = useConfirmLabValues();
   const runWrite = useRunWrite();
   const guardPress = useSinglePress();
@@ -58,7 +59,7 @@ export function BloodTestFormScreen({
       saved ?? {
         localDate: today,
         values: { ageYears: estimateAge(birthYear, today), astUpperLimit: DEFAULT_AST_UPPER_LIMIT },
-        unitIds: { ...getDefaultLabUnitIds(units.glucose), ...labUnitIds },
+        unitIds: labUnitIds,
       },
     ),
   });

@@ -23,11 +23,9 @@ const SUMMARY_VALUE_COUNT = 2;
 function formatSummary({ values, unitIds }: BloodTest): string {
   const texts = MEASURED_FIELD_IDS.flatMap((id) => {
     const value = values[id];
-    return value === null
-      ? []
-      : [
-          `${LAB_FIELDS[id].label} ${getDisplayParts(value, getUnit(LAB_FIELDS[id], unitIds[id]))[0].text}`,
-        ];
+    if (value === null) return [];
+    const [{ text }] = getDisplayParts(value, getUnit(LAB_FIELDS[id], unitIds[id]));
+    return `${LAB_FIELDS[id].label} ${text}`;
   });
   const remainingCount = texts.length - SUMMARY_VALUE_COUNT;
   return [

@@ -47,10 +47,31 @@ test('an elevated blood pressure is flagged on its card', async () => {
   await openTrack();
 
   await addBloodPressure('142', '88');
+  await pressControl('Close');
 
   expect(screen.getByRole('button', { name: 'Blood pressure' })).toHaveTextContent(
     /142\/88.*Elevated/,
   );
+});
+
+test('a high glucose shows its advice on save', async () => {
+  await openTrack();
+  await pressControl('Add glucose');
+  await fillField('Glucose', '13');
+
+  await pressControl('Save');
+
+  expect(screen.getByText(/If you have a diabetes care plan/)).toBeOnTheScreen();
+});
+
+test('a second elevated blood pressure does not repeat the advice', async () => {
+  await openTrack();
+  await addBloodPressure('142', '88');
+  await pressControl('Close');
+
+  await addBloodPressure('145', '88');
+
+  expect(screen.getByText('Blood pressure saved')).toBeOnTheScreen();
 });
 
 test('a very high blood pressure leads to Warning signs', async () => {

@@ -4,57 +4,69 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { HeroButton, HeroCard } from '@/components/HeroCard';
+import { useLabUnitIds } from '@/components/labs/useLabUnitIds';
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
+import type { Score } from '@/domain/calculators/calculation';
 import { formatScore } from '@/domain/calculators/scoreDisplay';
 import { useScores } from '@/stores/useScores';
 import { useServices } from '@/stores/useServices';
 
-export function Fib4HeroCard(): ReactElement {
+function LatestScore({ score }: { score: Score }): ReactElement {
   const navigation = useNavigation();
   const { dateFormatter } = useServices();
-  const score = useScores('fib4').at(-1);
+  const labUnitIds = useLabUnitIds();
+  return (
+    <>
+      <View>
+        <Text variant="caption" className="text-hero-muted">
+          Your latest FIB-4 · {dateFormatter.formatDate(score.localDate)}
+        </Text>
+        <View className="flex-row flex-wrap items-baseline gap-x-3">
+          <Text variant="display" className="text-hero-foreground">
+            {formatScore(score)}
+          </Text>
+          <Text variant="label" className="text-hero-foreground">
+            {BAND_LABELS[score.band]}
+          </Text>
+        </View>
+      </View>
+      <HeroButton
+        label="What it means"
+        onPress={() => navigation.navigate('ScoreResult', { score, labUnitIds })}
+      />
+    </>
+  );
+}
 
+function CalculatorPrompt(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <>
+      <View className="gap-1">
+        <Text variant="heading" className="text-2xl text-hero-foreground">
+          Had a blood test?
+        </Text>
+        <Text className="text-hero-muted">
+          Three numbers and your age give your chance of liver scarring.
+        </Text>
+      </View>
+      <HeroButton
+        label="Work out your FIB-4"
+        onPress={() => navigation.navigate('Calculator', { kind: 'fib4' })}
+      />
+    </>
+  );
+}
+
+export function Fib4HeroCard(): ReactElement {
+  const score = useScores('fib4').at(-1);
   return (
     <HeroCard className="gap-4 p-5">
       <View className="absolute -top-5 -right-7 rotate-12 opacity-10">
         <Logo size={170} color="hero-accent" />
       </View>
-      {score ? (
-        <View>
-          <Text variant="caption" className="text-hero-muted">
-            Your latest FIB-4 · {dateFormatter.formatDate(score.localDate)}
-          </Text>
-          <View className="flex-row flex-wrap items-baseline gap-x-3">
-            <Text variant="display" className="text-hero-foreground">
-              {formatScore(score)}
-            </Text>
-            <Text variant="label" className="text-hero-foreground">
-              {BAND_LABELS[score.band]}
-            </Text>
-          </View>
-        </View>
-      ) : (
-        <View className="gap-1">
-          <Text variant="heading" className="text-2xl text-hero-foreground">
-            Had a blood test?
-          </Text>
-          <Text className="text-hero-muted">
-            Three numbers and your age give your chance of liver scarring.
-          </Text>
-        </View>
-      )}
-      {score ? (
-        <HeroButton
-          label="What it means"
-          onPress={() => navigation.navigate('ScoreResult', { score })}
-        />
-      ) : (
-        <HeroButton
-          label="Work out your FIB-4"
-          onPress={() => navigation.navigate('Calculator', { kind: 'fib4' })}
-        />
-      )}
+      {score ? <LatestScore score={score} /> : <CalculatorPrompt />}
     </HeroCard>
   );
 }

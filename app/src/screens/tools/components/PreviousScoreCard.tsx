@@ -27,7 +27,7 @@ export function PreviousScoreCard({ score }: { score: Score }): ReactElement | n
         icon={History}
         tone="blue"
         title={formatChange(score, previousScore)}
-        description={`Your result of ${dateFormatter.formatDate(previousScore.localDate)}`}
+        description={`Your result on ${dateFormatter.formatDate(previousScore.localDate)}`}
       />
     </ListGroup>
   );

@@ -1,4 +1,5 @@
 import { CALCULATOR_TEXTS, getBandText } from '@content/calculatorTexts';
+import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -19,6 +20,7 @@ import { formatQuantity, getDisplayParts, getUnit, type Quantity } from '@/domai
 import { useProfile } from '@/stores/useProfile';
 import { useServices } from '@/stores/useServices';
 import { BAND_APPEARANCES } from '@/theme/scoreAppearance';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 /** The values at the two ends of the gauge. */
 const GAUGE_LIMITS: Record<CalculatorKind, Pick<GaugeScale, 'minimum' | 'maximum'>> = {
@@ -35,6 +37,7 @@ interface ScoreCardProps {
 
 function ScoreInputs({ score, labUnitIds }: ScoreCardProps): ReactElement {
   const { units } = useProfile();
+  const isLargeText = useIsLargeText();
   const unitIds: Record<string, string> = {
     ...labUnitIds,
     weightKg: units.weight,
@@ -49,7 +52,7 @@ function ScoreInputs({ score, labUnitIds }: ScoreCardProps): ReactElement {
         const unit = getUnit(quantity, unitIds[fieldId]);
         const hasInlineUnit = score.kind === 'bmi';
         return (
-          <View key={fieldId} accessible className="items-center">
+          <View key={fieldId} accessible className={cn('items-center', isLargeText && 'min-w-2/5')}>
             <Text variant="caption">{quantity.label}</Text>
             <Text variant="label" className="text-lg leading-tight">
               {hasInlineUnit ? formatQuantity(value, unit) : getDisplayParts(value, unit)[0].text}
@@ -81,7 +84,7 @@ export function ScoreCard({ score, labUnitIds }: ScoreCardProps): ReactElement {
         <Text
           variant="display"
           aria-label={`${CALCULATOR_TEXTS[score.kind].name} ${scoreText}`}
-          className={scoreText.length > 5 ? 'text-4xl' : ''}
+          className={scoreText.length > 5 ? 'py-2 text-4xl' : ''}
         >
           {scoreText}
         </Text>

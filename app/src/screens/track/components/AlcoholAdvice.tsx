@@ -21,7 +21,9 @@ export function AlcoholAdvice(): ReactElement {
           tone="danger"
           title={WITHDRAWAL_WARNING.title}
           description="Don’t stop suddenly. See the warning signs."
-          onPress={() => navigation.navigate('WarningSigns')}
+          onPress={() =>
+            navigation.navigate('WarningSigns', { leadingSectionId: 'alcoholWithdrawal' })
+          }
         />
         <ArticleRow articleId="alcohol-units" />
       </ListGroup>

@@ -6,11 +6,10 @@ import { FieldRow } from '@/components/fields/FieldRow';
 import { QuantityField } from '@/components/fields/QuantityField';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { Text } from '@/components/Text';
-import { DRINK_STRENGTH, DRINK_VOLUME } from '@/domain/measurements/drinks';
+import { DRINK_STRENGTH, DRINK_VOLUME, sumAlcoholUnits } from '@/domain/measurements/drinks';
 import type { Measurement } from '@/domain/measurements/measurement';
 import {
   listEnteredDrinks,
-  sumAlcoholUnits,
   type MeasurementFormInput,
 } from '@/domain/measurements/measurementForm';
 import { ALCOHOL } from '@/domain/measurements/quantities';

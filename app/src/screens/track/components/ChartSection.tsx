@@ -32,8 +32,8 @@ const PRESETS: PeriodPreset[] = [
 
 export function ChartSection({ status }: { status: MeasurementStatus }): ReactElement {
   const { kind } = status.latest;
-  const [chosenPeriod, setChosenPeriod] = useState(FREE_PERIOD);
-  const period = useIsPro() ? chosenPeriod : FREE_PERIOD;
+  const [selectedPeriod, setSelectedPeriod] = useState(FREE_PERIOD);
+  const period = useIsPro() ? selectedPeriod : FREE_PERIOD;
   const firstDate = useSnapshot(useServices().database.measurements[kind]).findEarliestDate();
   const range = getPeriodRange(period, useToday(), firstDate);
   const { measurements, model } = useMeasurementChart(kind, range);
@@ -46,7 +46,7 @@ export function ChartSection({ status }: { status: MeasurementStatus }): ReactEl
         period={period}
         range={range}
         firstDate={firstDate}
-        onChange={setChosenPeriod}
+        onChange={setSelectedPeriod}
       />
       <Card className="gap-1">
         <Text variant="caption">

@@ -12,8 +12,8 @@ import {
   type Drink,
   type VolumeUnitId,
 } from '@/domain/measurements/drinks';
-import { getUnit } from '@/domain/units/quantity';
 import { roundToDecimals } from '@/domain/numbers/precision';
+import { getUnit } from '@/domain/units/quantity';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 
 interface DrinkPickerProps {

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { WarningSignsButton } from '@/components/WarningSignsButton';
 import { isAdviceCurrent } from '@/domain/measurements/adviceWindow';
 import { useNow } from '@/stores/clock';
 
@@ -24,17 +25,15 @@ export function FlagNotices({
     return (
       <Notice key={id} tone={FLAG_TONES[severity]} title={title} body={`${explanation} ${advice}`}>
         {linksToWarningSigns && (
-          <Button
-            label="Warning signs"
-            isCompact
-            onPress={() => navigation.navigate('WarningSigns')}
+          <WarningSignsButton
+            leadingSectionId={id === 'alcoholHigh' ? 'alcoholWithdrawal' : undefined}
           />
         )}
         <Button
           label="Learn more"
           accessibleLabel={`Learn more: ${title}`}
           variant="secondary"
-          className="max-w-full bg-surface"
+          className="bg-surface"
           isCompact
           onPress={() => navigation.navigate('Article', { articleId: FLAG_ARTICLE_IDS[id] })}
         />

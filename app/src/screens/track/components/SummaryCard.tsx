@@ -15,18 +15,20 @@ import { FREE_CHART_DAY_COUNT } from '@/domain/charts/chartPeriod';
 import { getTrailingRange } from '@/domain/dates/localDate';
 import { getAlcoholWeekRange } from '@/domain/measurements/flags';
 import type { MeasurementKind } from '@/domain/measurements/measurement';
+import { formatWeightTrend } from '@/domain/measurements/weightTrend';
 import { useToday } from '@/stores/clock';
+import { useProfile } from '@/stores/useProfile';
 import { MEASUREMENT_APPEARANCES } from '@/theme/measurementAppearance';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { useMeasurementStatus } from '../hooks/useMeasurementStatus';
-import { useWeightTrend } from '../hooks/useWeightTrend';
 import { MeasurementSheet } from '../Measurement.sheet';
 import { FlagChip } from './FlagChip';
 
 export function SummaryCard({ kind }: { kind: MeasurementKind }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
+  const profile = useProfile();
   const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const status = useMeasurementStatus(kind);
@@ -34,7 +36,7 @@ export function SummaryCard({ kind }: { kind: MeasurementKind }): ReactElement {
     kind,
     kind === 'alcohol' ? getAlcoholWeekRange(today) : getTrailingRange(today, FREE_CHART_DAY_COUNT),
   );
-  const weightTrend = useWeightTrend(measurements);
+  const weightTrend = kind === 'weight' ? formatWeightTrend(measurements, profile) : undefined;
   const { label, icon, tone } = MEASUREMENT_APPEARANCES[kind];
   const [flag] = status?.flags ?? [];
 

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { FieldRow } from '@/components/fields/FieldRow';
-import { calculateScore, type Score } from '@/domain/calculators/calculation';
 import { formatScore } from '@/domain/calculators/scoreDisplay';
 import type { Measurement } from '@/domain/measurements/measurement';
 import { formatWeightChange } from '@/domain/measurements/measurementDisplay';
+import { calculateBmiScore } from '@/domain/measurements/weightTrend';
 import { useProfile } from '@/stores/useProfile';
 import { useServices } from '@/stores/useServices';
 
@@ -20,7 +20,7 @@ interface WeightPair {
 function BmiTile({ first, last }: WeightPair): ReactElement {
   const navigation = useNavigation();
   const { heightCm } = useProfile();
-  if (heightCm === null)
+  if (heightCm === null) {
     return (
       <StatTile
         label="BMI"
@@ -29,11 +29,10 @@ function BmiTile({ first, last }: WeightPair): ReactElement {
         onPress={() => navigation.navigate('Profile')}
       />
     );
+  }
 
-  const getScore = ({ value1, localDate }: Measurement): Score =>
-    calculateScore('bmi', { weightKg: value1, heightCm }, localDate);
-  const score = getScore(last);
-  const firstText = formatScore(getScore(first));
+  const score = calculateBmiScore(last, heightCm);
+  const firstText = formatScore(calculateBmiScore(first, heightCm));
   return (
     <StatTile
       label={

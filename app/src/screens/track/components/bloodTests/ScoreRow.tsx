@@ -25,6 +25,7 @@ export function ScoreRow({ kind, test }: { kind: 'fib4' | 'apri'; test: BloodTes
         tone="muted"
         title={label}
         description={`Needs: ${listMissingFieldLabels(kind, test.values).join(', ')}`}
+        onPress={() => navigation.navigate('BloodTestForm', { saved: test })}
       />
     );
   }

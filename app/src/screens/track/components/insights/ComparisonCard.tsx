@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { IconBadge } from '@/components/IconBadge';
 import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { getPreviousRange } from '@/domain/charts/chartPeriod';
 import { isInRange, type DateRange } from '@/domain/dates/localDate';
@@ -26,6 +27,7 @@ const TOPIC_APPEARANCES: Record<InsightTopic, Omit<Appearance, 'label'>> = {
   alcohol: MEASUREMENT_APPEARANCES.alcohol,
   weight: MEASUREMENT_APPEARANCES.weight,
   bp: MEASUREMENT_APPEARANCES.bp,
+  glucose: MEASUREMENT_APPEARANCES.glucose,
   fib4: CALCULATOR_APPEARANCES.fib4,
 };
 
@@ -39,6 +41,7 @@ export function ComparisonCard({
   const actionLogs = useSnapshot(database.actionLogs);
   const weights = useSnapshot(database.measurements.weight);
   const bloodPressures = useSnapshot(database.measurements.bp);
+  const glucoseReadings = useSnapshot(database.measurements.glucose);
   const alcoholEntries = useSnapshot(database.measurements.alcohol);
   const fib4Scores = useScores('fib4');
 
@@ -48,20 +51,34 @@ export function ComparisonCard({
         actionLogs: actionLogs.listRange(range),
         weights: weights.listRange(range),
         bloodPressures: bloodPressures.listRange(range),
+        glucoseReadings: glucoseReadings.listRange(range),
         alcoholEntries: alcoholEntries.listRange(range),
         fib4Scores: fib4Scores.filter(({ localDate }) => isInRange(localDate, range)),
       };
     }
     const range = { startDate, endDate };
     return comparePeriods(readRecords(range), readRecords(getPreviousRange(range)), units);
-  }, [actionLogs, alcoholEntries, bloodPressures, endDate, fib4Scores, startDate, units, weights]);
+  }, [
+    actionLogs,
+    alcoholEntries,
+    bloodPressures,
+    endDate,
+    fib4Scores,
+    glucoseReadings,
+    startDate,
+    units,
+    weights,
+  ]);
 
   return (
     <ListGroup>
       {insights.length === 0 && (
-        <Text className="py-3 text-muted">
-          Log habits and measurements, and a summary appears here.
-        </Text>
+        <ListRow
+          icon={CalendarCheck}
+          tone="muted"
+          title="Nothing to compare yet"
+          description="Log habits and measurements, and a summary appears here"
+        />
       )}
       {insights.map(({ topic, sentence }) => (
         <View key={topic} className="flex-row items-center gap-3 py-3">

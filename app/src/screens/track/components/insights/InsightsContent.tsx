@@ -30,6 +30,7 @@ function useFirstDate(): LocalDate | undefined {
     useSnapshot(measurements.weight).findEarliestDate(),
     useSnapshot(measurements.alcohol).findEarliestDate(),
     useSnapshot(measurements.bp).findEarliestDate(),
+    useSnapshot(measurements.glucose).findEarliestDate(),
     useScores('fib4')[0]?.localDate,
   ];
   return firstDates.filter((date) => date !== undefined).sort()[0];

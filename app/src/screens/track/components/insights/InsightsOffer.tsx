@@ -52,7 +52,7 @@ export function InsightsOffer(): ReactElement {
         <ListRow
           icon={ChartSpline}
           title="One timeline"
-          description="Weight, alcohol and FIB-4 together"
+          description="Weight, glucose, alcohol and FIB-4"
         />
         <ListRow
           icon={GitCompareArrows}

@@ -1,9 +1,11 @@
+import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { TimeChart } from '@/components/charts/TimeChart';
 import { useMeasurementChart } from '@/components/charts/useMeasurementChart';
+import { EmptyState } from '@/components/EmptyState';
 import { Text } from '@/components/Text';
 import { getBarDayCount } from '@/domain/charts/periodTotals';
 import type { DateRange } from '@/domain/dates/localDate';
@@ -14,13 +16,19 @@ import { useFib4Chart } from '../../hooks/useFib4Chart';
 
 const CHART_HEIGHT = 88;
 
-/** Weight, alcohol and FIB-4, stacked on one date axis. */
+/** Stacks the charts that have data in `range` on one date axis. */
 export function TimelineCard({ range }: { range: DateRange }): ReactElement {
+  const { units } = useProfile();
   const charts = [
     {
       title: 'Weight',
-      caption: useProfile().units.weight,
+      caption: units.weight,
       model: useMeasurementChart('weight', range).model,
+    },
+    {
+      title: 'Glucose',
+      caption: units.glucose,
+      model: useMeasurementChart('glucose', range).model,
     },
     {
       title: 'Alcohol',
@@ -28,7 +36,17 @@ export function TimelineCard({ range }: { range: DateRange }): ReactElement {
       model: useMeasurementChart('alcohol', range).model,
     },
     { title: 'FIB-4', caption: 'dashed lines divide the bands', model: useFib4Chart(range) },
-  ];
+  ].filter(({ model }) => model.series.some((points) => points.length > 0));
+
+  if (charts.length === 0) {
+    return (
+      <EmptyState
+        icon={ChartSpline}
+        title="No readings in this period"
+        body="Weight, glucose, alcohol and FIB-4 appear here on one timeline when you add them in Track."
+      />
+    );
+  }
 
   return (
     <Card>
