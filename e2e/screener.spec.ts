@@ -1,23 +1,10 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
 
-import { fillField, getButton, getVisibleText, openApp, openTab } from './support/preview';
+import { getButton, getVisibleText, openApp, openTab } from './support/preview';
+import { submitChoice, submitNumber, submitStep } from './support/screener';
 
 function getHistoryRow(page: Page): Locator {
   return getButton(page, /^Fatty liver risk/);
-}
-
-async function submitStep(page: Page): Promise<void> {
-  await getButton(page, /^(Continue|See my result)$/).click();
-}
-
-async function submitChoice(page: Page, name: string): Promise<void> {
-  await page.getByRole('radio', { name, exact: true }).click();
-  await submitStep(page);
-}
-
-async function submitNumber(page: Page, name: string, text: string): Promise<void> {
-  await fillField(page, name, text);
-  await submitStep(page);
 }
 
 /** Scores 6: age 2, waist 1, BMI 2 and menopause 1. */

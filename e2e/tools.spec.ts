@@ -1,11 +1,11 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { fillField, getButton, getVisibleText, openApp, openTab } from './support/preview';
+import { submitForm } from './support/forms';
+import { getButton, getVisibleText, openApp, openTab } from './support/preview';
 
 async function submitCalculator(page: Page, name: RegExp, values: Record<string, string>) {
   await getButton(page, name).click();
-  for (const [label, text] of Object.entries(values)) await fillField(page, label, text);
-  await getButton(page, 'Calculate').click();
+  await submitForm(page, values, 'Calculate');
 }
 
 test.beforeEach(async ({ page }) => {

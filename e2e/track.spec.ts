@@ -1,13 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import {
-  evaluateOnDevice,
-  fillField,
-  getButton,
-  getVisibleText,
-  openApp,
-  openTab,
-} from './support/preview';
+import { submitForm } from './support/forms';
+import { evaluateOnDevice, getButton, getVisibleText, openApp, openTab } from './support/preview';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);
@@ -16,10 +10,8 @@ test.beforeEach(async ({ page }) => {
 
 test('blood pressure 300/80 is refused with the valid range', async ({ page }) => {
   await getButton(page, 'Add blood pressure').click();
-  await fillField(page, 'Systolic', '300');
-  await fillField(page, 'Diastolic', '80');
 
-  await getButton(page, 'Save').click();
+  await submitForm(page, { Systolic: '300', Diastolic: '80' }, 'Save');
 
   await expect(page.getByRole('alert')).toHaveText('Enter a whole number from 60 to 260 mmHg.');
   expect(
@@ -29,8 +21,7 @@ test('blood pressure 300/80 is refused with the valid range', async ({ page }) =
 
 test('a touch on the chart shows the reading', async ({ page }) => {
   await getButton(page, 'Add weight').click();
-  await fillField(page, 'Weight', '72,4');
-  await getButton(page, 'Save').click();
+  await submitForm(page, { Weight: '72,4' }, 'Save');
   await getButton(page, /^Weight Today/).click();
   const chart = page.getByRole('img', { name: /^Weight chart/ });
 
@@ -42,16 +33,8 @@ test('a touch on the chart shows the reading', async ({ page }) => {
 test('a blood test yields its FIB-4', async ({ page }) => {
   await getButton(page, /^Blood tests/).click();
   await getButton(page, 'Add blood test').click();
-  for (const [label, text] of Object.entries({
-    Age: '50',
-    AST: '40',
-    ALT: '36',
-    Platelets: '200',
-  })) {
-    await fillField(page, label, text);
-  }
 
-  await getButton(page, 'Save').click();
+  await submitForm(page, { Age: '50', AST: '40', ALT: '36', Platelets: '200' }, 'Save');
 
   await expect(getVisibleText(page, '1.67')).toBeVisible();
 });
