@@ -2,6 +2,8 @@ import asyncio
 from collections.abc import AsyncIterator
 
 import pytest
+from sqlalchemy import Pool, event
+from sqlalchemy.util import await_
 
 from sorrel.database import DATABASE_UNAVAILABLE_ERRORS, Database
 
@@ -32,3 +34,19 @@ async def test_exhausted_pool_times_out(database: Database) -> None:
         with pytest.raises(DATABASE_UNAVAILABLE_ERRORS):
             async with database.connect_autocommit():
                 pass
+
+
+async def test_time_in_the_queue_does_not_shorten_the_time_to_connect(database_url: str) -> None:
+    database = Database(database_url, pool_size=1, timeout_seconds=2)
+
+    async def select_one() -> int | None:
+        async with database.connect_autocommit() as connection:
+            return (await connection.exec_driver_sql("SELECT 1")).scalar()
+
+    async with database.connect_autocommit():
+        waiting_task = asyncio.create_task(select_one())
+        await asyncio.sleep(1.1)
+        event.listen(Pool, "checkout", lambda *_: await_(asyncio.sleep(1.1)), once=True)
+
+    assert await waiting_task == 1
+    await database.close()

@@ -59,7 +59,7 @@ def abort_connection(connection: psycopg.AsyncConnection) -> None:
 class Database:
     """A connection pool. It opens no connection until the first query.
 
-    `timeout_seconds` limits the wait for a connection, and then again its use.
+    `timeout_seconds` limits each of three steps: queueing, connecting and using the connection.
     """
 
     def __init__(self, database_url: str, pool_size: int, timeout_seconds: float) -> None:
@@ -105,6 +105,9 @@ class Database:
         async with AsyncExitStack() as stack:
             async with self._limit_wait():
                 await stack.enter_async_context(self._pool_semaphore)
+            # Under overload, callers leave the queue just before their timeout. With one timeout
+            # for both steps, each would be cancelled in `connect` and discard its connection.
+            async with self._limit_wait():
                 connection = await stack.enter_async_context(engine.connect())
             driver_connection: Any = (await connection.get_raw_connection()).driver_connection
             with self.abort_on_timeout(driver_connection):
