@@ -2,10 +2,11 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const BUNDLE_DIRECTORY = path.join(__dirname, '../dist/_expo/static/js');
+const MAX_BUNDLE_BYTE_COUNT = 10_000_000;
 const PRODUCTION_ENTRY_PATTERN = /(^|\/)app\/index\.ts$/;
 const DEV_SOURCE_PATTERN = /(^|\/)app\/dev\/|node_modules\/(@sorrel\/preview|react-native-web)\//;
 
-/** Throws if the exported bundle of `platform` contains a module of the preview or the tests. */
+/** Throws if the exported bundle of `platform` is too large, or contains a module of dev/. */
 function checkBundle(platform: string): void {
   const directory = path.join(BUNDLE_DIRECTORY, platform);
   const sourceMapPaths = readdirSync(directory)
@@ -29,6 +30,11 @@ function checkBundle(platform: string): void {
     (sum, sourceMapPath) => sum + statSync(sourceMapPath.replace(/\.map$/, '')).size,
     0,
   );
+  if (byteCount > MAX_BUNDLE_BYTE_COUNT) {
+    throw new Error(
+      `The ${platform} bundle has ${byteCount} bytes, which exceeds ${MAX_BUNDLE_BYTE_COUNT}`,
+    );
+  }
   console.log(
     `${platform}: ${sources.length} modules, ${(byteCount / 1e6).toFixed(1)} MB, none from dev/`,
   );
