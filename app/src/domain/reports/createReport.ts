@@ -1,6 +1,6 @@
 import { toLocalDate } from '../dates/localDate';
 import { estimateAge, type Sex } from '../profile/profile';
-import { calculateAdherence, type Adherence } from '../reminders/adherence';
+import { summarizeAdherence, type Adherence } from '../reminders/adherence';
 import { createSummary } from './createSummary';
 import type { Report, ReportFact, ReportSection } from './report';
 import { SECTION_IDS, type SectionId, type VisitDetails } from './reportOptions';
@@ -50,10 +50,10 @@ export async function createReport(
   { name, questions }: VisitDetails,
   yieldToUi: () => Promise<void>,
 ): Promise<Report> {
-  const { records, range, now, dateFormatter } = context;
+  const { intervals, range, dateFormatter } = context;
   const sectionIds = SECTION_IDS.filter((id) => context.sectionIds.includes(id));
   const adherence = sectionIds.includes('adherence')
-    ? calculateAdherence(records, range, now)
+    ? summarizeAdherence(intervals.flatMap(({ doses }) => doses))
     : null;
   const sections: ReportSection[] = [];
   for (const id of sectionIds) {

@@ -8,6 +8,8 @@ import {
   type Measurement,
   type MeasurementKind,
 } from '@/domain/measurements/measurement';
+import type { ReminderDetails } from '@/domain/reminders/reminder';
+import { createDetails } from '@/domain/reminders/reminders.fixture';
 
 import { createServices } from '../createServices';
 
@@ -57,6 +59,34 @@ export function saveBloodTest(
       ageYears: null,
       ...values,
     },
+  });
+}
+
+/** Calls `action` at 07:00 on `date`, then restores the clock. */
+export function runOnDate<Result>(app: TestApp, date: LocalDate, action: () => Result): Result {
+  const now = app.adapters.clock.getNow();
+  app.adapters.clock.setNow(new Date(`${date}T07:00`));
+  const result = action();
+  app.adapters.clock.setNow(now);
+  return result;
+}
+
+/** Returns the reminder's id. */
+export function createMedicine(
+  app: TestApp,
+  date: LocalDate,
+  changes: Partial<ReminderDetails> = {},
+): string {
+  const { schedules } = app.services.reminders;
+  return runOnDate(app, date, () => schedules.createReminder(createDetails(changes))).id;
+}
+
+export function saveAlcoholFreeDay(app: TestApp, localDate: LocalDate): void {
+  app.services.database.actionLogs.save({
+    actionTypeId: 'alcoholFree',
+    localDate,
+    localTime: '13:00',
+    loggedAt: `${localDate}T12:00:00.000Z`,
   });
 }
 
