@@ -13,7 +13,7 @@ import {
 import { STORE_FORMAT_VERSION } from './encryptedStore';
 import type { StorageContext } from './storageContext';
 import type { MergeCounts, SyncedTable } from './syncedTable';
-import { createTimeSlicer } from './timeSlicer';
+import { createStoreTimeSlicer, createTimeSlicer } from './timeSlicer';
 
 const versionSchema = z.object({ formatVersion: z.int().positive() });
 const collectionsSchema = z.object({
@@ -59,7 +59,6 @@ export interface RecordSetStore {
 }
 
 interface RecordSetStoreOptions {
-  /** Merged last, because its presence ends onboarding. */
   profileCollectionName: string;
   /** Restores the rules between collections after a merge. */
   repairRecords(yieldToUi: () => Promise<void>): Promise<void>;
@@ -90,14 +89,8 @@ export function createRecordSetStore(
   const { syncedTables } = context;
 
   function startTask(stepCount: number, { onProgress }: ProgressOptions = {}): Task {
-    const store = context.getStore();
-    const yieldIfDue = createTimeSlicer();
+    const yieldToUi = createStoreTimeSlicer(context);
     let completedStepCount = 0;
-
-    async function yieldToUi(): Promise<void> {
-      await yieldIfDue();
-      if (context.getStore() !== store) throw new Error('The store was erased during the task');
-    }
 
     return {
       yieldToUi,
@@ -190,7 +183,19 @@ export function createRecordSetStore(
       const { [profileCollectionName]: profiles = {}, ...otherCollections } = collections;
       const { completeStep } = task;
 
+      const profileTable = getTable(profileCollectionName);
+      const mergeProfile = (): Promise<void> =>
+        profileTable.mergeEntries(profiles, {
+          counts,
+          completeStep,
+          prefersIncoming: options.prefersIncomingProfile ?? false,
+        });
+
       await loadPartitions(task);
+      // A first profile ends onboarding, so it is merged last. Any other is merged first, because
+      // the records of an interrupted merge can change `prefersIncomingProfile` for its repetition.
+      const hasProfile = profileTable.listPartitions().length > 0;
+      if (hasProfile) await mergeProfile();
       for (const [name, entries] of Object.entries(otherCollections)) {
         await getTable(name).mergeEntries(entries, {
           counts,
@@ -199,11 +204,7 @@ export function createRecordSetStore(
         });
       }
       await repairRecords(task.yieldToUi);
-      await getTable(profileCollectionName).mergeEntries(profiles, {
-        counts,
-        completeStep,
-        prefersIncoming: options.prefersIncomingProfile ?? false,
-      });
+      if (!hasProfile) await mergeProfile();
       return counts;
     },
 

@@ -63,10 +63,18 @@ export function createBloodTestRows({ localDate, values, unitIds }: BloodTest): 
 }
 
 /** Prefixes a cell that a spreadsheet would evaluate with an apostrophe. */
-export function formatCsv(columns: string[], rows: CsvRow[]): string {
-  const text = Papa.unparse([columns, ...rows], {
+export function formatCsvRow(row: CsvRow): string {
+  return Papa.unparse([row], {
     escapeFormulae: FORMULA_PATTERN,
     quotes: (cell: unknown) => OTHER_DELIMITER_PATTERN.test(String(cell)),
   });
-  return BYTE_ORDER_MARK + text;
+}
+
+/** `rowTexts` holds results of `formatCsvRow`. */
+export function formatCsvFile(columns: string[], rowTexts: string[]): string {
+  return BYTE_ORDER_MARK + [formatCsvRow(columns), ...rowTexts].join('\r\n');
+}
+
+export function formatCsv(columns: string[], rows: CsvRow[]): string {
+  return formatCsvFile(columns, rows.map(formatCsvRow));
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { isTombstone, timestampSchema } from '../records/record';
 import type { RecordSet } from '../records/recordSet';
 import { visitDetailsSchema, type VisitDetails } from '../reports/reportOptions';
+import { parseInChunks, stringifyInChunks } from './jsonChunks';
 
 const EXPORT_FORMAT = 'sorrel-export';
 const EXPORT_VERSION = 1;
@@ -55,11 +56,12 @@ export function removeTombstones({ formatVersion, collections }: RecordSet): Rec
   return { formatVersion, collections: Object.fromEntries(collectionEntries) };
 }
 
-export function formatExportFile(
+/** Yields the file's text in chunks of at most one partition. */
+export function* formatExportFile(
   recordSet: RecordSet,
   visitDetails: VisitDetails,
   now: Date,
-): string {
+): Generator<string> {
   const file: ExportFile = {
     format: EXPORT_FORMAT,
     version: EXPORT_VERSION,
@@ -67,22 +69,21 @@ export function formatExportFile(
     visitDetails,
     records: removeTombstones(recordSet),
   };
-  return JSON.stringify(file).replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (cause) {
-    const code = EXPORT_START_PATTERN.test(text) ? 'damaged' : 'foreign';
-    throw new ImportError(code, 'The file is not valid JSON', { cause });
+  for (const chunk of stringifyInChunks(file)) {
+    yield chunk.replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
   }
 }
 
-/** Validates everything but `records`. Throws an ImportError. */
-export function parseExportFile(text: string): ExportFile {
+/** Validates everything but `records`. Rejects with an ImportError. */
+export async function parseExportFile(
+  text: string,
+  completeStep: (fraction: number) => Promise<void>,
+): Promise<ExportFile> {
   // `trimStart` also removes a byte order mark.
-  const value = parseJson(text.trimStart());
+  const value = await parseInChunks(text.trimStart(), completeStep).catch((cause: unknown) => {
+    const code = EXPORT_START_PATTERN.test(text) ? 'damaged' : 'foreign';
+    throw new ImportError(code, 'The file is not valid JSON', { cause });
+  });
   const { data: header } = headerSchema.safeParse(value);
   if (!header) throw new ImportError('foreign', `format is not "${EXPORT_FORMAT}"`);
   if (text.includes(REPLACEMENT_CHARACTER)) {

@@ -4,15 +4,16 @@ import {
   createBloodTestRows,
   createMeasurementRow,
   formatCsv,
+  formatCsvFile,
+  formatCsvRow,
   MEASUREMENT_COLUMNS,
-  type CsvRow,
 } from '@/domain/export/csvExport';
 import { formatExportFile } from '@/domain/export/exportFile';
 import { compareByTakenAt } from '@/domain/measurements/measurement';
 import { EMPTY_PROFILE, PROFILE_ID } from '@/domain/profile/profile';
 import { compareIsoStrings } from '@/domain/records/record';
 import type { ProgressOptions } from '@/storage/recordSetStore';
-import { createTimeSlicer } from '@/storage/timeSlicer';
+import { createStoreTimeSlicer } from '@/storage/timeSlicer';
 
 import type { ReportDependencies } from './reportDependencies';
 
@@ -29,11 +30,11 @@ export function createExportService({
   database,
   fileSharing,
 }: ReportDependencies): ExportService {
-  function shareCsv(subject: string, columns: string[], rows: CsvRow[]): Promise<void> {
+  function shareCsv(subject: string, content: string): Promise<void> {
     return fileSharing.shareFile({
       name: `sorrel-${subject}-${toLocalDate(clock.getNow())}.csv`,
       mimeType: 'text/csv',
-      content: formatCsv(columns, rows),
+      content,
     });
   }
 
@@ -41,10 +42,16 @@ export function createExportService({
     async shareJson(options) {
       const { recordSet } = await database.records.readSnapshot(options);
       const now = clock.getNow();
+      const yieldToUi = createStoreTimeSlicer(connection);
+      const chunks: string[] = [];
+      for (const chunk of formatExportFile(recordSet, database.visitDetails.getSnapshot(), now)) {
+        chunks.push(chunk);
+        await yieldToUi();
+      }
       await fileSharing.shareFile({
         name: `sorrel-export-${toLocalDate(now)}.json`,
         mimeType: 'application/json',
-        content: formatExportFile(recordSet, database.visitDetails.getSnapshot(), now),
+        content: chunks.join(''),
       });
     },
 
@@ -52,9 +59,8 @@ export function createExportService({
       const { units } = database.profiles.findById(PROFILE_ID) ?? EMPTY_PROFILE;
       const collections = Object.values(database.measurements);
       const months = [...new Set(collections.flatMap(({ listMonths }) => listMonths()))].sort();
-      const store = connection.getStore();
-      const yieldIfDue = createTimeSlicer();
-      const rows: CsvRow[] = [];
+      const yieldToUi = createStoreTimeSlicer(connection);
+      const rowTexts: string[] = [];
       for (const [index, month] of months.entries()) {
         const measurements = collections
           .flatMap(({ listMonth }) => listMonth(month))
@@ -63,18 +69,18 @@ export function createExportService({
               compareIsoStrings(first.localDate, second.localDate) ||
               compareByTakenAt(first, second),
           );
-        rows.push(...measurements.map((measurement) => createMeasurementRow(measurement, units)));
+        for (const measurement of measurements) {
+          rowTexts.push(formatCsvRow(createMeasurementRow(measurement, units)));
+        }
         onProgress?.((index + 1) / months.length);
-        await yieldIfDue();
-        if (connection.getStore() !== store)
-          throw new Error('The store was erased during the export');
+        await yieldToUi();
       }
-      await shareCsv('measurements', MEASUREMENT_COLUMNS, rows);
+      await shareCsv('measurements', formatCsvFile(MEASUREMENT_COLUMNS, rowTexts));
     },
 
     async shareBloodTestsCsv() {
       const rows = database.bloodTests.listAll().flatMap(createBloodTestRows);
-      await shareCsv('blood-tests', BLOOD_TEST_COLUMNS, rows);
+      await shareCsv('blood-tests', formatCsv(BLOOD_TEST_COLUMNS, rows));
     },
   };
 }

@@ -5,12 +5,14 @@ import {
   removeTombstones,
   type ExportFile,
 } from '@/domain/export/exportFile';
+import { fillProfile } from '@/domain/export/fillProfile';
 import { PROFILE_ID, profileSchema, type Profile } from '@/domain/profile/profile';
 import { RecordSetError, type RecordSet } from '@/domain/records/recordSet';
 import { findFirstRecordDate } from '@/domain/reports/reportRecords';
 import type { PickedFile } from '@/platform/filePicker';
 import type { ProgressOptions } from '@/storage/recordSetStore';
 import type { MergeCounts } from '@/storage/syncedTable';
+import { createTimeSlicer } from '@/storage/timeSlicer';
 
 import type { ReportDependencies } from './reportDependencies';
 
@@ -24,8 +26,6 @@ export interface ImportService {
   /** Adds the file's records. Of two versions of one record, the later edit stays. */
   mergeExport(file: ValidatedExport, options?: ProgressOptions): Promise<MergeCounts>;
 }
-
-const OPTIONAL_PROFILE_FIELDS = ['birthYear', 'sex', 'heightCm'] as const;
 
 function checkSize(byteCount: number): void {
   if (byteCount <= MAX_IMPORT_BYTE_COUNT) return;
@@ -51,7 +51,11 @@ function findProfile({ collections }: RecordSet): Profile | undefined {
   return profileSchema.safeParse(entries.find(({ id }) => id === PROFILE_ID)).data;
 }
 
-export function createImportService({ database, filePicker }: ReportDependencies): ImportService {
+export function createImportService({
+  clock,
+  database,
+  filePicker,
+}: ReportDependencies): ImportService {
   async function parseRecords(value: unknown, options?: ProgressOptions): Promise<RecordSet> {
     try {
       return removeTombstones(await database.records.parse(value, options));
@@ -63,29 +67,43 @@ export function createImportService({ database, filePicker }: ReportDependencies
     }
   }
 
-  /** A merge keeps one whole profile, which can lack a value that the other had. */
-  function fillProfile(otherProfiles: (Profile | undefined)[]): void {
-    for (const field of OPTIONAL_PROFILE_FIELDS) {
-      const profile = database.profiles.findById(PROFILE_ID);
-      const value = otherProfiles.find((other) => other && other[field] !== null)?.[field];
-      if (profile?.[field] === null && value !== undefined)
-        database.profiles.save({ ...profile, [field]: value });
-    }
+  /** A merge keeps one whole profile, which can lack a value that the other has. */
+  function completeProfile(records: RecordSet, prefersIncomingProfile: boolean): RecordSet {
+    const local = database.profiles.findById(PROFILE_ID);
+    const incoming = findProfile(records);
+    if (!local || !incoming) return records;
+    const profile =
+      prefersIncomingProfile || incoming.updatedAt > local.updatedAt
+        ? fillProfile(incoming, local, clock.getNow())
+        : fillProfile(local, incoming, clock.getNow());
+    if (!profile) return records;
+    return { ...records, collections: { ...records.collections, profiles: { all: [profile] } } };
   }
 
   return {
-    async pickExport(options) {
+    async pickExport({ onProgress } = {}) {
       const pickedFile = await filePicker.pickFile();
       if (!pickedFile) return null;
-      const file = parseExportFile(await readPickedFile(pickedFile));
-      return { ...file, records: await parseRecords(file.records, options) };
+      const yieldIfDue = createTimeSlicer();
+      const file = await parseExportFile(await readPickedFile(pickedFile), (fraction) => {
+        onProgress?.(fraction / 2);
+        return yieldIfDue();
+      });
+      const records = await parseRecords(file.records, {
+        onProgress: (fraction) => onProgress?.((1 + fraction) / 2),
+      });
+      return { ...file, records };
     },
 
     async mergeExport({ records, visitDetails }, options) {
-      const localProfile = database.profiles.findById(PROFILE_ID);
       const prefersIncomingProfile = findFirstRecordDate(database) === undefined;
-      const counts = await database.records.merge(records, { ...options, prefersIncomingProfile });
-      fillProfile([localProfile, findProfile(records)]);
+      const counts = await database.records.merge(
+        completeProfile(records, prefersIncomingProfile),
+        {
+          ...options,
+          prefersIncomingProfile,
+        },
+      );
 
       const { name, questions } = database.visitDetails.getSnapshot();
       database.visitDetails.setValue({
