@@ -5,6 +5,7 @@ import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import type { BandTone } from '@/domain/calculators/bandTones';
 import { clampValue } from '@/domain/numbers/precision';
 import { useColor } from '@/theme/colors';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 const WIDTH = 272;
 const HEIGHT = 156;
@@ -78,9 +79,11 @@ export function Gauge({ children, ...props }: GaugeProps): ReactElement {
   const { bandTones, cutoffs } = props.scale;
   const marker = getPoint(getMarkerPosition(props));
   const labelColor = useColor('muted');
+  const isLargeText = useIsLargeText();
 
   return (
-    <View className="items-center">
+    // The gap moves a wide chip below the ends of the arc.
+    <View className={isLargeText ? 'items-center gap-2' : 'items-center'}>
       <View aria-hidden className="-mb-20">
         <Svg width={WIDTH} height={HEIGHT}>
           {bandTones.map((tone, index) => (
