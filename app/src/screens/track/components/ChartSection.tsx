@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { PeriodSelector, type PeriodPreset } from '@/components/charts/PeriodSelector';
 import { TimeChart } from '@/components/charts/TimeChart';
 import { useMeasurementChart } from '@/components/charts/useMeasurementChart';
+import { ProgressCard } from '@/components/ProgressCard';
 import { Text } from '@/components/Text';
 import { ValueText } from '@/components/ValueText';
 import {
@@ -14,6 +15,7 @@ import {
 } from '@/domain/charts/chartPeriod';
 import { useToday } from '@/stores/clock';
 import { useIsPro } from '@/stores/useIsPro';
+import { useLoadedRange } from '@/stores/useLoadedRange';
 import { useServices } from '@/stores/useServices';
 import { useSnapshot } from '@/stores/useSnapshot';
 
@@ -34,9 +36,12 @@ export function ChartSection({ status }: { status: MeasurementStatus }): ReactEl
   const { kind } = status.latest;
   const [selectedPeriod, setSelectedPeriod] = useState(FREE_PERIOD);
   const period = useIsPro() ? selectedPeriod : FREE_PERIOD;
-  const firstDate = useSnapshot(useServices().database.measurements[kind]).findEarliestDate();
+  const collection = useServices().database.measurements[kind];
+  const firstDate = useSnapshot(collection).findEarliestDate();
   const range = getPeriodRange(period, useToday(), firstDate);
-  const { measurements, model } = useMeasurementChart(kind, range);
+  const collections = useMemo(() => [collection], [collection]);
+  const { loadedRange, percentage } = useLoadedRange(collections, range);
+  const { measurements, model } = useMeasurementChart(kind, loadedRange);
   const [flag] = status.flags;
 
   return (
@@ -48,20 +53,26 @@ export function ChartSection({ status }: { status: MeasurementStatus }): ReactEl
         firstDate={firstDate}
         onChange={setSelectedPeriod}
       />
-      <Card className="gap-1">
-        <Text variant="caption">
-          {kind === 'alcohol' ? status.caption : `Latest · ${status.caption}`}
-        </Text>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 pb-1">
-          <ValueText parts={status.parts} variant="value" />
-          {flag && <FlagChip flag={flag} />}
-        </View>
-        <TimeChart model={model} />
-        {model.legend !== undefined && measurements.length > 0 && (
-          <Text variant="footnote">{model.legend}</Text>
-        )}
-      </Card>
-      <PeriodStats measurements={measurements} range={range} />
+      {percentage !== null ? (
+        <ProgressCard label="Loading your entries" percentage={percentage} />
+      ) : (
+        <>
+          <Card className="gap-1">
+            <Text variant="caption">
+              {kind === 'alcohol' ? status.caption : `Latest · ${status.caption}`}
+            </Text>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2 pb-1">
+              <ValueText parts={status.parts} variant="value" />
+              {flag && <FlagChip flag={flag} />}
+            </View>
+            <TimeChart model={model} />
+            {model.legend !== undefined && measurements.length > 0 && (
+              <Text variant="footnote">{model.legend}</Text>
+            )}
+          </Card>
+          <PeriodStats measurements={measurements} range={loadedRange} />
+        </>
+      )}
     </>
   );
 }

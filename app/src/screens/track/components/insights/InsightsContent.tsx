@@ -1,11 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { PeriodSelector, type PeriodPreset } from '@/components/charts/PeriodSelector';
 import { Footnote } from '@/components/Footnote';
+import { ProgressCard } from '@/components/ProgressCard';
 import { SectionHeading } from '@/components/SectionHeading';
 import { getPeriodRange, type ChartPeriod } from '@/domain/charts/chartPeriod';
 import { getMonth, type LocalDate } from '@/domain/dates/localDate';
 import { useToday } from '@/stores/clock';
+import { useLoadedRange } from '@/stores/useLoadedRange';
 import { useScores } from '@/stores/useScores';
 import { useServices } from '@/stores/useServices';
 import { useSnapshot } from '@/stores/useSnapshot';
@@ -43,7 +45,15 @@ export function InsightsContent(): ReactElement {
   });
   const firstDate = useFirstDate();
   const range = getPeriodRange(period, useToday(), firstDate);
-  const lastMonth = getMonth(range.endDate);
+  const { actionLogs, measurements } = useServices().database;
+  const collections = useMemo(() => {
+    const { alcohol, bp, glucose, weight } = measurements;
+    return [actionLogs, alcohol, bp, glucose, weight];
+  }, [actionLogs, measurements]);
+  const { loadedRange, percentage } = useLoadedRange(collections, range, {
+    includesPreviousRange: true,
+  });
+  const lastMonth = getMonth(loadedRange.endDate);
 
   return (
     <>
@@ -54,15 +64,21 @@ export function InsightsContent(): ReactElement {
         firstDate={firstDate}
         onChange={setPeriod}
       />
-      <TimelineCard range={range} />
-      <SectionHeading>This period</SectionHeading>
-      <ComparisonCard range={range} />
-      <Footnote>
-        These figures cover only what you logged. Two things changing together doesn’t mean that one
-        caused the other.
-      </Footnote>
-      <SectionHeading>Habits</SectionHeading>
-      <HabitCalendarCard key={lastMonth} initialMonth={lastMonth} />
+      {percentage !== null ? (
+        <ProgressCard label="Loading your entries" percentage={percentage} />
+      ) : (
+        <>
+          <TimelineCard range={loadedRange} />
+          <SectionHeading>This period</SectionHeading>
+          <ComparisonCard range={loadedRange} />
+          <Footnote>
+            These figures cover only what you logged. Two things changing together doesn’t mean that
+            one caused the other.
+          </Footnote>
+          <SectionHeading>Habits</SectionHeading>
+          <HabitCalendarCard key={lastMonth} initialMonth={lastMonth} />
+        </>
+      )}
     </>
   );
 }
