@@ -22,4 +22,5 @@ export {
   type ClientOptions,
 } from './client-options';
 export { createApiClient, type ApiClient } from './http-client';
+export { getMessageLength, isSendable, MAX_MESSAGE_LENGTH, toMessageBody } from './message-body';
 export type * from './types';

@@ -7,6 +7,9 @@
 
 @theme {
   --font-sans: 'Figtree Variable', system-ui, sans-serif;
+  --text-xs: 0.8125rem;
+  /* In pixels, so that a large text size enlarges the text but not the padding around it. */
+  --spacing: 4px;
 }
 
 /* Generates the utilities. colors.css sets the values. */
@@ -30,7 +33,8 @@
   --field-foreground: var(--foreground);
   --field-border: var(--border);
   --field-border-width: 1px;
-  --field-radius: 1rem;
+  --radius: 8px;
+  --field-radius: 16px;
   --field-shadow: 0 0 0 0 transparent;
 
   @variant dark {
@@ -51,7 +55,7 @@
 
 @layer components {
   .button {
-    @apply h-11 font-semibold;
+    @apply h-auto min-h-11 max-w-full py-1 font-semibold whitespace-normal;
   }
 
   .button--icon-only {

@@ -15,13 +15,13 @@ async function chooseSignOut(): Promise<void> {
 }
 
 test.each([
-  [new ApiError('invalid_code', ''), /That code is wrong or has expired/],
-  [new ApiError('email_locked', '', 841), 'Too many wrong codes. Try again in 15 minutes.'],
-  [new ApiError('account_disabled', ''), /This account has been turned off/],
-  [new ApiError('timeout', ''), 'Sorrel took too long to answer. Try again.'],
-])('the code form explains error %#', async (error, expectedText) => {
+  ['invalid_code', undefined, /That code is wrong or has expired/],
+  ['email_locked', 841, 'Too many wrong codes. Try again in 15 minutes.'],
+  ['account_disabled', undefined, /This account has been turned off/],
+  ['timeout', undefined, 'Sorrel took too long to answer. Try again.'],
+] as const)('the code form explains %s', async (code, retryAfterSeconds, expectedText) => {
   const fakes = createFakes();
-  fakes.api.verifyCode.mockRejectedValue(error);
+  fakes.api.verifyCode.mockRejectedValue(new ApiError(code, '', retryAfterSeconds));
   renderSignedOut(fakes);
   await submitEmail();
   await userEvent.type(await screen.findByLabelText('Sign-in code'), '123456');

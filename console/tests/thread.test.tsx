@@ -169,7 +169,7 @@ test.each([
   ['answered', 'clinician', 1],
   ['open', 'user', 0],
 ] as const)(
-  'E and Enter on an %s thread that ends with a %s message send %i close requests',
+  'after E and Enter on an %s thread whose last sender is a %s, the close count is %i',
   async (status, senderRole, expectedCount) => {
     const fakes = createFakes();
     const thread = buildThread({ status });

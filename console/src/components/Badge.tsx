@@ -12,7 +12,12 @@ interface BadgeProps {
 
 export function Badge({ tone, icon: Icon, children }: BadgeProps): ReactElement {
   return (
-    <Chip className={cn('gap-1 rounded-full px-2 text-[13px] font-semibold', TONE_CLASSES[tone])}>
+    <Chip
+      className={cn(
+        'gap-1 rounded-full px-2 leading-normal text-xs font-semibold',
+        TONE_CLASSES[tone],
+      )}
+    >
       <Icon className="size-3.5" aria-hidden />
       {children}
     </Chip>

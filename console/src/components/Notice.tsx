@@ -20,10 +20,15 @@ export function Notice({
   return (
     <div
       role={tone === 'danger' ? 'alert' : 'status'}
-      className={cn('flex items-center gap-3 rounded-2xl px-4 text-sm', TONE_CLASSES[tone])}
+      className={cn(
+        'flex flex-wrap items-center justify-end gap-x-3 rounded-2xl px-4 text-sm',
+        TONE_CLASSES[tone],
+      )}
     >
-      <Icon className="size-5 shrink-0" aria-hidden />
-      <p className="min-w-0 flex-1 py-3 font-medium wrap-anywhere">{children}</p>
+      <div className="flex min-w-0 grow basis-[11rem] items-center gap-3">
+        <Icon className="size-5 shrink-0" aria-hidden />
+        <p className="min-w-0 flex-1 py-3 font-medium wrap-anywhere">{children}</p>
+      </div>
       {action && <div className="-mr-4 shrink-0">{action}</div>}
     </div>
   );

@@ -23,7 +23,7 @@ export function PatientAvatar({
     <span
       aria-hidden
       className={cn(
-        'grid size-11 shrink-0 place-items-center rounded-2xl text-sm font-bold',
+        'grid size-11 shrink-0 place-items-center rounded-2xl text-[14px] font-bold',
         TONE_CLASSES[tone],
         className,
       )}

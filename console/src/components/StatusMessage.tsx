@@ -16,7 +16,7 @@ interface StatusMessageProps {
 export function StatusMessage(props: StatusMessageProps): ReactElement {
   const { icon: Icon, tone, title, description, children } = props;
   return (
-    <div className="m-auto flex max-w-xs flex-col items-center px-4 py-10 text-center">
+    <div className="m-auto flex w-full max-w-xs flex-col items-center px-4 py-10 text-center">
       <span className={cn('grid size-16 place-items-center rounded-3xl', TONE_CLASSES[tone])}>
         <Icon className="size-7" aria-hidden />
       </span>

@@ -1,5 +1,7 @@
 import {
   ApiError,
+  isSendable,
+  toMessageBody,
   type ApiErrorCode,
   type ClinicianSocket,
   type Message,
@@ -7,7 +9,6 @@ import {
 
 import { getLastLoadedSequence, type Conversation } from '../domain/conversation';
 import { getErrorCode } from '../domain/errorText';
-import { isReplySendable, normalizeReplyBody } from '../domain/replyBody';
 import {
   dismissOutdatedReply,
   setDraft,
@@ -48,14 +49,14 @@ export function createOutboxService(dependencies: OutboxDependencies): OutboxSer
   function submitDraft(conversation: Conversation): boolean {
     const { id: threadId, patientName } = conversation.thread;
     const draft = store.getState().drafts[threadId] ?? '';
-    if (!isReplySendable(draft)) {
+    if (!isSendable(draft)) {
       return false;
     }
     const lastLoadedSequence = getLastLoadedSequence(conversation);
     const reply: OutboxReply = {
       clientMessageId: crypto.randomUUID(),
       threadId,
-      body: normalizeReplyBody(draft),
+      body: toMessageBody(draft),
       lastLoadedSequence,
       patientName,
       precedingSequence: lastLoadedSequence,

@@ -11,7 +11,7 @@ export function SessionExpiredNotice(): ReactElement {
     <Notice
       icon={KeyRound}
       title="Your sign-in has expired"
-      body="Sign in again to get replies. Pending messages are kept, and sent once you do."
+      body="Sign in again to get replies and send any pending messages."
     >
       <Button isCompact label="Sign in again" onPress={() => navigation.navigate('SignIn')} />
     </Notice>

@@ -21,14 +21,15 @@ export function AccountScreen(): ReactElement {
 
   if (!account) {
     return (
-      <Screen header={<Header title="Account" />}>
+      <Screen
+        header={<Header title="Account" />}
+        footer={<Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />}
+      >
         <EmptyState
           icon={CircleUserRound}
           title="You’re not signed in"
           body="An account lets you message the clinical team and back up your record. Everything else works without one."
-        >
-          <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
-        </EmptyState>
+        />
       </Screen>
     );
   }

@@ -71,10 +71,10 @@ export function SignInScreen(): ReactElement {
         />
       }
     >
+      {hasFailed && <FailureNotice {...describeRequestFailure(codeRequest.error)} />}
       <ScreenIntroduction title="What’s your email?">
         We’ll send you a 6-digit code. If you’re new, that also creates your account.
       </ScreenIntroduction>
-      {hasFailed && <FailureNotice {...describeRequestFailure(codeRequest.error)} />}
       <Card>
         <TextField
           control={control}

@@ -45,6 +45,10 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
   });
   const resend = useMutation({ mutationFn: () => account.requestCode(email) });
 
+  function closeSignIn(): void {
+    navigation.dispatch(StackActions.pop(SIGN_IN_SCREEN_COUNT));
+  }
+
   function clearErrors(): void {
     setFieldError(undefined);
     setRequestError(undefined);
@@ -66,7 +70,7 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
     clearErrors();
     if (text.length < CODE_LENGTH) return setFieldError(`Enter all ${CODE_LENGTH} digits.`);
     verification.mutate(text, {
-      onSuccess: () => navigation.dispatch(StackActions.pop(SIGN_IN_SCREEN_COUNT)),
+      onSuccess: closeSignIn,
       onError: showError,
     });
   }
@@ -94,7 +98,10 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
 
   if (lockout.remainingSeconds > 0) {
     return (
-      <Screen header={<Header title="Sign in" />}>
+      <Screen
+        header={<Header title="Sign in" />}
+        footer={<Button variant="secondary" label="Close" onPress={closeSignIn} />}
+      >
         <View role="alert">
           <EmptyState
             icon={LockKeyhole}
@@ -119,10 +126,10 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
         />
       }
     >
+      {requestError && <FailureNotice {...describeRequestFailure(requestError)} />}
       <ScreenIntroduction title="Check your email">
         We sent a code to <Text variant="label">{email}</Text>. It works for 10 minutes.
       </ScreenIntroduction>
-      {requestError && <FailureNotice {...describeRequestFailure(requestError)} />}
       <Card>
         <Field label={FIELD_LABEL} errorMessage={fieldError}>
           <CodeInput

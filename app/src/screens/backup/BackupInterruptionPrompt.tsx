@@ -6,7 +6,7 @@ import { BACKUP_PROBLEM_TEXTS } from '@/domain/backup/backupFailure';
 import type { BackupInterruption } from '@/domain/backup/backupLink';
 import { useBackupLink } from '@/stores/useBackupLink';
 
-/** Tells the user that backups have stopped, once per launch, while the tabs are in front. */
+/** Tells the user that backups have stopped, once per launch, while the tab navigator is focused. */
 export function BackupInterruptionPrompt(): null {
   const navigation = useNavigation();
   const isFocused = useIsFocused();

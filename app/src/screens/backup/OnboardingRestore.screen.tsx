@@ -1,26 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 
-import { BulletList } from '@/components/BulletList';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { useConfirm } from '@/components/feedback/DialogProvider';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
 import { useAccount } from '@/stores/useAccount';
 import { useServices } from '@/stores/useServices';
 
 import { ArchiveLookup } from './components/ArchiveLookup';
-import { IllustratedCard } from './components/BackupIntroduction';
+import { BackupHeroCard } from './components/BackupHeroCard';
 import { RESTORE_TITLE, RestoreForm } from './components/RestoreForm';
-
-const RESTORE_STEPS = [
-  'Sign in with the email address you used before.',
-  'Enter your backup’s passphrase.',
-  'Carry on where you left off.',
-];
 
 export function OnboardingRestoreScreen(): ReactElement {
   const navigation = useNavigation();
@@ -33,7 +29,7 @@ export function OnboardingRestoreScreen(): ReactElement {
     navigation.navigate('SignIn');
   }
 
-  async function offerFreshStart(): Promise<void> {
+  async function offerStartWithoutBackup(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Nobody can recover a passphrase',
       body: 'If your old phone still syncs, change the passphrase there. Or start without your backup: it stays on our server, and you can restore it later in Settings.',
@@ -49,10 +45,21 @@ export function OnboardingRestoreScreen(): ReactElement {
         header={<Header title={RESTORE_TITLE} />}
         footer={<Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />}
       >
-        <IllustratedCard title="Welcome back" body="Bring your record to this phone." />
-        <Card>
-          <BulletList isOrdered items={RESTORE_STEPS} />
-        </Card>
+        <BackupHeroCard title="Welcome back" body="Bring your record to this phone." />
+        <ListGroup>
+          <ListRow
+            icon={Mail}
+            tone="blue"
+            title="First, sign in"
+            description="With the email address you used before"
+          />
+          <ListRow
+            icon={KeyRound}
+            tone="violet"
+            title="Then enter your passphrase"
+            description="The one you chose for your backup"
+          />
+        </ListGroup>
       </Screen>
     );
   }
@@ -65,7 +72,11 @@ export function OnboardingRestoreScreen(): ReactElement {
             archive={archive}
             footnote="Your habits, measurements, results, reminders and profile all come back."
           >
-            <Button variant="text" label="Forgotten your passphrase?" onPress={offerFreshStart} />
+            <Button
+              variant="text"
+              label="Forgotten your passphrase?"
+              onPress={offerStartWithoutBackup}
+            />
           </RestoreForm>
         ) : (
           <Screen header={<Header title={RESTORE_TITLE} />}>

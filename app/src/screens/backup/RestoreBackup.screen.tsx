@@ -18,7 +18,7 @@ export function RestoreBackupScreen({
   async function offerNewBackup(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Nobody can recover a passphrase',
-      body: 'If another phone still syncs, change the passphrase there and nothing is lost. If not, you can start a new backup from what’s on this phone.',
+      body: `If another phone still syncs, change the passphrase there and nothing is lost. If not, ${isPro ? 'you can' : 'Pro lets you'} start a new backup from what’s on this phone.`,
       confirmLabel: isPro ? 'Start a new backup' : 'See Sorrel Pro',
       cancelLabel: 'Keep trying',
     });

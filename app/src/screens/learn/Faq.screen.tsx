@@ -20,17 +20,20 @@ export function FaqScreen({ route }: StaticScreenProps<{ faqId?: string }>): Rea
   const voiceAnswers = useVoiceAnswers();
   const remainingCount = useRemainingAnswerCount();
   const selectedItem = FAQ_ITEMS.find(({ id }) => id === route.params.faqId);
+  const isSpeaking = voiceAnswers.activeFaqId !== null;
   const rowProps = { voiceAnswers, isVoiceLocked: remainingCount === 0 };
 
   return (
     <Screen
       header={<Header title="Common questions" />}
       footer={
-        <VoiceStatusBar
-          remainingCount={remainingCount}
-          isSpeaking={voiceAnswers.activeFaqId !== null}
-          onStop={voiceAnswers.stopAnswer}
-        />
+        (isSpeaking || Number.isFinite(remainingCount)) && (
+          <VoiceStatusBar
+            remainingCount={remainingCount}
+            isSpeaking={isSpeaking}
+            onStop={voiceAnswers.stopAnswer}
+          />
+        )
       }
     >
       {selectedItem && (

@@ -2,9 +2,9 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { SearchField } from '@/components/learn/SearchField';
 
 import { LibraryOverview } from './components/LibraryOverview';
-import { SearchField } from './components/SearchField';
 import { SearchResults } from './components/SearchResults';
 
 const MIN_QUERY_LENGTH = 3;
@@ -14,7 +14,13 @@ export function LearnScreen(): ReactElement {
   const deferredQuery = useDeferredValue(query.trim());
   return (
     <Screen header={<TabHeader title="Learn" caption="Know your liver" />}>
-      <SearchField query={query} onChange={setQuery} />
+      <SearchField
+        accessibleLabel="Search articles and questions"
+        placeholder="Search the library"
+        className="bg-surface"
+        query={query}
+        onChange={setQuery}
+      />
       {deferredQuery.length < MIN_QUERY_LENGTH ? (
         <LibraryOverview />
       ) : (

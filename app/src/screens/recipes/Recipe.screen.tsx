@@ -8,10 +8,10 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useSharePdf } from '@/components/feedback/useSharePdf';
 import { Footnote } from '@/components/Footnote';
+import { IconButton } from '@/components/IconButton';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/Notice';
@@ -50,7 +50,12 @@ function ShareRecipeButton({ recipe }: { recipe: Recipe }): ReactElement {
   const { recipes } = useServices();
   const { startSharing, isSharing } = useSharePdf(() => recipes.shareRecipe(recipe));
   return (
-    <Button label="Share as a PDF" icon={Share} isLoading={isSharing} onPress={startSharing} />
+    <IconButton
+      accessibleLabel="Share as a PDF"
+      icon={Share}
+      isDisabled={isSharing}
+      onPress={startSharing}
+    />
   );
 }
 
@@ -60,8 +65,12 @@ export function RecipeScreen({ route }: StaticScreenProps<{ recipeId: string }>)
 
   return (
     <Screen
-      header={<Header title={getChapterOfRecipe(recipe).title} />}
-      footer={isPro && <ShareRecipeButton recipe={recipe} />}
+      header={
+        <Header
+          title={getChapterOfRecipe(recipe).title}
+          actions={isPro && <ShareRecipeButton recipe={recipe} />}
+        />
+      }
     >
       <RecipeHeroCard recipe={recipe} />
       {!isRecipeLocked(recipe, isPro) && <RecipeDetails recipe={recipe} />}

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { InputBox } from '@/components/fields/InputBox';
 import { IconButton } from '@/components/IconButton';
 import { HeaderSurface } from '@/components/layout/Header';
 import { ListScreen } from '@/components/layout/ListScreen';
+import { SearchField } from '@/components/learn/SearchField';
 import { Text } from '@/components/Text';
 import { searchRecipes } from '@/domain/recipes/recipeQueries';
 import { formatCount } from '@/domain/text/formatCount';
@@ -26,15 +26,13 @@ export function RecipeSearchScreen(): ReactElement {
     <View className="flex-1 bg-background">
       <HeaderSurface>
         <IconButton icon={ChevronLeft} accessibleLabel="Back" onPress={() => navigation.goBack()} />
-        <InputBox
-          aria-label="Search recipes"
+        <SearchField
+          accessibleLabel="Search recipes"
           placeholder="Dish or ingredient"
           autoFocus
-          autoCapitalize="none"
-          returnKeyType="search"
           className="flex-1"
-          value={query}
-          onChangeText={setQuery}
+          query={query}
+          onChange={setQuery}
         />
       </HeaderSurface>
       <ListScreen

@@ -1,6 +1,7 @@
+import { isSendable, MAX_MESSAGE_LENGTH, toMessageBody } from '@sorrel/api-client';
+
 import { CALCULATOR_KINDS } from '@/domain/calculators/calculation';
 import { listScores } from '@/domain/calculators/scoreHistory';
-import { isSendable, MAX_MESSAGE_LENGTH, toMessageBody } from '@/domain/chat/message';
 import { setFailedAttemptCount } from '@/domain/chat/outbox';
 import { REPLY_NOTIFICATION } from '@/domain/chat/replyNotification';
 import { ALCOHOL_SUMMARY_DAY_COUNT, type LatestResults } from '@/domain/chat/resultsSummary';

@@ -15,7 +15,10 @@ import { useUnloadWarning } from './useUnloadWarning';
 
 const TITLE = 'Sorrel console';
 
-/** Below the `md` breakpoint it shows either the queue or the thread. */
+/**
+ * Below the `md` breakpoint it shows either the queue or the thread. Its descendants' `@max-3xs`
+ * classes apply on a phone with a large text size.
+ */
 export function InboxScreen(): ReactElement {
   const { threadId } = useRoute();
   const nextThread = useNextThread();
@@ -38,7 +41,7 @@ export function InboxScreen(): ReactElement {
   return (
     <div
       className={cn(
-        'mx-auto flex h-dvh max-w-[1600px] flex-col md:gap-3 md:p-3',
+        '@container mx-auto flex h-dvh max-w-[1600px] flex-col md:gap-3 md:p-3',
         threadId !== null && 'max-md:bg-surface',
       )}
     >

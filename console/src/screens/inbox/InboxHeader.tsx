@@ -27,16 +27,16 @@ export function InboxHeader({ className }: { className: string }): ReactElement 
   return (
     <header
       className={cn(
-        'flex items-center gap-2 rounded-b-3xl bg-surface px-4 py-3 md:rounded-3xl md:p-3',
+        'flex items-center gap-2 @max-3xs:flex-wrap rounded-b-3xl bg-surface px-4 py-3 md:rounded-3xl md:p-3',
         className,
       )}
     >
-      <span className="grid size-11 shrink-0 place-items-center rounded-2xl bg-linear-to-br from-hero-start to-hero-end">
+      <span className="grid size-11 shrink-0 place-items-center rounded-2xl bg-linear-to-br from-hero-start to-hero-end @max-3xs:hidden">
         <Logo className="size-7 text-hero-accent" />
       </span>
       <div className="mr-auto ml-1 min-w-0">
-        <p className="text-xl leading-6 font-bold">Sorrel</p>
-        <p className="truncate text-sm text-muted">Clinician console</p>
+        <p className="text-xl leading-tight font-bold">Sorrel</p>
+        <p className="truncate text-sm text-muted @max-3xs:hidden">Clinician console</p>
       </div>
       <Badge tone={tone} icon={icon}>
         {label}

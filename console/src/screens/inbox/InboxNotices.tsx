@@ -31,7 +31,7 @@ export function InboxNotices(): ReactElement {
     >
       {isOffline && (
         <Notice tone="warning" icon={WifiOff}>
-          Connection lost. Reconnecting… Replies will be sent when it’s back.
+          Connection lost. Replies will be sent when it’s back.
         </Notice>
       )}
       {failedReplies.map(({ clientMessageId, threadId, patientName }) => (

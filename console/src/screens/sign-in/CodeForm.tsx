@@ -75,7 +75,7 @@ export function CodeForm({ api, email, onBack, onSignedIn }: CodeFormProps): Rea
   return (
     <Form className="flex flex-col gap-5" onSubmit={submitForm}>
       <div>
-        <h1 className="text-[28px] font-bold tracking-tight">Check your email</h1>
+        <h1 className="text-[1.75rem] leading-tight font-bold tracking-tight">Check your email</h1>
         <p className="mt-1 text-muted">
           We sent a code to <b className="font-semibold wrap-anywhere text-foreground">{email}</b>.
         </p>
@@ -97,7 +97,7 @@ export function CodeForm({ api, email, onBack, onSignedIn }: CodeFormProps): Rea
         >
           <InputOTP.Group className="w-full">
             {Array.from({ length: CODE_LENGTH }, (_, index) => (
-              <InputOTP.Slot key={index} index={index} className="h-14" />
+              <InputOTP.Slot key={index} index={index} className="h-14 w-auto min-w-0" />
             ))}
           </InputOTP.Group>
         </InputOTP>
@@ -112,7 +112,7 @@ export function CodeForm({ api, email, onBack, onSignedIn }: CodeFormProps): Rea
         type="submit"
         fullWidth
         isBusy={pendingAction === 'verify'}
-        className="h-12 text-base"
+        className="min-h-12 text-base"
       >
         Sign in
       </BusyButton>

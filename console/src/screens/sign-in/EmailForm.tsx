@@ -40,7 +40,7 @@ export function EmailForm({ api, email, onEmailChange, onCodeSent }: EmailFormPr
   return (
     <Form className="flex flex-col gap-5" onSubmit={requestCode}>
       <div>
-        <h1 className="text-[28px] font-bold tracking-tight">Sign in</h1>
+        <h1 className="text-[1.75rem] leading-tight font-bold tracking-tight">Sign in</h1>
         <p className="mt-1 text-muted">We’ll email you a six-digit code.</p>
       </div>
       <TextField
@@ -52,11 +52,11 @@ export function EmailForm({ api, email, onEmailChange, onCodeSent }: EmailFormPr
         onChange={onEmailChange}
       >
         <Label className="font-semibold after:hidden">Work email</Label>
-        <Input className="h-12 px-4 text-base" placeholder="name@clinic.org" />
+        <Input className="min-h-12 px-4 text-base" placeholder="name@clinic.org" />
         <FieldError className="text-sm">{INVALID_EMAIL_TEXT}</FieldError>
       </TextField>
       {errorText && <Notice tone="danger">{errorText}</Notice>}
-      <BusyButton type="submit" fullWidth isBusy={isPending} className="h-12 text-base">
+      <BusyButton type="submit" fullWidth isBusy={isPending} className="min-h-12 text-base">
         Send code
       </BusyButton>
       <p className="text-sm text-muted">

@@ -25,7 +25,7 @@ export function SignInScreen({ api, endReason, onSignedIn }: SignInScreenProps):
   const [isCodeSent, setIsCodeSent] = useState(false);
 
   return (
-    <main className="grid min-h-dvh gap-3 p-3 max-lg:grid-rows-[auto_1fr] lg:grid-cols-2">
+    <main className="grid min-h-dvh grid-cols-1 gap-3 p-3 max-lg:grid-rows-[auto_1fr] lg:grid-cols-2">
       <HeroCard
         className="flex flex-col justify-between gap-8 p-6 lg:p-12"
         logoClassName="-top-2 -right-6 size-36 lg:top-auto lg:-right-12 lg:-bottom-16 lg:size-112"
@@ -41,7 +41,7 @@ export function SignInScreen({ api, endReason, onSignedIn }: SignInScreenProps):
           </p>
         </div>
       </HeroCard>
-      <div className="grid justify-items-center rounded-3xl bg-surface p-6 sm:items-center">
+      <div className="grid grid-cols-1 justify-items-center rounded-3xl bg-surface p-6 sm:items-center">
         <div className="flex w-full max-w-sm flex-col gap-6">
           {endReason && !isCodeSent && (
             <Notice tone="warning">{END_REASON_TEXTS[endReason]}</Notice>

@@ -14,7 +14,7 @@ export function AccountCard({ account }: { account: Account }): ReactElement {
         icon={EyeOff}
         tone="violet"
         title={account.displayName}
-        description="The clinical team sees this instead of your name"
+        description="How the clinical team knows you"
       />
     </ListGroup>
   );

@@ -25,7 +25,7 @@ export function OtherDevicesCard(): ReactElement {
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Sign out other devices?',
-      body: 'They’ll need a new email code to use chat or backup. What’s already on them isn’t erased. This phone stays signed in.',
+      body: 'They’ll need a new email code to sign in again. What’s already on them isn’t erased.',
       confirmLabel: 'Sign them out',
     });
     if (isConfirmed) signOut.mutate();
@@ -33,7 +33,9 @@ export function OtherDevicesCard(): ReactElement {
 
   return (
     <DetailCard icon={Smartphone} tone="orange" title="Lost a phone?">
-      <Text className="text-muted">Stop it from reaching your chat and your backup.</Text>
+      <Text className="text-muted">
+        Sign it out of chat and backup. If it can read your email, change that password too.
+      </Text>
       <Button
         isCompact
         variant="secondary"

@@ -2,33 +2,16 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { HeroCard } from '@/components/HeroCard';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
 
-import { BackupIllustration } from './BackupIllustration';
-
-export function IllustratedCard({ title, body }: { title: string; body: string }): ReactElement {
-  return (
-    <HeroCard className="gap-2 p-0">
-      <View className="gap-1 px-5 pt-5">
-        <Text variant="title" role="heading" className="text-hero-foreground">
-          {title}
-        </Text>
-        <Text className="text-hero-muted">{body}</Text>
-      </View>
-      <BackupIllustration />
-    </HeroCard>
-  );
-}
+import { BackupHeroCard } from './BackupHeroCard';
 
 export function BackupIntroduction(): ReactElement {
   return (
     <>
-      <IllustratedCard title="Keep your record safe" body="Even if your phone is lost or broken." />
+      <BackupHeroCard title="Keep your record safe" body="Even if your phone is lost or broken." />
       <ListGroup>
         <ListRow
           icon={KeyRound}

@@ -116,13 +116,17 @@ export function ExistingBackup({ archive }: { archive: ArchiveInfo }): ReactElem
         interruption={interruption === 'backupMissing' ? 'passphraseNeeded' : interruption}
       />
       <FoundBackupCard archive={archive} />
+      {!interruption && (
+        <Notice
+          tone="blue"
+          title="This phone isn’t syncing"
+          body="Restore the backup to combine it with your record here."
+        />
+      )}
       <ListGroup>
         <ListRow icon={AtSign} tone="blue" title="Account" description={account?.email} />
         <ListRow icon={Trash} tone="danger" title="Delete backup" onPress={deleteBackup} />
       </ListGroup>
-      <Footnote>
-        This phone isn’t syncing. Restore the backup to combine it with your record here.
-      </Footnote>
     </Screen>
   );
 }

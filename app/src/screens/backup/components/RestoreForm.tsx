@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import Combine from 'lucide-react-native/icons/combine';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -100,8 +99,8 @@ export function RestoreForm({
           onSubmitEditing={() => submit()}
         />
       </Card>
-      <Footnote icon={Combine}>{footnote}</Footnote>
       {!restore.isPending && children}
+      <Footnote>{footnote}</Footnote>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { getMessageLength, isSendable, MAX_MESSAGE_LENGTH } from '@sorrel/api-client';
 import { cn } from 'heroui-native/utils';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
@@ -10,26 +11,21 @@ import { IconButton } from '@/components/IconButton';
 import { useBottomInset } from '@/components/layout/Screen';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
-import { countRemainingCharacters, isSendable, MAX_MESSAGE_LENGTH } from '@/domain/chat/message';
 import { formatCount } from '@/domain/text/formatCount';
 import { useColor } from '@/theme/colors';
 
 import type { Draft } from '../hooks/useDraft';
 
 const COUNTER_THRESHOLD = 200;
-/** Of the window's height. On a small phone, the header, the box and the keyboard then still fit. */
+/** Fractions of the window's height that leave room for the header and keyboard on a small phone. */
 const MAX_HEIGHT_RATIO = 0.22;
 const COMPACT_MAX_HEIGHT_RATIO = 0.12;
 
 function LengthNotice({ text }: { text: string }): ReactElement | null {
-  const remainingCount = countRemainingCharacters(text);
+  const remainingCount = MAX_MESSAGE_LENGTH - getMessageLength(text);
   if (remainingCount > COUNTER_THRESHOLD) return null;
   if (remainingCount < 0) {
-    return (
-      <FieldError
-        message={`${formatCount(-remainingCount, 'character')} over the limit of ${MAX_MESSAGE_LENGTH}.`}
-      />
-    );
+    return <FieldError message={`${formatCount(-remainingCount, 'character')} too long.`} />;
   }
   return (
     <Text variant="caption" className="text-right">

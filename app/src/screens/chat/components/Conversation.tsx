@@ -33,6 +33,7 @@ export function Conversation({ account }: { account: Account }): ReactElement {
   const timeline = useTimeline();
   const draft = useDraft({ onSent: () => listRef.current?.scrollToOffset({ offset: 0 }) });
   const hasDraftWarning = mentionsWarningSign(draft.text);
+  const isEmpty = timeline.items.length === 0;
   useMarkRepliesRead();
   useAnnounceChanges(timeline.items);
 
@@ -45,9 +46,11 @@ export function Conversation({ account }: { account: Account }): ReactElement {
         style={{ flex: 1 }}
       >
         <ChatHeader status={account.isSessionExpired ? 'Signed out' : STATUS_LABELS[status]} />
-        {timeline.items.length === 0 ? (
+        {isEmpty && hasDraftWarning && <View className="flex-1" />}
+        {isEmpty && !hasDraftWarning && (
           <EmptyConversation onShareResults={draft.addLatestResults} />
-        ) : (
+        )}
+        {!isEmpty && (
           <MessageList listRef={listRef} timeline={timeline} hasDraftWarning={hasDraftWarning} />
         )}
         {hasDraftWarning && (

@@ -46,7 +46,7 @@ function WeekdayNotice({ isAwaitingReply }: { isAwaitingReply: boolean }): React
 interface ConversationNoticesProps {
   /** Newest first. */
   items: readonly TimelineItem[];
-  /** True while the send box shows the emergency advice, which then isn't repeated here. */
+  /** True while the draft's emergency advice is displayed. Hides that advice and the reply day here. */
   hasDraftWarning?: boolean;
 }
 
@@ -79,7 +79,9 @@ export function ConversationNotices({
       {thread?.status === 'open' && thread.isPriority && (
         <StatusLine icon={Sparkles}>You’re in the priority queue.</StatusLine>
       )}
-      {lastItem?.state !== 'failed' && <WeekdayNotice isAwaitingReply={isAwaitingReply} />}
+      {lastItem?.state !== 'failed' && !hasDraftWarning && (
+        <WeekdayNotice isAwaitingReply={isAwaitingReply} />
+      )}
     </View>
   );
 }

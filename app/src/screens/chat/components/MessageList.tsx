@@ -51,7 +51,7 @@ interface MessageListProps {
   hasDraftWarning: boolean;
 }
 
-/** Inverted, so that the newest message stays in view when the keyboard or the send box grows. */
+/** Inverted, so that the newest message stays in view when the keyboard or the composer grows. */
 export function MessageList({
   listRef,
   timeline,
@@ -63,7 +63,7 @@ export function MessageList({
       <FlatList
         ref={listRef}
         inverted
-        testID="message-list"
+        tabIndex={0}
         data={timeline.items}
         renderItem={renderItem}
         ListHeaderComponent={

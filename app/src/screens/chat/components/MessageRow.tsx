@@ -142,7 +142,7 @@ function Reply({ item }: ItemProps): ReactElement {
   );
 }
 
-// Memoized, because each keystroke in the send box renders the list again.
+// Memoized, because each keystroke in the composer renders the list again.
 export const MessageRow = memo(function MessageRow({ item }: ItemProps): ReactElement {
   return (
     <View>

@@ -14,7 +14,7 @@ export interface Draft {
   send(): void;
 }
 
-/** The text of the send box, stored on each change. */
+/** The text of the composer, stored on each change. */
 export function useDraft({ onSent }: { onSent(): void }): Draft {
   const { chat, database, dateFormatter, haptics } = useServices();
   const { units } = useProfile();

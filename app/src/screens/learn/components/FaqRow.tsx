@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { cn } from 'heroui-native/utils';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Lock from 'lucide-react-native/icons/lock';
-import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,7 +19,7 @@ import type { VoiceAnswers } from '../hooks/useVoiceAnswers';
 
 const VOICE_BUTTON_STATES = {
   idle: { icon: Volume2, label: 'Listen', color: 'accent', className: 'bg-accent/12' },
-  speaking: { icon: Square, label: 'Stop', color: 'accent-foreground', className: 'bg-accent' },
+  speaking: { icon: CircleStop, label: 'Stop', color: 'accent-foreground', className: 'bg-accent' },
   locked: {
     icon: Volume2,
     label: 'Listen with Pro',
@@ -59,11 +59,26 @@ export function FaqRow({
       <View className={isLargeText ? 'flex-col-reverse pb-3' : 'flex-row items-center gap-3'}>
         <Pressable
           aria-label={`${voiceButton.label}: ${item.question}`}
-          className={cn('size-11 items-center justify-center rounded-full', voiceButton.className)}
+          className={cn(
+            'items-center justify-center rounded-3xl',
+            isLargeText ? 'min-h-11 max-w-full flex-row gap-2 self-start px-4 py-1' : 'size-11',
+            voiceButton.className,
+          )}
           onPress={toggleSpeech}
         >
           <Icon icon={voiceButton.icon} color={voiceButton.color} />
-          {isVoiceLocked && !isSpeaking && (
+          {isLargeText && (
+            <Text
+              variant="caption"
+              className={cn(
+                'shrink font-semibold',
+                isSpeaking ? 'text-accent-foreground' : 'text-foreground',
+              )}
+            >
+              {voiceButton.label}
+            </Text>
+          )}
+          {isVoiceLocked && !isSpeaking && !isLargeText && (
             <View className="absolute -right-1 -bottom-1 rounded-full bg-surface p-1">
               <Icon icon={Lock} color="muted" size={12} />
             </View>

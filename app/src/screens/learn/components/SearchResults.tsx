@@ -5,6 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
+import { WarningSignsButton } from '@/components/WarningSignsButton';
 import { mentionsWarningSign } from '@/domain/chat/warningSigns';
 import { useServices } from '@/stores/useServices';
 
@@ -25,13 +26,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
           title="This may need help now"
           body="If it is happening to you or someone with you, check the warning signs first."
         >
-          <Button
-            label="Warning signs"
-            variant="danger"
-            className="max-w-full"
-            isCompact
-            onPress={() => navigation.navigate('WarningSigns')}
-          />
+          <WarningSignsButton variant="danger" />
         </Notice>
       )}
       <ArticleLinks heading="Articles" articles={articles} />

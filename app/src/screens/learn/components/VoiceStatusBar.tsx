@@ -8,24 +8,24 @@ import { formatCount } from '@/domain/text/formatCount';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 
 interface VoiceStatusBarProps {
-  /** Null for a Pro user. */
-  remainingCount: number | null;
+  /** Displayed unless `isSpeaking`. */
+  remainingCount: number;
   isSpeaking: boolean;
   onStop(): void;
 }
 
-function getTitle(remainingCount: number | null): string {
-  if (remainingCount === null) return 'Unlimited voice answers';
-  if (remainingCount === 0) return 'No voice answers left today';
-  return `${formatCount(remainingCount, 'voice answer')} left today`;
-}
-
-function getCaption(remainingCount: number | null, isSpeaking: boolean): string {
-  if (isSpeaking) return 'No sound? Check your volume and silent mode.';
-  if (remainingCount === null) return 'Included with Pro';
-  return remainingCount === 0
-    ? 'More at midnight. Reading is always free.'
-    : 'Reading is always free';
+function describeStatus(
+  remainingCount: number,
+  isSpeaking: boolean,
+): { title: string; caption: string } {
+  if (isSpeaking)
+    return { title: 'Playing', caption: 'No sound? Check your volume and silent mode.' };
+  if (remainingCount === 0)
+    return { title: 'No voice answers left today', caption: 'More at midnight. Reading is free.' };
+  return {
+    title: `${formatCount(remainingCount, 'voice answer')} left today`,
+    caption: 'Reading is always free',
+  };
 }
 
 export function VoiceStatusBar({
@@ -34,6 +34,7 @@ export function VoiceStatusBar({
   onStop,
 }: VoiceStatusBarProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const { title, caption } = describeStatus(remainingCount, isSpeaking);
   return (
     <Card className="min-h-16 flex-row items-center border border-accent/40 py-2.5">
       <View className="flex-1">
@@ -41,9 +42,9 @@ export function VoiceStatusBar({
           variant={isLargeText ? 'footnote' : 'label'}
           className="font-semibold text-foreground"
         >
-          {getTitle(remainingCount)}
+          {title}
         </Text>
-        {!isLargeText && <Text variant="caption">{getCaption(remainingCount, isSpeaking)}</Text>}
+        {!isLargeText && <Text variant="caption">{caption}</Text>}
       </View>
       {isSpeaking && <Button label="Stop" isCompact onPress={onStop} />}
     </Card>

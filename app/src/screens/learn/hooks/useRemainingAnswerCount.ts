@@ -4,11 +4,11 @@ import { useIsPro } from '@/stores/useIsPro';
 import { useServices } from '@/stores/useServices';
 import { useSnapshot } from '@/stores/useSnapshot';
 
-/** Returns null for a Pro user, who has no limit. */
-export function useRemainingAnswerCount(): number | null {
+/** Returns Infinity for a Pro user, who has no limit. */
+export function useRemainingAnswerCount(): number {
   const remainingCount = countRemainingAnswers(
     useSnapshot(useServices().database.faqUsage),
     useToday(),
   );
-  return useIsPro() ? null : remainingCount;
+  return useIsPro() ? Infinity : remainingCount;
 }

@@ -41,8 +41,8 @@ export function GuideHeroCard(): ReactElement {
           </Text>
           <Text className="text-hero-muted">
             {isPro
-              ? 'Liver-friendly cooking for every day. Browse here, or keep the PDF.'
-              : 'Liver-friendly cooking for every day. Pro opens them all, with a PDF to keep.'}
+              ? 'Everyday liver-friendly meals, to browse here or keep as a PDF.'
+              : 'Everyday liver-friendly meals. Pro opens them all, and the PDF.'}
           </Text>
         </View>
         {!isLargeText && (

@@ -44,7 +44,7 @@ function IngredientRow({ line }: { line: IngredientLine }): ReactElement {
   );
 }
 
-/** The ticks last until the screen closes. */
+/** The checked state is discarded when the screen unmounts. */
 export function IngredientChecklist({ lines }: { lines: IngredientLine[] }): ReactElement {
   return (
     <ListGroup>

@@ -19,7 +19,7 @@ export function QueuePane({ className }: { className: string }): ReactElement {
     <section
       aria-label="Queue"
       className={cn(
-        'flex min-w-0 flex-1 rounded-3xl bg-surface max-md:m-3 md:w-80 md:flex-none lg:w-96',
+        'flex min-w-0 flex-1 rounded-3xl bg-surface max-md:m-3 md:w-[20rem] md:flex-none lg:w-[24rem]',
         className,
       )}
     >
@@ -28,13 +28,13 @@ export function QueuePane({ className }: { className: string }): ReactElement {
         selectedKey={route.status}
         onSelectionChange={(key) => updateRoute({ status: key as ThreadStatus })}
       >
-        <Tabs.ListContainer className="m-3 mb-2 rounded-full">
-          <Tabs.List aria-label="Filter">
+        <Tabs.ListContainer className="m-3 mb-2 rounded-[26px]">
+          <Tabs.List aria-label="Filter" className="@max-3xs:flex-col">
             {STATUSES.map((status) => (
               <Tabs.Tab
                 key={status}
                 id={status}
-                className="h-11 w-auto flex-auto gap-x-1.5 px-2 leading-4 font-semibold max-[380px]:flex-col md:max-lg:flex-col lg:h-9"
+                className="h-auto min-h-11 w-auto flex-auto gap-x-1.5 px-2 leading-tight font-semibold max-[380px]:flex-col md:max-lg:flex-col lg:min-h-9 @max-3xs:flex-row"
               >
                 {STATUS_LABELS[status]}{' '}
                 {counts && (

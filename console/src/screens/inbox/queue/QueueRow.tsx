@@ -39,9 +39,9 @@ export function QueueRow({ thread, isSelected, now }: QueueRowProps): ReactEleme
             : 'hover:bg-default/60 active:bg-default',
         )}
       >
-        <PatientAvatar name={patientName} />
+        <PatientAvatar name={patientName} className="@max-3xs:hidden" />
         <div className="min-w-0 flex-1">
-          <div className="flex items-center justify-between gap-2">
+          <div className="flex items-center justify-between gap-x-2 @max-3xs:flex-wrap">
             <span className="truncate font-semibold">{patientName}</span>
             {waitingSince === null ? (
               <span className="shrink-0 text-sm text-muted">
@@ -59,7 +59,7 @@ export function QueueRow({ thread, isSelected, now }: QueueRowProps): ReactEleme
               </span>
             )}
           </div>
-          <p className="truncate text-sm text-muted">
+          <p className="truncate text-sm text-muted @max-3xs:whitespace-normal">
             {unansweredCount > 0 && `${unansweredCount} unanswered · `}
             {assigneeText}
           </p>

@@ -41,27 +41,33 @@ export function AssigneeBar({ thread, actions }: AssigneeBarProps): ReactElement
   return (
     <div className="flex flex-wrap items-center gap-x-3 gap-y-2 px-3 pb-3 md:px-4">
       <div
-        className={cn('flex min-w-0 items-center gap-2 rounded-3xl pl-3.5 max-md:grow', className)}
+        className={cn(
+          'flex min-w-0 items-center gap-2 rounded-3xl pl-3.5 max-md:grow @max-3xs:flex-wrap @max-3xs:justify-end @max-3xs:gap-y-0',
+          className,
+        )}
       >
         <UserRound className="size-4 shrink-0" aria-hidden />
-        <p role="status" className="min-w-0 flex-1 py-1 text-sm font-medium wrap-anywhere">
+        <p
+          role="status"
+          className="min-w-0 flex-1 py-1 @max-3xs:basis-4/5 text-sm font-medium wrap-anywhere"
+        >
           {text}
         </p>
         <Button
           variant="ghost"
-          className="shrink-0 text-foreground md:h-9"
+          className="shrink-0 text-foreground md:min-h-9"
           onPress={actions.toggleAssignment}
         >
           {buttonLabel}
         </Button>
       </div>
-      <div className="flex gap-1.5 empty:hidden">
+      <div className="flex flex-wrap gap-1.5 empty:hidden">
         <ThreadFlags thread={thread} />
       </div>
       {nextThread && (
         <Button
           variant="ghost"
-          className="ml-auto h-9 text-accent max-md:hidden"
+          className="ml-auto min-h-9 text-accent max-md:hidden"
           onPress={(event) => openThreadOnPress(nextThread.id, event)}
         >
           Next thread

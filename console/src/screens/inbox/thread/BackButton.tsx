@@ -10,7 +10,7 @@ export function BackButton(): ReactElement {
       isIconOnly
       variant="tertiary"
       aria-label="Back to the queue"
-      className="md:hidden"
+      className="md:hidden @max-3xs:mr-auto"
       onPress={() => updateRoute({ threadId: null })}
     >
       <ChevronLeft />

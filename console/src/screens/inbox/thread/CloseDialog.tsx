@@ -39,7 +39,7 @@ export function CloseDialog({ snapshot, actions }: CloseDialogProps): ReactEleme
         role="group"
         aria-label="Latest messages from the patient"
         tabIndex={0}
-        className="flex max-h-[35dvh] min-h-16 flex-col-reverse overflow-y-auto rounded-2xl outline-focus"
+        className="flex max-h-[35dvh] shrink-0 flex-col-reverse overflow-y-auto rounded-2xl outline-focus"
       >
         <div className="flex flex-col gap-2">
           {listLatestPatientMessages(messages).map(({ id, body, sentAt }) => (

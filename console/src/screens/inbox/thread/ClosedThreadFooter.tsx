@@ -42,12 +42,12 @@ export function ClosedThreadFooter({ threadId }: { threadId: string }): ReactEle
         action={
           nextThread && (
             <NoticeButton onPress={(event) => openThreadOnPress(nextThread.id, event)}>
-              Open next
+              Next thread
             </NoticeButton>
           )
         }
       >
-        This thread is closed. If the patient writes again, a new one starts.
+        This thread is closed. A new message starts another.
       </Notice>
     </>
   );

@@ -1,11 +1,11 @@
 import { Button, cn, Kbd, TextArea, type PressEvent } from '@heroui/react';
+import { getMessageLength, isSendable, MAX_MESSAGE_LENGTH } from '@sorrel/api-client';
 import { ArrowRight } from 'lucide-react';
 import { useEffect, useId, useRef, type KeyboardEvent, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { Conversation } from '../../../domain/conversation';
 import { isAssignedToColleague } from '../../../domain/queue';
-import { getReplyLength, isReplySendable, MAX_REPLY_LENGTH } from '../../../domain/replyBody';
 import { useNextThread } from '../../../hooks/useQueue';
 import { useServices } from '../../../hooks/useServices';
 import { COMMAND_KEY_LABEL, useShortcut } from '../../../hooks/useShortcut';
@@ -13,7 +13,7 @@ import { focusStore } from '../../../stores/focusStore';
 import { setDraft } from '../../../stores/replyStore';
 import { openThread, openThreadOnPress } from '../openThread';
 
-const COUNTER_THRESHOLD = MAX_REPLY_LENGTH - 500;
+const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH - 500;
 
 interface ComposerProps {
   conversation: Conversation;
@@ -27,9 +27,9 @@ export function Composer({ conversation, onSubmitted }: ComposerProps): ReactEle
   const nextThreadId = useNextThread()?.id ?? null;
   const fieldRef = useRef<HTMLTextAreaElement>(null);
   const hintId = useId();
-  const length = getReplyLength(draft);
-  const isTooLong = length > MAX_REPLY_LENGTH;
-  const isSendable = isReplySendable(draft);
+  const length = getMessageLength(draft);
+  const isTooLong = length > MAX_MESSAGE_LENGTH;
+  const canSend = isSendable(draft);
   useShortcut('focusReply', () => fieldRef.current?.focus());
 
   useEffect(() => {
@@ -101,19 +101,19 @@ export function Composer({ conversation, onSubmitted }: ComposerProps): ReactEle
           className={cn('mr-auto text-sm', isTooLong ? 'font-semibold text-danger' : 'text-muted')}
         >
           {length > COUNTER_THRESHOLD ? (
-            `${isTooLong ? 'Too long: ' : ''}${length.toLocaleString()} of ${MAX_REPLY_LENGTH.toLocaleString()} characters`
+            `${isTooLong ? 'Too long: ' : ''}${length.toLocaleString()} of ${MAX_MESSAGE_LENGTH.toLocaleString()} characters`
           ) : (
             <span className="max-lg:hidden">
               <Kbd>{COMMAND_KEY_LABEL}</Kbd> <Kbd>Enter</Kbd> to send
             </span>
           )}
         </p>
-        <div className="flex gap-2">
-          <Button variant="tertiary" isDisabled={!isSendable} onPress={sendReplyAndOpenNext}>
+        <div className="flex flex-wrap justify-end gap-2">
+          <Button variant="tertiary" isDisabled={!canSend} onPress={sendReplyAndOpenNext}>
             Send and next
             <ArrowRight />
           </Button>
-          <Button className="px-6" isDisabled={!isSendable} onPress={sendReply}>
+          <Button className="px-6" isDisabled={!canSend} onPress={sendReply}>
             Send
           </Button>
         </div>

@@ -34,7 +34,7 @@ export function MessageBubble({
       </p>
       <p
         className={cn(
-          'px-1 text-[13px]',
+          'px-1 text-xs',
           variant === 'failed' ? 'font-medium text-danger' : 'text-muted',
         )}
       >

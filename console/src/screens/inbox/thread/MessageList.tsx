@@ -38,7 +38,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
   }
 
   return (
-    <div className="relative flex min-h-24 flex-1 flex-col border-t border-separator">
+    <div className="relative flex min-h-24 flex-1 flex-col border-t border-separator @max-3xs:min-h-[60dvh]">
       {/* With column-reverse, scrollTop 0 is the end, and older pages don't move the content. */}
       <div
         ref={scrollerRef}

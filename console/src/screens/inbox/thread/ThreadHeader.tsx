@@ -24,14 +24,14 @@ export function ThreadHeader({ thread, actions }: ThreadHeaderProps): ReactEleme
   useEffect(() => headingRef.current?.focus(), []);
 
   return (
-    <div className="flex items-center gap-2 p-3 md:p-4">
+    <div className="flex items-center gap-2 p-3 md:p-4 @max-3xs:flex-wrap">
       <BackButton />
       <PatientAvatar name={thread.patientName} className="max-md:hidden" />
-      <div className="ml-1 min-w-0 flex-1">
+      <div className="ml-1 min-w-0 flex-1 @max-3xs:order-last @max-3xs:basis-full">
         <h2
           ref={headingRef}
           tabIndex={-1}
-          className="leading-6 font-bold outline-none min-[380px]:text-lg md:text-xl"
+          className="leading-tight font-bold outline-none min-[380px]:text-lg md:text-xl"
         >
           {thread.patientName}
         </h2>

@@ -67,7 +67,7 @@ function PreviousThread({ threadId }: { threadId: string }): ReactElement {
   return (
     <>
       <ThreadMessages conversation={data} />
-      <p className="flex items-center gap-2 py-2 text-[13px] font-semibold text-muted">
+      <p className="flex items-center gap-2 py-2 text-xs font-semibold text-muted">
         <span className="flex-1 border-t border-separator" />
         <Archive className="size-4 shrink-0" aria-hidden />
         Thread closed · {formatDay(data.thread.updatedAt, now)}
@@ -109,7 +109,7 @@ function SentMessages({ messages }: { messages: Message[] }): ReactElement[] {
     return (
       <Fragment key={id}>
         {isFirstOfDay && (
-          <p className="py-1 text-center text-[13px] font-semibold text-muted">
+          <p className="py-1 text-center text-xs font-semibold text-muted">
             {formatDay(sentAt, now)}
           </p>
         )}

@@ -29,7 +29,7 @@ export function UnsentReply({ reply }: { reply: OutboxReply }): ReactElement {
       body={body}
       caption={`Not sent. ${describeErrorCode(errorCode)}`}
     >
-      <div className="flex gap-2">
+      <div className="flex flex-wrap justify-end gap-2">
         <Button variant="tertiary" onPress={() => setIsConfirming(true)}>
           Discard
         </Button>

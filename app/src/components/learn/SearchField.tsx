@@ -1,29 +1,42 @@
+import { cn } from 'heroui-native/utils';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
-import { InputBox } from '@/components/fields/InputBox';
-import { Icon } from '@/components/Icon';
-import { Pressable } from '@/components/Pressable';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 
-const LABEL = 'Search articles and questions';
+import { InputBox } from '../fields/InputBox';
+import { Icon } from '../Icon';
+import { Pressable } from '../Pressable';
+
 const MAX_QUERY_LENGTH = 100;
 
-export function SearchField({
-  query,
-  onChange,
-}: {
+interface SearchFieldProps {
+  accessibleLabel: string;
+  /** Shortened to "Search" at a large text size. */
+  placeholder: string;
   query: string;
+  autoFocus?: boolean;
+  className: string;
   onChange(query: string): void;
-}): ReactElement {
+}
+
+export function SearchField({
+  accessibleLabel,
+  placeholder,
+  query,
+  autoFocus,
+  className,
+  onChange,
+}: SearchFieldProps): ReactElement {
   return (
     <InputBox
-      aria-label={LABEL}
-      placeholder={useIsLargeText() ? 'Search' : 'Search the library'}
-      className="rounded-3xl bg-surface"
+      aria-label={accessibleLabel}
+      placeholder={useIsLargeText() ? 'Search' : placeholder}
+      className={cn('rounded-3xl', className)}
       value={query}
       maxLength={MAX_QUERY_LENGTH}
+      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -1,6 +1,5 @@
+import { isSendable, toMessageBody } from '@sorrel/api-client';
 import { expect, test } from 'vitest';
-
-import { isReplySendable, normalizeReplyBody } from '../src/domain/replyBody';
 
 test.each([
   { name: 'whitespace', draft: ' \n', expected: false },
@@ -10,10 +9,10 @@ test.each([
   { name: '4,000 letters', draft: 'a'.repeat(4_000), expected: true },
   { name: '4,001 letters', draft: 'a'.repeat(4_001), expected: false },
   { name: '4,000 emoji', draft: '🙂'.repeat(4_000), expected: true },
-])('isReplySendable returns $expected for $name', ({ draft, expected }) => {
-  expect(isReplySendable(draft)).toBe(expected);
+])('isSendable returns $expected for $name', ({ draft, expected }) => {
+  expect(isSendable(draft)).toBe(expected);
 });
 
-test('normalizeReplyBody removes NUL and lone surrogates but keeps pairs', () => {
-  expect(normalizeReplyBody(' a\0b\ud800c🙂 ')).toBe('abc🙂');
+test('toMessageBody removes NUL and lone surrogates but keeps pairs', () => {
+  expect(toMessageBody(' a\0b\ud800c🙂 ')).toBe('abc🙂');
 });
