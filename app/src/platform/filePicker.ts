@@ -8,6 +8,6 @@ export interface PickedFile {
 }
 
 export interface FilePicker {
-  /** Opens the system's file picker. Resolves to null on a cancellation. */
+  /** Opens the system's file picker. Resolves to null on a cancellation, and rejects on an error. */
   pickFile(): Promise<PickedFile | null>;
 }

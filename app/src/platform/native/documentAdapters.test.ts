@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { getDocumentAsync } from 'expo-document-picker';
 import { getLocales, type Locale } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -10,12 +10,12 @@ import { nativePrinting } from './printing';
 
 const mockFileUris = new Set<string>();
 
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
   class MockEntry {
-    static pickFileAsync = jest.fn();
     exists = true;
     uri: string;
     constructor(...parts: (string | MockEntry)[]) {
@@ -104,15 +104,21 @@ test('deleteTemporaryFiles deletes the output of an interrupted print', async ()
 });
 
 test('pickFile resolves to null on a cancellation', async () => {
-  (File.pickFileAsync as jest.Mock).mockResolvedValue({ result: null, canceled: true });
+  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: null, canceled: true });
 
   expect(await nativeFilePicker.pickFile()).toBeNull();
 });
 
+test('pickFile rejects if the picker fails', async () => {
+  jest.mocked(getDocumentAsync).mockRejectedValue(new Error('No activity found'));
+
+  await expect(nativeFilePicker.pickFile()).rejects.toThrow('No activity found');
+});
+
 test('deleteCopy deletes the copy on iOS and keeps the original on Android', async () => {
   mockFileUris.add('picked.json');
-  (File.pickFileAsync as jest.Mock).mockResolvedValue({
-    result: new File('picked.json'),
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    assets: [{ uri: 'picked.json', name: 'picked.json', lastModified: 0 }],
     canceled: false,
   });
 
