@@ -1,3 +1,5 @@
+import type { MetroConfig } from 'expo/metro-config';
+
 import withReleaseUrlCheck from './withReleaseUrlCheck';
 
 const TRANSFORM_OPTIONS = { transform: { inlineRequires: true } };
@@ -6,7 +8,7 @@ function getTransformOptions({ url, dev }: { url: string; dev: boolean }) {
   process.env.EXPO_PUBLIC_API_URL = url;
   const { transformer } = withReleaseUrlCheck({
     transformer: { getTransformOptions: async () => TRANSFORM_OPTIONS },
-  });
+  } as unknown as MetroConfig);
   return transformer!.getTransformOptions!([], { dev, hot: true, platform: 'ios' }, async () => []);
 }
 

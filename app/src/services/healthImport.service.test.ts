@@ -59,6 +59,21 @@ test('importAll reads every page', async () => {
   expect(listWeights(device)).toHaveLength(120);
 });
 
+test('importAll keeps every sample of a glucose monitor that reads every 5 minutes', async () => {
+  const startTime = Date.parse('2026-12-25T00:00Z');
+  const device = await openDevice(
+    Array.from({ length: 4032 }, (_, index) => ({
+      kind: 'glucose',
+      takenAt: new Date(startTime + index * 300_000).toISOString(),
+      value1: 100,
+    })),
+  );
+
+  await device.service.importAll();
+
+  expect(device.database.measurements.glucose.listAll()).toHaveLength(4032);
+});
+
 test('two devices that import the same sample hold it once after a merge', async () => {
   const first = await openDevice([WEIGHT]);
   const second = await openDevice([WEIGHT]);
