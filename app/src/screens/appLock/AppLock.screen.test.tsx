@@ -58,10 +58,10 @@ test.each([
   expect(getSwitch()).not.toBeChecked();
 });
 
-test('Straight away locks after a switch of one second', async () => {
+test('At once locks after a switch of one second', async () => {
   const app = await renderWithLock('authenticated');
   await openAppLockSettings();
-  await pressControl('Straight away', 'radio');
+  await pressControl('At once', 'radio');
   app.adapters.deviceLock.setResult('cancelled');
 
   await switchAppsFor(app, 1);

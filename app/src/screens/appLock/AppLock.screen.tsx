@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { useConfirm } from '@/components/feedback/DialogProvider';
 import { useRunWrite } from '@/components/feedback/useRunWrite';
+import { useShowMessage, type DialogMessage } from '@/components/feedback/useShowMessage';
 import { ChoiceChips } from '@/components/fields/ChoiceChips';
 import { Footnote } from '@/components/Footnote';
 import { Header } from '@/components/layout/Header';
@@ -21,15 +21,15 @@ import type { AppLockChangeResult } from '@/services/appLock.service';
 import { useServices } from '@/stores/useServices';
 import { useSnapshot } from '@/stores/useSnapshot';
 
-const TIMEOUT_LABEL = 'Lock when I leave Sorrel';
+const TIMEOUT_LABEL = 'How soon to lock after I leave';
 const TIMEOUT_OPTIONS = [
-  { value: 0, label: 'Straight away' },
-  { value: 1, label: 'After 1 minute' },
-  { value: 5, label: 'After 5 minutes' },
-  { value: 15, label: 'After 15 minutes' },
+  { value: 0, label: 'At once' },
+  { value: 1, label: '1 minute' },
+  { value: 5, label: '5 minutes' },
+  { value: 15, label: '15 minutes' },
 ];
 
-const PROBLEM_TEXTS: Partial<Record<AppLockChangeResult, { title: string; body: string }>> = {
+const PROBLEM_TEXTS: Partial<Record<AppLockChangeResult, DialogMessage>> = {
   failed: {
     title: 'Your phone couldn’t confirm it’s you',
     body: 'App lock hasn’t changed. Try again, or use your passcode.',
@@ -47,12 +47,12 @@ const PROBLEM_TEXTS: Partial<Record<AppLockChangeResult, { title: string; body: 
 export function AppLockScreen(): ReactElement {
   const { appLock, database } = useServices();
   const { isEnabled, timeoutMinutes } = useSnapshot(database.appLockSettings);
-  const confirm = useConfirm();
+  const showMessage = useShowMessage();
   const runWrite = useRunWrite();
 
   async function setEnabled(shouldEnable: boolean): Promise<void> {
     const problemTexts = PROBLEM_TEXTS[await appLock.setEnabled(shouldEnable)];
-    if (problemTexts) await confirm({ ...problemTexts, confirmLabel: 'OK', cancelLabel: null });
+    if (problemTexts) showMessage(problemTexts);
   }
 
   return (

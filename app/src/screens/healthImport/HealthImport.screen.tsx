@@ -56,7 +56,7 @@ export function HealthImportScreen(): ReactElement {
         />
       )}
       <OutcomeNotice outcome={outcome} hasDeniedKind={hasDeniedKind} />
-      {!settings.isEnabled && <IntroductionCard />}
+      {!settings.isEnabled && outcome !== 'denied' && <IntroductionCard />}
       {settings.isEnabled && rejectedCount > 0 && (
         <Notice
           tone="blue"
@@ -66,6 +66,13 @@ export function HealthImportScreen(): ReactElement {
       )}
       <SectionHeading>What to import</SectionHeading>
       <KindList run={run} settings={settings} />
+      {settings.isEnabled && (
+        <Button
+          label="Stop importing"
+          variant="dangerText"
+          onPress={() => runWrite(healthImport.disable)}
+        />
+      )}
       {name === 'Health Connect' && (
         <Footnote>
           For readings older than 30 days, allow Sorrel to access past data in Health Connect.
@@ -74,13 +81,6 @@ export function HealthImportScreen(): ReactElement {
       <Footnote icon={ShieldCheck}>
         {`Sorrel only reads from ${name} and never changes it. Readings you delete in Sorrel stay deleted. If you stop importing, you keep what was added.`}
       </Footnote>
-      {settings.isEnabled && (
-        <Button
-          label="Stop importing"
-          variant="dangerText"
-          onPress={() => runWrite(healthImport.disable)}
-        />
-      )}
     </Screen>
   );
 }

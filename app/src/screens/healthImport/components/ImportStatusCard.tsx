@@ -62,7 +62,7 @@ export function ImportStatusCard({
         )}
         {lastImportTime && (
           <Text variant="caption" className="text-hero-muted">
-            Last checked: {formatRelativeDay(toLocalDate(lastImportTime), today)},{' '}
+            Last checked: {formatRelativeDay(toLocalDate(lastImportTime), today)},&nbsp;
             {formatTime(toLocalTime(lastImportTime))}
           </Text>
         )}

@@ -2,20 +2,17 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { HeroCard } from '@/components/HeroCard';
 import { Icon } from '@/components/Icon';
+import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
 import { useServices } from '@/stores/useServices';
-import { useColor } from '@/theme/colors';
-import { LOBE_ANGLES, LOBE_PATH, LOGO_VIEW_BOX } from '@/theme/logoShape';
 
 const TILE_CLASS = 'size-16 items-center justify-center rounded-[20px]';
 
 export function IntroductionCard(): ReactElement {
   const { name } = useServices().healthImport.healthApp;
-  const leafColor = useColor('hero-end');
   return (
     <HeroCard className="gap-4 p-5">
       <View aria-hidden className="flex-row items-center gap-3">
@@ -24,11 +21,7 @@ export function IntroductionCard(): ReactElement {
         </View>
         <Icon icon={ArrowRight} color="hero-accent" />
         <View className={`${TILE_CLASS} bg-hero-accent`}>
-          <Svg width={40} height={40} viewBox={LOGO_VIEW_BOX}>
-            {LOBE_ANGLES.map((angle) => (
-              <Path key={angle} d={LOBE_PATH} fill={leafColor} transform={`rotate(${angle})`} />
-            ))}
-          </Svg>
+          <Logo size={40} color="hero-end" />
         </View>
       </View>
       <View className="gap-1">

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import type { ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { useServices } from '@/stores/useServices';
 import { useOpenHealthApp } from '../hooks/useOpenHealthApp';
 
 export function MissingHealthApp({ canInstall }: { canInstall: boolean }): ReactElement {
+  const navigation = useNavigation();
   const { name } = useServices().healthImport.healthApp;
   const openHealthApp = useOpenHealthApp();
 
@@ -17,8 +19,10 @@ export function MissingHealthApp({ canInstall }: { canInstall: boolean }): React
       <EmptyState
         icon={HeartOff}
         title={`${name} isn’t available on this device`}
-        body="You can still add readings in Track, or import a CSV file from Settings."
-      />
+        body="You can still add readings in Track, or bring them in from a spreadsheet or another app."
+      >
+        <Button label="Import a CSV file" onPress={() => navigation.navigate('CsvImport')} />
+      </EmptyState>
     );
   }
   return (

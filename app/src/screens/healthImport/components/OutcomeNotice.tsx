@@ -18,13 +18,22 @@ interface OutcomeNoticeProps {
   hasDeniedKind: boolean;
 }
 
-/** Says what to do about an import that failed, was refused or found nothing. */
+/** Says what to do about an import that has no selected kind, failed, was refused or found nothing. */
 export function OutcomeNotice({ outcome, hasDeniedKind }: OutcomeNoticeProps): ReactElement | null {
   const { name } = useServices().healthImport.healthApp;
   const openHealthApp = useOpenHealthApp();
   const directions = PERMISSION_DIRECTIONS[name];
   const openButton = <Button label={`Open ${name}`} isCompact onPress={openHealthApp} />;
 
+  if (outcome === 'nothingSelected') {
+    return (
+      <Notice
+        tone="blue"
+        title="Choose what to import"
+        body="Switch on at least one kind of reading below."
+      />
+    );
+  }
   if (outcome === 'failed') {
     return (
       <Notice

@@ -1,16 +1,14 @@
-import { useConfirm } from '@/components/feedback/DialogProvider';
+import { useShowMessage } from '@/components/feedback/useShowMessage';
 import { useServices } from '@/stores/useServices';
 
 export function useOpenHealthApp(): () => void {
   const { healthApp } = useServices().healthImport;
-  const confirm = useConfirm();
+  const showMessage = useShowMessage();
   return () => {
     healthApp.open().catch(() =>
-      confirm({
+      showMessage({
         title: `${healthApp.name} didn’t open`,
         body: 'Look for it in your phone’s settings or app store.',
-        confirmLabel: 'OK',
-        cancelLabel: null,
       }),
     );
   };

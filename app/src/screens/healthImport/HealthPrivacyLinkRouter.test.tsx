@@ -1,0 +1,35 @@
+import { advanceTimers, pressControl, renderApp, type TestApp } from '@dev/testing/renderApp';
+import { act, screen } from '@testing-library/react-native';
+
+function requestPrivacy({ adapters }: TestApp): void {
+  adapters.healthApp.setState({ hasPrivacyRequest: true });
+}
+
+async function returnToApp({ adapters }: TestApp): Promise<void> {
+  act(() => adapters.appLifecycle.emitForeground());
+  await advanceTimers();
+}
+
+test('a launch by the privacy policy link opens Privacy', async () => {
+  await renderApp({ arrange: requestPrivacy });
+
+  expect(screen.getByRole('heading', { name: 'Privacy' })).toBeOnTheScreen();
+});
+
+test('a return by the privacy policy link opens Privacy', async () => {
+  const app = await renderApp();
+
+  requestPrivacy(app);
+  await returnToApp(app);
+
+  expect(screen.getByRole('heading', { name: 'Privacy' })).toBeOnTheScreen();
+});
+
+test('a later return does not open Privacy again', async () => {
+  const app = await renderApp({ arrange: requestPrivacy });
+  await pressControl('Back');
+
+  await returnToApp(app);
+
+  expect(screen.queryByRole('heading', { name: 'Privacy' })).toBeNull();
+});
