@@ -11,7 +11,7 @@ from sorrel.chat.schemas import ClinicianMessageRequest, CloseRequest, PatientMe
 from sorrel.chat.sending import send_message
 from sorrel.chat.triage import close_thread, set_urgency
 from sorrel.clinicians.service import add_clinician, list_clinicians
-from sorrel.context import Context, create_context
+from sorrel.context import Context, open_context
 from sorrel.settings import Settings
 
 REPLY_DELAY = timedelta(hours=2)
@@ -19,8 +19,7 @@ REPLY_DELAY = timedelta(hours=2)
 
 async def seed_database(settings: Settings, *, has_sample_threads: bool) -> None:
     """Do nothing if the database already has a clinician."""
-    context = create_context(settings)
-    try:
+    async with open_context(settings) as context:
         if await list_clinicians(context):
             return
         await add_clinician(context, TEST_CLINICIAN)
@@ -29,8 +28,6 @@ async def seed_database(settings: Settings, *, has_sample_threads: bool) -> None
             for sample in SAMPLE_THREADS:
                 await seed_thread(context, clinician, sample)
             await sign_out(context, clinician)
-    finally:
-        await context.database.close()
 
 
 async def create_principal(context: Context, email: str) -> Principal:

@@ -4,9 +4,11 @@ from collections.abc import Callable
 
 import pytest
 
+from dev.databases import create_database_if_missing
 from sorrel.cli import create_parser, run_command
 from sorrel.context import Context
 from sorrel.settings import Settings
+from tests.conftest import create_test_settings
 from tests.support.clients import Json, Patient
 from tests.support.driver import PATIENT_EMAIL
 
@@ -92,3 +94,18 @@ def test_server_refuses_a_short_secret(monkeypatch: pytest.MonkeyPatch) -> None:
 
     with pytest.raises(SystemExit, match=r"TOKEN_SECRET: .* at least 32"):
         run_command(create_parser("sorrel").parse_args(["serve"]), Settings)
+
+
+def test_server_refuses_to_start_on_an_unmigrated_database(unused_database_url: str) -> None:
+    create_database_if_missing(unused_database_url)
+    settings = create_test_settings(unused_database_url)
+
+    with pytest.raises(SystemExit, match=r"revision none.*sorrel migrate"):
+        run_command(create_parser("sorrel").parse_args(["serve"]), lambda: settings)
+
+
+def test_server_refuses_to_start_without_postgresql(refusing_port: int) -> None:
+    settings = create_test_settings(f"postgresql://127.0.0.1:{refusing_port}/sorrel")
+
+    with pytest.raises(SystemExit, match="PostgreSQL is unavailable"):
+        run_command(create_parser("sorrel").parse_args(["serve"]), lambda: settings)

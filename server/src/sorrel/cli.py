@@ -15,9 +15,9 @@ from sorrel.app import create_app
 from sorrel.audit.service import list_entries_since
 from sorrel.clinicians import service as clinicians
 from sorrel.clinicians.schemas import ClinicianSelector, NewClinician
-from sorrel.context import Context, create_context
+from sorrel.context import Context, open_context
 from sorrel.database import DATABASE_UNAVAILABLE_ERRORS
-from sorrel.migration import migrate_database
+from sorrel.migration import SchemaMismatchError, check_schema_revision, migrate_database
 from sorrel.serving import configure_logging, create_uvicorn_server
 from sorrel.settings import Settings, describe_invalid_settings
 
@@ -83,12 +83,9 @@ async def run_data_command(context: Context, arguments: argparse.Namespace) -> S
 
 
 async def print_command_result(settings: Settings, arguments: argparse.Namespace) -> None:
-    context = create_context(settings)
-    try:
+    async with open_context(settings) as context:
         for record in await run_data_command(context, arguments):
             print(record.model_dump_json())
-    finally:
-        await context.database.close()
 
 
 def run_server(settings: Settings, host: str, port: int) -> None:
@@ -97,6 +94,17 @@ def run_server(settings: Settings, host: str, port: int) -> None:
     logger.info("Starting on %s:%d.", host, port)
     with suppress(KeyboardInterrupt):
         create_uvicorn_server(create_app(settings), host, port).run()
+
+
+def dispatch_command(settings: Settings, arguments: argparse.Namespace) -> None:
+    if arguments.command == "migrate":
+        migrate_database(settings.database_url)
+        return
+    asyncio.run(check_schema_revision(settings))
+    if arguments.command == "serve":
+        run_server(settings, arguments.host, arguments.port)
+    else:
+        asyncio.run(print_command_result(settings, arguments))
 
 
 def run_command(arguments: argparse.Namespace, load_settings: Callable[[], Settings]) -> None:
@@ -108,16 +116,11 @@ def run_command(arguments: argparse.Namespace, load_settings: Callable[[], Setti
         sys.exit(f"Invalid settings. {describe_invalid_settings(error)}")
 
     try:
-        if arguments.command == "serve":
-            run_server(settings, arguments.host, arguments.port)
-        elif arguments.command == "migrate":
-            migrate_database(settings.database_url)
-        else:
-            asyncio.run(print_command_result(settings, arguments))
+        dispatch_command(settings, arguments)
     except ValidationError as error:
         problems = [f"{item['loc'][0]}: {item['msg']}" for item in error.errors()]
         sys.exit(f"Invalid arguments. {'; '.join(problems)}")
-    except clinicians.ClinicianError as error:
+    except (clinicians.ClinicianError, SchemaMismatchError) as error:
         sys.exit(str(error))
     except DATABASE_UNAVAILABLE_ERRORS as error:
         sys.exit(f"PostgreSQL is unavailable: {str(error).splitlines()[0]}")

@@ -1,5 +1,7 @@
 """The resources that services receive."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from typing import Annotated
 
@@ -33,6 +35,16 @@ def create_context(
         mail_sender=mail_sender or SmtpMailSender(settings),
         clock=clock,
     )
+
+
+@asynccontextmanager
+async def open_context(settings: Settings) -> AsyncIterator[Context]:
+    """For a command that ends: closes the database connections afterwards."""
+    context = create_context(settings)
+    try:
+        yield context
+    finally:
+        await context.database.close()
 
 
 # Dependencies are async because FastAPI runs synchronous ones in a thread pool.

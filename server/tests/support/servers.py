@@ -4,9 +4,10 @@ import asyncio
 import os
 import socket
 import sys
-from collections.abc import AsyncIterator, Mapping
+from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
+from pathlib import Path
 from threading import Thread
 
 from fastapi import FastAPI
@@ -41,24 +42,33 @@ class ServerProcess:
 
 
 @asynccontextmanager
-async def run_server_process(
-    environment: Mapping[str, str], *options: str
-) -> AsyncIterator[ServerProcess]:
-    """Run `python -m dev`, which prints its URL first, once its socket is listening."""
+async def run_process(
+    command: Sequence[str], environment: Mapping[str, str], working_directory: Path
+) -> AsyncIterator[asyncio.subprocess.Process]:
     process = await asyncio.create_subprocess_exec(
-        *(sys.executable, "-m", "dev", "--port", "0", *options),
-        cwd=SERVER_DIRECTORY,
+        *command,
+        cwd=working_directory,
         env={**os.environ, **BYTECODE_ENVIRONMENT, **environment},
         stdout=asyncio.subprocess.PIPE,
     )
     try:
-        assert process.stdout is not None
-        first_line = await asyncio.wait_for(process.stdout.readline(), PROCESS_TIMEOUT_SECONDS)
-        yield ServerProcess(first_line.decode().split()[-1], process.pid)
+        yield process
     finally:
         if process.returncode is None:
             process.terminate()
         await process.communicate()
+
+
+@asynccontextmanager
+async def run_server_process(
+    environment: Mapping[str, str], *options: str
+) -> AsyncIterator[ServerProcess]:
+    """Run `python -m dev`, which prints its URL first, once its socket is listening."""
+    command = [sys.executable, "-m", "dev", "--port", "0", *options]
+    async with run_process(command, environment, SERVER_DIRECTORY) as process:
+        assert process.stdout is not None
+        first_line = await asyncio.wait_for(process.stdout.readline(), PROCESS_TIMEOUT_SECONDS)
+        yield ServerProcess(first_line.decode().split()[-1], process.pid)
 
 
 def reserve_refusing_port() -> socket.socket:
