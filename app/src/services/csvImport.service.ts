@@ -132,9 +132,11 @@ export function createCsvImportService({
       const alcoholIntakes = measurements.filter(
         ({ kind, value1 }) => kind === 'alcohol' && value1 > 0,
       );
+      const yieldIfDue = createTimeSlicer();
       let replacedAlcoholFreeDayCount = 0;
       for (const date of new Set(alcoholIntakes.map(({ localDate }) => localDate))) {
         if (habits.removeAlcoholFreeLogs(date).length > 0) replacedAlcoholFreeDayCount += 1;
+        await yieldIfDue();
       }
 
       // Unlike `saveMany`, a merge keeps each `updatedAt` and never overwrites a tombstone.

@@ -102,3 +102,7 @@ export function formatCount(count: number, noun: string): string {
 export function getColumnName({ header, index }: Column): string {
   return truncateCell(header) || `Column ${index + 1}`;
 }
+
+export function formatExample({ exampleText }: Column): string {
+  return truncateCell(exampleText) || 'Empty';
+}

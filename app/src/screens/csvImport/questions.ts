@@ -42,7 +42,7 @@ const UNIT_NAMES: Record<string, string> = { kg: 'Kilograms', lb: 'Pounds', st: 
 const ROLE_DESCRIPTIONS: Partial<Record<ColumnRole, string>> = {
   time: 'When the reading was taken',
   weight: 'Your own, as the scale showed it',
-  glucose: 'From a blood test, in mmol/L or mg/dL',
+  glucose: 'Blood sugar, in mmol/L or mg/dL',
   alcohol: 'UK units, not drinks or grams',
 };
 
@@ -86,7 +86,7 @@ function createPersonQuestion({ column, names }: PersonChoice): Question {
   return {
     icon: Users,
     title: 'Which readings are yours?',
-    body: `“${getColumnName(column)}” has more than one name.`,
+    body: 'The file names more than one person.',
     answers: [
       ...names.map((name) => ({ title: truncateCell(name), changes: { personName: name } })),
       { title: 'All of them', changes: { columnRoles: { [column.index]: 'ignored' } } },
@@ -155,7 +155,7 @@ export function createQuestion(ambiguity: CsvAmbiguity, formatDate: DateFormatte
       return {
         icon: Columns3,
         title: `Which column has the ${ambiguity.missingColumn === 'date' ? 'dates' : 'readings'}?`,
-        body: 'Tap a column below and choose what it holds.',
+        body: 'Tap a column to say what it holds.',
         answers: [],
       };
     case 'dateColumn':

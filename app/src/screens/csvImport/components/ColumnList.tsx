@@ -1,35 +1,25 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { ChoiceChips } from '@/components/fields/ChoiceChips';
-import { Sheet } from '@/components/layout/Sheet';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeading } from '@/components/SectionHeading';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
-import { truncateCell } from '@/domain/csvImport/cells';
 import { createRoleCorrections, type Column } from '@/domain/csvImport/columns';
 import type { ColumnRole } from '@/domain/csvImport/headers';
-import type { CsvCorrections } from '@/domain/csvImport/parseMeasurementsCsv';
+import type { CsvCorrections } from '@/domain/csvImport/layout';
 
-import { formatCount, getColumnName, ROLE_LABELS } from '../importTexts';
+import { formatCount, formatExample, getColumnName, ROLE_LABELS } from '../importTexts';
+import { ColumnRoleSheet } from './ColumnRoleSheet';
 
 /** Up to this many ignored columns are listed at once. A scale's export has about 20. */
 const MAX_EXPANDED_IGNORED_COUNT = 3;
-const ROLE_OPTIONS = Object.entries(ROLE_LABELS).map(([value, label]) => ({
-  value: value as ColumnRole,
-  label,
-}));
 
 interface ColumnListProps {
   columns: Column[];
   isInitiallyExpanded?: boolean;
   onCorrect(changes: CsvCorrections): void;
-}
-
-function formatExample({ exampleText }: Column): string {
-  return truncateCell(exampleText) || 'Empty';
 }
 
 export function ColumnList({
@@ -78,18 +68,11 @@ export function ColumnList({
         />
       )}
       {editedColumn && (
-        <Sheet
-          title={`What is in “${getColumnName(editedColumn)}”?`}
+        <ColumnRoleSheet
+          column={editedColumn}
+          onSelect={(role) => assignRole(editedColumn, role)}
           onClose={() => setEditedColumn(undefined)}
-        >
-          <Text className="text-muted">First value: {formatExample(editedColumn)}</Text>
-          <ChoiceChips
-            accessibleLabel="Column contents"
-            options={ROLE_OPTIONS}
-            value={editedColumn.role}
-            onChange={(role) => assignRole(editedColumn, role)}
-          />
-        </Sheet>
+        />
       )}
     </>
   );

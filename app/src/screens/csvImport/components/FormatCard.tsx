@@ -7,7 +7,7 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { Text } from '@/components/Text';
 import { DATE_ORDERS, type DateOrder } from '@/domain/csvImport/dateCells';
 import type { DateOrderChoice } from '@/domain/csvImport/dateOrder';
-import type { CsvCorrections, CsvLayout } from '@/domain/csvImport/parseMeasurementsCsv';
+import type { CsvCorrections, CsvLayout } from '@/domain/csvImport/layout';
 import { MEASUREMENT_QUANTITIES } from '@/domain/measurements/measurement';
 
 import { DATE_ORDER_LABELS } from '../importTexts';

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { Notice } from '@/components/Notice';
 import { SectionHeading } from '@/components/SectionHeading';
-import type { CsvCorrections } from '@/domain/csvImport/parseMeasurementsCsv';
+import type { CsvCorrections } from '@/domain/csvImport/layout';
 
 import type { Review } from '../hooks/useCsvImport';
 import { formatCount, type FailureText } from '../importTexts';

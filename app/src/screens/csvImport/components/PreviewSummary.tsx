@@ -48,7 +48,7 @@ export function PreviewSummary({ file, preview }: Review): ReactElement {
           {formatCount(newMeasurements.length, 'new reading')}
         </Text>
         <Text variant="caption" className="text-hero-foreground">
-          {details.join('\n') || 'Nothing is saved yet'}
+          {details.join('\n') || 'Check them below first'}
         </Text>
       </HeroCard>
       <KindSummaries measurements={newMeasurements} />
