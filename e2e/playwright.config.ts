@@ -55,7 +55,13 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: ['--disable-background-networking', '--disable-component-update'],
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-gpu',
+        // Chromium otherwise starts renderers for its address bar, a CPU second for each window.
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI',
+      ],
     },
   },
   webServer: [...(RUNNING_PREVIEW_URL ? [] : [previewServer]), mailServer, apiServer],
