@@ -16,7 +16,7 @@ from tests.support.servers import HOST, PROCESS_TIMEOUT_SECONDS, reserve_refusin
 from tests.support.smtp import Inbox, run_smtp_server
 from tests.support.waiting import POLL_INTERVAL_SECONDS
 
-SORREL_EXECUTABLE = Path(sys.executable).with_name("sorrel")
+SORREL_SCRIPT = Path(sys.executable).with_name("sorrel")
 # The code that the app's fake server accepts.
 PREVIEW_SIGN_IN_CODE = "123456"
 
@@ -55,7 +55,7 @@ async def http(
     }
     with reserve_refusing_port() as reserved_socket:
         port = reserved_socket.getsockname()[1]
-    command = [str(SORREL_EXECUTABLE), "serve", "--port", str(port)]
+    command = [sys.executable, str(SORREL_SCRIPT), "serve", "--port", str(port)]
     async with (
         run_process(command, environment, working_directory),
         httpx.AsyncClient(base_url=f"http://{HOST}:{port}", trust_env=False) as client,
