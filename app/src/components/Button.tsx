@@ -60,7 +60,7 @@ export function Button({
       onPress={() => onPress()}
     >
       {isLoading ? (
-        <Spinner size="sm" color={spinnerColor} />
+        <Spinner aria-hidden size="sm" color={spinnerColor} />
       ) : (
         icon && !isLargeText && <Icon icon={icon} color={color} size={18} />
       )}

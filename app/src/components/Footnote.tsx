@@ -3,6 +3,8 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/theme/useIsLargeText';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -13,11 +15,14 @@ export function Footnote({
   icon?: LucideIcon;
   children: string;
 }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row gap-2 px-1.5 py-1">
-      <View className="pt-px">
-        <Icon icon={icon} color="muted" size={18} />
-      </View>
+      {!isLargeText && (
+        <View className="pt-px">
+          <Icon icon={icon} color="muted" size={18} />
+        </View>
+      )}
       <Text variant="caption" className="flex-1">
         {children}
       </Text>

@@ -13,7 +13,8 @@ import { Text } from './Text';
 
 interface NoticeProps {
   title: string;
-  body?: string;
+  /** One paragraph, or several. */
+  body?: string | string[];
   tone?: Tone;
   icon?: LucideIcon;
   /** Compact buttons. */
@@ -22,7 +23,7 @@ interface NoticeProps {
 
 export function Notice({
   title,
-  body,
+  body = [],
   tone = 'warning',
   icon,
   children,
@@ -43,11 +44,11 @@ export function Notice({
       </View>
       <View className={cn('gap-1', !isLargeText && 'flex-1')}>
         <Text variant="label">{title}</Text>
-        {body !== undefined && (
-          <Text variant="caption" className="text-foreground">
-            {body}
+        {[body].flat().map((paragraph, index) => (
+          <Text key={index} variant="caption" className="text-foreground">
+            {paragraph}
           </Text>
-        )}
+        ))}
         {children && <View className="flex-row flex-wrap gap-2 pt-2">{children}</View>}
       </View>
     </View>

@@ -4,7 +4,12 @@ import { Text } from './Text';
 
 export function SectionHeading({ children }: { children: string }): ReactElement {
   return (
-    <Text variant="heading" role="heading" maxFontSizeMultiplier={2} className="px-1 pt-2 text-lg">
+    <Text
+      variant="heading"
+      role="heading"
+      maxFontSizeMultiplier={2}
+      className="px-1 pt-2.5 text-lg leading-snug"
+    >
       {children}
     </Text>
   );

@@ -32,7 +32,7 @@ export function useShowToast(): ShowToast {
             placement="bottom"
             className="min-h-14 flex-row items-center gap-2 bg-foreground py-1.5 pr-2 pl-5"
           >
-            <Text className="flex-1 py-1 font-medium text-background">{message}</Text>
+            <Text className="flex-1 py-1 font-medium leading-snug text-background">{message}</Text>
             {undo && (
               <Pressable
                 className="min-h-11 justify-center rounded-3xl bg-background/15 px-4"

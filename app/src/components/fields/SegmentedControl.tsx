@@ -10,6 +10,8 @@ import { Pressable } from '../Pressable';
 import { Text } from '../Text';
 import type { ChoiceOption } from './ChoiceChips';
 
+const MAX_OPTION_COUNT = 4;
+
 export interface SegmentOption<Value> extends ChoiceOption<Value> {
   /** Marks an option that needs Pro. `onChange` still fires, so that the caller can offer it. */
   isLocked?: boolean;
@@ -30,6 +32,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const isLargeText = useIsLargeText();
+  const isGrid = isLargeText && options.length === MAX_OPTION_COUNT;
   return (
     <View
       role="radiogroup"
@@ -44,7 +47,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             aria-label={option.isLocked ? `${option.label}, needs Pro` : option.label}
-            className="min-h-11 grow px-0.5 py-1"
+            className={cn('min-h-11 grow px-0.5 py-1', isGrid && 'min-w-2/5')}
             onPress={() => onChange(option.value)}
           >
             <View

@@ -5,6 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useToast } from 'heroui-native/toast';
 import X from 'lucide-react-native/icons/x';
 import {
   useCallback,
@@ -32,7 +33,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 
 interface SheetProps {
   title: string;
-  /** While true, the sheet closes only after a confirmation. */
+  /** Defined for a form only. While true, the sheet closes only after a confirmation. */
   hasUnsavedInput?: boolean;
   children: ReactNode;
   /** The parent must unmount the sheet. */
@@ -43,17 +44,13 @@ interface SheetProps {
  * A bottom sheet that is open for as long as it is mounted. Its children render in a portal, so
  * they see the app's providers but none that the parent screen adds.
  */
-export function Sheet({
-  title,
-  hasUnsavedInput = false,
-  children,
-  onClose,
-}: SheetProps): ReactElement {
+export function Sheet({ title, hasUnsavedInput, children, onClose }: SheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
   const backdropColor = useColor('backdrop');
   const { scrollViewRef, contentRef, handleLayout } = useScrollToFocusedInput();
+  const { toast } = useToast();
   useHideScreens();
 
   async function requestClose(): Promise<void> {
@@ -64,8 +61,14 @@ export function Sheet({
     return true;
   });
 
-  useEffect(() => {
+  const presentSheet = useEffectEvent(() => {
+    // A toast renders above the sheet, where it would cover a form's fields.
+    if (hasUnsavedInput !== undefined) toast.hide('all');
     modalRef.current?.present();
+  });
+
+  useEffect(() => {
+    presentSheet();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, []);

@@ -11,9 +11,13 @@ import { Notice } from '../Notice';
 import { RefillSheet } from './Refill.sheet';
 import { useFormatForecast } from './useFormatForecast';
 
-function formatTitle({ reminder, remainingQuantity }: SupplySummary): string {
-  const { title } = reminder.current.details;
-  return remainingQuantity === 0 ? `${title} has run out` : `${title} is running low`;
+function formatTitle(lowSupplies: SupplySummary[]): string {
+  const hasRunOut = lowSupplies.every(({ remainingQuantity }) => remainingQuantity === 0);
+  if (lowSupplies.length > 1) {
+    return `${lowSupplies.length} medicines ${hasRunOut ? 'have run out' : 'are running low'}`;
+  }
+  const title = lowSupplies[0]?.reminder.current.details.title;
+  return `${title} ${hasRunOut ? 'has run out' : 'is running low'}`;
 }
 
 /** One notice for all low supplies, because the medicines of one prescription run out together. */
@@ -23,7 +27,7 @@ export function LowSupplyNotice(): ReactElement {
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedSupply = supplies.find(({ reminder }) => reminder.id === selectedId);
   const lowSupplies = supplies.filter(({ isLow }) => isLow);
-  const [firstSupply] = lowSupplies;
+  const titles = lowSupplies.map(({ reminder }) => reminder.current.details.title);
   const isSingle = lowSupplies.length === 1;
 
   function formatLine(supply: SupplySummary): string {
@@ -33,21 +37,22 @@ export function LowSupplyNotice(): ReactElement {
 
   return (
     <>
-      {firstSupply && (
+      {lowSupplies.length > 0 && (
         <Notice
           icon={PillBottle}
-          title={
-            isSingle ? formatTitle(firstSupply) : `${lowSupplies.length} medicines are running low`
-          }
-          body={lowSupplies.map(formatLine).join('\n')}
+          title={formatTitle(lowSupplies)}
+          body={lowSupplies.map(formatLine)}
         >
           {lowSupplies.map(({ reminder: { id, current } }) => {
             const name = formatReminderName(current.details);
+            const { title } = current.details;
+            // "Refill Lactulose 20 ml" reads as a quantity, so the dose is shown only for equal titles.
+            const isTitleUnique = titles.indexOf(title) === titles.lastIndexOf(title);
             return (
               <Button
                 key={id}
-                label={isSingle ? 'Add a refill' : `Refill ${name}`}
-                accessibleLabel={isSingle ? `Add a refill: ${name}` : undefined}
+                label={isSingle ? 'Add a refill' : `Refill ${isTitleUnique ? title : name}`}
+                accessibleLabel={isSingle ? `Add a refill: ${name}` : `Refill ${name}`}
                 isCompact
                 onPress={() => setSelectedId(id)}
               />

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 
-import { formatReminderName } from '@/domain/reminders/reminder';
 import type { Supply } from '@/domain/reminders/supply';
 import { getRefillFormValues, refillFormSchema } from '@/domain/reminders/supplyForm';
 import { formatRemainder, formatSupplyQuantity } from '@/domain/reminders/supplyText';
@@ -12,6 +12,7 @@ import { Button } from '../Button';
 import { TextField } from '../fields/TextField';
 import { Sheet } from '../layout/Sheet';
 import { Text } from '../Text';
+import { formatDoseName } from './formatDoseName';
 import { SupplyUnitLabel } from './SupplyUnitLabel';
 import { useSaveSupplyChange } from './useSaveSupplyChange';
 
@@ -37,9 +38,10 @@ export function RefillSheet({ supply, onClose }: RefillSheetProps): ReactElement
 
   return (
     <Sheet title="Add a refill" hasUnsavedInput={formState.isDirty} onClose={onClose}>
-      <Text className="text-muted">
-        {`${formatReminderName(reminder.current.details)} · ${formatRemainder(supply)}`}
-      </Text>
+      <View>
+        <Text variant="label">{formatDoseName(reminder.current.details)}</Text>
+        <Text variant="caption">{formatRemainder(supply)}</Text>
+      </View>
       {isOverdrawn && (
         <Text>You’ve taken doses since your count reached 0, so count what you have now.</Text>
       )}

@@ -27,20 +27,20 @@ export function TimeZoneNotice(): ReactElement | null {
   const nextDose = findNextMedicationDose(records, now) ?? listReminders(records, now)[0]?.nextDose;
   if (!nextDose) return null;
 
-  const lines = [
+  const paragraphs = [
     'Reminders now follow the local time.',
     `Next: ${nextDose.version.details.title} · ${formatDayAndTime(nextDose)}`,
   ];
   // Travel eastward can skip a dose's time, so that it is missed without a notification.
   const missedCount = listTodayDoses(records, now).filter(isMissedMedication).length;
   if (missedCount > 0) {
-    lines.push(
-      `Today has ${formatCount(missedCount, 'dose')} not marked as taken. Check the leaflet or ask a pharmacist what to do.`,
+    paragraphs.push(
+      `Today’s list has ${formatCount(missedCount, 'missed dose')}. Check the leaflet or ask a pharmacist what to do.`,
     );
   }
 
   return (
-    <Notice icon={Globe} tone="blue" title="Your time zone has changed" body={lines.join('\n')}>
+    <Notice icon={Globe} tone="blue" title="Your time zone has changed" body={paragraphs}>
       <Button label="Got it" isCompact onPress={() => runWrite(timeZoneNotice.dismiss)} />
     </Notice>
   );

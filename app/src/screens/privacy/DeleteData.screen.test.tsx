@@ -99,7 +99,7 @@ test('a sign-in after a refused deletion leads to a new confirmation', async () 
 
   await pressControl('Delete everything');
 
-  expect(screen.getByText(/account of grace@example.com, will be gone/)).toBeOnTheScreen();
+  expect(screen.getByText(/gone for good, with the account grace@example.com/)).toBeOnTheScreen();
 });
 
 test('a failed erase of a signed-out phone shows a message', async () => {

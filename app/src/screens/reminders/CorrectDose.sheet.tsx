@@ -5,12 +5,13 @@ import { Button } from '@/components/Button';
 import { Footnote } from '@/components/Footnote';
 import { Sheet } from '@/components/layout/Sheet';
 import { ListRow } from '@/components/ListRow';
-import { DoseStatusChip, getStatusAppearance } from '@/components/reminders/DoseStatusChip';
+import { getStatusAppearance } from '@/components/reminders/DoseStatusChip';
+import { formatDoseName } from '@/components/reminders/formatDoseName';
 import { useDoseActions } from '@/components/reminders/useDoseActions';
 import { useFormatDayAndTime } from '@/components/reminders/useFormatDayAndTime';
+import { StatusChip } from '@/components/StatusChip';
 import { toLocalDate, toLocalTime } from '@/domain/dates/localDate';
 import { isMissedMedication, type Dose, type DoseOutcome } from '@/domain/reminders/dose';
-import { formatReminderName } from '@/domain/reminders/reminder';
 import { useServices } from '@/stores/useServices';
 
 import { REMINDER_APPEARANCES } from './reminderAppearance';
@@ -49,13 +50,13 @@ export function CorrectDoseSheet({
   }
 
   return (
-    <Sheet title={formatReminderName(version.details)} onClose={onClose}>
+    <Sheet title={formatDoseName(version.details)} onClose={onClose}>
       <ListRow
         icon={icon}
         tone={tone}
         title={formatDayAndTime(dose)}
         description={recordedText}
-        trailing={<DoseStatusChip dose={dose} />}
+        trailing={<StatusChip {...getStatusAppearance(dose)} />}
       />
       <View className="gap-2">
         {OUTCOMES.filter((outcome) => outcome !== status).map((outcome) => {

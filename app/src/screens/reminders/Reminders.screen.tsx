@@ -64,9 +64,10 @@ export function RemindersScreen(): ReactElement {
       <LowSupplyNotice />
       {reminders.length > 0 ? (
         <>
-          <ReminderList reminders={reminders} />
+          <ReminderList reminders={reminders.filter(({ state }) => state === 'active')} />
           <Button {...addButtonProps} variant="secondary" />
           <SupplyList />
+          <ReminderList reminders={reminders.filter(({ state }) => state !== 'active')} />
         </>
       ) : (
         <FirstReminderPrompt>
@@ -87,7 +88,7 @@ export function RemindersScreen(): ReactElement {
           icon={Bell}
           tone="pink"
           title="Notifications"
-          description="How your reminders appear"
+          description="Choose what they show"
           onPress={() => navigation.navigate('NotificationSettings')}
         />
       </ListGroup>

@@ -65,7 +65,7 @@ export function SupplyScreen({ route }: StaticScreenProps<{ reminderId: string }
             <ListRow
               icon={ListChecks}
               tone="blue"
-              title="Recount or change amount"
+              title="Recount your supply"
               description={`${formatSupplyQuantity(supply.amountPerDose, supply.unit)} per dose`}
               onPress={() => setOpenSheet('count')}
             />

@@ -75,7 +75,7 @@ export function SettingsScreen(): ReactElement {
           icon={Bell}
           tone="pink"
           title="Notifications"
-          description="How your reminders appear"
+          description="Choose what they show"
           onPress={() => navigation.navigate('NotificationSettings')}
         />
       </ListGroup>

@@ -11,11 +11,10 @@ import { Separator } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Pressable } from '@/components/Pressable';
 import { DoseStatusChip, formatDoseStatus } from '@/components/reminders/DoseStatusChip';
+import { formatDoseName } from '@/components/reminders/formatDoseName';
 import { useFormatDayAndTime } from '@/components/reminders/useFormatDayAndTime';
 import type { Dose } from '@/domain/reminders/dose';
 import { useServices } from '@/stores/useServices';
-
-import { formatDoseName } from './formatDoseName';
 
 function DoseCheckbox({ dose }: { dose: Dose }): ReactElement {
   const { dateFormatter, haptics, reminders } = useServices();

@@ -111,7 +111,7 @@ export function AdherenceCalendar({
         onSelectDay={onSelectDate}
       />
       <Separator />
-      <View aria-hidden className="flex-row flex-wrap justify-center gap-x-3 gap-y-1">
+      <View aria-hidden className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">
         {legendItems.map(({ label, icon, tone }) => (
           <View key={label} className="flex-row items-center gap-1">
             <Icon icon={icon} color={tone} size={14} />

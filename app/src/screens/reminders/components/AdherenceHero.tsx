@@ -26,9 +26,9 @@ export function AdherenceHero(): ReactElement {
       aria-label={`Adherence log. Last 7 days: ${formatPercentage(week)}. Last 30 days: ${formatPercentage(month)}`}
       onPress={() => navigation.navigate('AdherenceLog')}
     >
-      <HeroCard className="flex-row items-center gap-4">
+      <HeroCard className="flex-row items-center gap-3.5">
         {!isLargeText && (
-          <ProgressRing progress={(week.percentage ?? 0) / 100} color="hero-accent" size={88}>
+          <ProgressRing progress={(week.percentage ?? 0) / 100} color="hero-accent">
             {hasWeekDoses ? (
               <Text variant="heading" className="text-hero-foreground">
                 {formatPercentage(week)}

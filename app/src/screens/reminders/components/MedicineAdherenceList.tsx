@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { FieldRow } from '@/components/fields/FieldRow';
 import { ListGroup } from '@/components/ListGroup';
+import { formatDoseName } from '@/components/reminders/formatDoseName';
 import { SectionHeading } from '@/components/SectionHeading';
 import { Text } from '@/components/Text';
-import { formatReminderName } from '@/domain/reminders/reminder';
 import { formatPercentage } from '@/domain/reminders/reminderText';
 
 import { useRecentAdherence } from '../hooks/useRecentAdherence';
@@ -45,7 +45,7 @@ export function MedicineAdherenceList(): ReactElement | null {
           const week = weekMedicines.find((medicine) => medicine.reminderId === reminderId);
           return (
             <View key={reminderId} accessible className="gap-1.5 pt-3 pb-4">
-              <Text variant="label">{formatReminderName(details)}</Text>
+              <Text variant="label">{formatDoseName(details)}</Text>
               <FieldRow>
                 <PeriodBar dayCount={7} percentage={week?.percentage ?? null} />
                 <PeriodBar dayCount={30} percentage={percentage} />

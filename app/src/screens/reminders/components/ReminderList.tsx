@@ -2,9 +2,9 @@ import { Fragment, useState, type ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { formatDoseName } from '@/components/reminders/formatDoseName';
 import { useFormatDayAndTime } from '@/components/reminders/useFormatDayAndTime';
 import { SectionHeading } from '@/components/SectionHeading';
-import { formatReminderName } from '@/domain/reminders/reminder';
 import type { ReminderSummary } from '@/domain/reminders/reminderQueries';
 import { formatRepetition, formatRetainedAmount } from '@/domain/reminders/reminderText';
 import { useServices } from '@/stores/useServices';
@@ -43,7 +43,7 @@ function ReminderRow({
     <ListRow
       icon={icon}
       tone={state === 'active' ? tone : 'muted'}
-      title={formatReminderName(details)}
+      title={formatDoseName(details)}
       description={formatDescription()}
       onPress={onPress}
     />

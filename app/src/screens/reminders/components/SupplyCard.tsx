@@ -6,10 +6,10 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { IconBadge } from '@/components/IconBadge';
+import { formatDoseName } from '@/components/reminders/formatDoseName';
 import { useFormatForecast } from '@/components/reminders/useFormatForecast';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
-import { formatReminderName } from '@/domain/reminders/reminder';
 import type { SupplySummary } from '@/domain/reminders/supplyForecast';
 import { formatRemainder, SUPPLY_UNIT_NAMES } from '@/domain/reminders/supplyText';
 
@@ -22,7 +22,7 @@ export function SupplyCard({ supply }: { supply: SupplySummary }): ReactElement 
     <Card className="items-center gap-3 py-6">
       <IconBadge icon={PillBottle} tone="pink" />
       <Text variant="heading" className="text-center">
-        {formatReminderName(reminder.current.details)}
+        {formatDoseName(reminder.current.details)}
       </Text>
       <View accessible aria-label={formatRemainder(supply)} className="items-center">
         <Text variant="display">{remainingQuantity}</Text>

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { formatDoseName } from '@/components/reminders/formatDoseName';
 import { useFormatForecast } from '@/components/reminders/useFormatForecast';
 import { SectionHeading } from '@/components/SectionHeading';
-import { formatReminderName } from '@/domain/reminders/reminder';
 import { formatRemainder } from '@/domain/reminders/supplyText';
 import { useSupplySummaries } from '@/stores/useSupplySummaries';
 
@@ -26,7 +26,7 @@ export function SupplyList(): ReactElement | null {
             key={supply.reminder.id}
             icon={PillBottle}
             tone={supply.isLow ? 'warning' : 'pink'}
-            title={formatReminderName(supply.reminder.current.details)}
+            title={formatDoseName(supply.reminder.current.details)}
             description={`${formatRemainder(supply)} · ${formatForecast(supply)}`}
             onPress={() => navigation.navigate('Supply', { reminderId: supply.reminder.id })}
           />

@@ -5,6 +5,7 @@ import { useRunWrite } from '@/components/feedback/useRunWrite';
 import { useShowToast } from '@/components/feedback/useShowToast';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
+import { formatDoseName } from '@/components/reminders/formatDoseName';
 import { useDoseActions } from '@/components/reminders/useDoseActions';
 import type { ActionLog } from '@/domain/habits/actionLog';
 import { isDoseActionLog } from '@/domain/reminders/adherenceEvent';
@@ -12,8 +13,6 @@ import { findLoggedDetails } from '@/domain/reminders/doseQueries';
 import { useReminderRecords } from '@/stores/useReminderRecords';
 import { useServices } from '@/stores/useServices';
 import { ACTION_APPEARANCES } from '@/theme/actionAppearance';
-
-import { formatDoseName } from '../formatDoseName';
 
 interface ActionLogRowProps {
   log: ActionLog;

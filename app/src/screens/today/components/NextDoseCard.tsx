@@ -7,6 +7,7 @@ import { useConfirm } from '@/components/feedback/DialogProvider';
 import { useSinglePress } from '@/components/feedback/useSinglePress';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { formatDoseName } from '@/components/reminders/formatDoseName';
 import { useDoseActions } from '@/components/reminders/useDoseActions';
 import { useFormatDayAndTime } from '@/components/reminders/useFormatDayAndTime';
 import { Text } from '@/components/Text';
@@ -18,8 +19,6 @@ import { useNow } from '@/stores/clock';
 import { useReminderRecords } from '@/stores/useReminderRecords';
 import { useServices } from '@/stores/useServices';
 import { ACTION_APPEARANCES } from '@/theme/actionAppearance';
-
-import { formatDoseName } from '../formatDoseName';
 
 const { icon, tone } = ACTION_APPEARANCES.medication;
 
