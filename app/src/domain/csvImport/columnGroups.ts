@@ -15,7 +15,7 @@ export function isDateCandidate({ role, header, exampleText, isCorrected }: Colu
   );
 }
 
-function isCompleteTable(columns: Column[]): boolean {
+function canBeTable(columns: Column[]): boolean {
   return columns.some(isDateCandidate) && columns.some(isReadingColumn);
 }
 
@@ -42,21 +42,24 @@ function splitAtEmptyColumns(columns: Column[]): Column[][] {
     if (!isEmptyColumn(column)) return false;
     const endIndex = remainingColumns.findIndex((next, index) => index > 0 && isEmptyColumn(next));
     const nextBlock = remainingColumns.slice(1, endIndex === -1 ? undefined : endIndex);
-    return (
-      nextBlock.some(isDateCandidate) && isCompleteTable(group) && isCompleteTable(remainingColumns)
-    );
+    return nextBlock.some(isDateCandidate) && canBeTable(group) && canBeTable(remainingColumns);
   });
+}
+
+function getPart(column: Column): ColumnRole | 'reading' {
+  return isReadingColumn(column) ? 'reading' : column.role;
+}
+
+function hasDateAndReading(columns: Column[]): boolean {
+  return findColumn(columns, 'date') !== undefined && columns.some(isReadingColumn);
 }
 
 /** Tables that touch each start as the first one does: with a date, a time or a reading. */
 function splitTouchingTables(columns: Column[]): Column[][] {
-  const getPart = (column: Column) => (isReadingColumn(column) ? 'reading' : column.role);
   const parts = columns.map(getPart).filter((part) => ['date', 'time', 'reading'].includes(part));
   // With readings on both sides of the dates, the order of the columns doesn't determine the tables.
   if (parts[0] === 'reading' && parts.at(-1) === 'reading') return [columns];
 
-  const hasDateAndReading = (group: Column[]) =>
-    findColumn(group, 'date') !== undefined && group.some(isReadingColumn);
   return splitColumns(
     columns,
     (column, group, remainingColumns) =>

@@ -33,6 +33,10 @@ export function isReadingColumn({ role }: Column): boolean {
   return role === 'value' || ROLE_KINDS[role] !== undefined;
 }
 
+function hasHeaderRole(headers: string[], role: ColumnRole): boolean {
+  return headers.some((header) => parseHeader(header).role === role);
+}
+
 function isRemainingPounds(column: Column, previousColumns: Column[], table: Table): boolean {
   return (
     column.unitId === 'lb' &&
@@ -64,21 +68,20 @@ function detectRole(column: Column, previousColumns: Column[], table: Table): De
   if ((role === 'time' || DAY_HEADER_PATTERN.test(header)) && isDateCell(exampleText))
     return { role: parseTime(exampleText) ? 'time' : 'date' };
 
-  const hasSystolic = findColumn(previousColumns, 'systolic') !== undefined;
-  const hasLaterDiastolic = () =>
-    table.headers.slice(index + 1).some((text) => parseHeader(text).role === 'diastolic');
-  if (DAY_HEADER_PATTERN.test(header) && (role === 'date' || (!hasSystolic && hasLaterDiastolic())))
-    return { role: 'ignored' };
+  if (DAY_HEADER_PATTERN.test(header)) {
+    // "Dia" is also Spanish and Portuguese for a day, which precedes the readings.
+    const isDay =
+      role === 'date' ||
+      (!findColumn(previousColumns, 'systolic') &&
+        hasHeaderRole(table.headers.slice(index + 1), 'diastolic'));
+    if (isDay) return { role: 'ignored' };
+  }
 
   // Numbers under "Units" can be alcohol or insulin.
   if (role === 'unit' && /^\d/.test(exampleText)) return { role: 'alcohol', isVague: true };
   // Under an unknown header, 7:30 can be a time of day or a duration.
   const isTime = exampleText.includes(':') && parseTime(exampleText) !== null;
-  if (
-    role === 'ignored' &&
-    isTime &&
-    !table.headers.some((text) => parseHeader(text).role === 'time')
-  )
+  if (role === 'ignored' && isTime && !hasHeaderRole(table.headers, 'time'))
     return { role: 'time', isVague: true };
 
   if (SINGLE_COLUMN_ROLES.includes(role) && findColumn(previousColumns, role))

@@ -19,13 +19,13 @@ function hasSameTime(row: Row, columns: Column[], order: DateOrder): boolean {
   return dates.size === 1 && minutes.size <= 1;
 }
 
-/** Returns the first row after which no date order makes `columns` agree. */
+/** Returns the first row at which no single date order has made `columns` agree so far. */
 function findDisagreeingRow(rows: Row[], columns: Column[]): Steps<Row | undefined> {
   let orders: DateOrder[] = [...DATE_ORDERS];
   return findInSteps(rows, (row) => {
-    const hasDate = (order: DateOrder) =>
-      columns.some(({ index }) => parseDateCell(getCell(row, index), order));
-    const validOrders = orders.filter(hasDate);
+    const validOrders = orders.filter((order) =>
+      columns.some(({ index }) => parseDateCell(getCell(row, index), order)),
+    );
     if (validOrders.length > 0)
       orders = validOrders.filter((order) => hasSameTime(row, columns, order));
     return orders.length === 0;

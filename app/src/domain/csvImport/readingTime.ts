@@ -8,7 +8,14 @@ import {
 import { getCell, quoteCell, type Row } from './cells';
 import { parseDateCell, type DateCell, type DateOrder } from './dateCells';
 import type { ReadingSource } from './readingSources';
-import { applyDayPeriod, parseDayPeriod, parseTime, parseUtcOffset, UTC } from './timeCells';
+import {
+  applyDayPeriod,
+  isInDayPeriod,
+  parseDayPeriod,
+  parseTime,
+  parseUtcOffset,
+  UTC,
+} from './timeCells';
 
 /** Midnight has passed on every date up to today, so a row without a time is never in the future. */
 const DEFAULT_TIME = '00:00';
@@ -75,9 +82,15 @@ export function parseReadingTime(
     return { reason: `${quoteCell(timeText)} isn’t a time that Sorrel can read.` };
 
   const dayPeriod = rowPeriod ?? timeColumn?.dayPeriod ?? column.dayPeriod;
-  const writtenTime = separateTime ?? dateCell.time;
+  // A form's timestamp of 08:00 is not the time of its "Evening" reading.
+  const isOtherTime =
+    dateCell.time && column.dayPeriod && !isInDayPeriod(dateCell.time.hour, column.dayPeriod);
+  const writtenTime = separateTime ?? (isOtherTime ? undefined : dateCell.time);
   if (!writtenTime)
-    return { time: createReadingTime(dateCell), timeLabel: periodText || dayPeriod };
+    return {
+      time: createReadingTime({ date: getCalendarDate(dateCell) }),
+      timeLabel: periodText || dayPeriod,
+    };
   if (periodText !== '' && !rowPeriod && !parseTime(periodText) && !writtenTime.isExact)
     return { reason: `${quoteCell(periodText)} doesn’t say whether the time is AM or PM.` };
 

@@ -148,10 +148,11 @@ describe('time zones and parts of the day', () => {
     });
   });
 
-  test('an evening reading without its own time keeps "Evening" as its note', () => {
-    expect(
-      parseCsv('Date,Time,Morning BP,Evening BP\n2026-01-10,7:00,120/80,130/85'),
-    ).toMatchObject({
+  test.each([
+    'Date,Time,Morning BP,Evening BP\n2026-01-10,7:00,120/80,130/85',
+    'Timestamp,Morning BP,Evening BP\n2026-01-10 7:00,120/80,130/85',
+  ])('the evening reading gets no time, and "Evening" as its note, in %j', (text) => {
+    expect(parseCsv(text)).toMatchObject({
       measurements: [
         { localTime: '07:00', note: null },
         { localTime: '00:00', note: 'Evening' },

@@ -44,12 +44,16 @@ export function parseDayPeriod(text: string): DayPeriod | undefined {
   return DAY_PERIODS.find((period) => period.toLowerCase() === name);
 }
 
+export function isInDayPeriod(hour: number, period: DayPeriod): boolean {
+  const [firstHour, lastHour] = HOUR_RANGES[period];
+  return hour >= firstHour && hour <= lastHour;
+}
+
 /** Returns null if `period` does not determine the hour, as for 12:15 under "AM". */
 export function applyDayPeriod(time: ClockTime, period: DayPeriod | undefined): ClockTime | null {
   if (time.isExact || !period) return time;
-  const [firstHour, lastHour] = HOUR_RANGES[period];
-  const hour = [time.hour % 12, (time.hour % 12) + 12].find(
-    (candidate) => candidate >= firstHour && candidate <= lastHour,
+  const hour = [time.hour % 12, (time.hour % 12) + 12].find((candidate) =>
+    isInDayPeriod(candidate, period),
   );
   return hour === undefined ? null : { ...time, hour, isExact: true };
 }
