@@ -18,7 +18,7 @@ import {
   createMeasurementRecordSet,
   getMeasurementCollectionName,
 } from '@/storage/measurementRecordSet';
-import type { ProgressOptions } from '@/storage/recordSetStore';
+import { splitProgress, type ProgressOptions } from '@/storage/progress';
 import { createTimeSlicer } from '@/storage/timeSlicer';
 
 import type { HabitService } from './habit.service';
@@ -124,10 +124,12 @@ export function createCsvImportService({
       return { layout, newMeasurements, duplicateCount, rejectedRows };
     },
 
-    async saveMeasurements(measurements, { onProgress } = {}) {
-      const recordSet = await database.records.parse(createMeasurementRecordSet(measurements), {
-        onProgress: (fraction) => onProgress?.(fraction / 2),
-      });
+    async saveMeasurements(measurements, options) {
+      const [validation, merging] = splitProgress(options);
+      const recordSet = await database.records.parse(
+        createMeasurementRecordSet(measurements),
+        validation,
+      );
 
       const alcoholIntakes = measurements.filter(
         ({ kind, value1 }) => kind === 'alcohol' && value1 > 0,
@@ -140,9 +142,7 @@ export function createCsvImportService({
       }
 
       // Unlike `saveMany`, a merge keeps each `updatedAt` and never overwrites a tombstone.
-      const { addedCount } = await database.records.merge(recordSet, {
-        onProgress: (fraction) => onProgress?.((1 + fraction) / 2),
-      });
+      const { addedCount } = await database.records.merge(recordSet, merging);
       return { addedCount, replacedAlcoholFreeDayCount };
     },
   };

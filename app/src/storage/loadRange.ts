@@ -1,6 +1,6 @@
 import { listRangeMonths, type DateRange, type LocalMonth } from '@/domain/dates/localDate';
 
-import type { ProgressOptions } from './recordSetStore';
+import type { ProgressOptions } from './progress';
 import { createTimeSlicer } from './timeSlicer';
 
 export interface MonthReader {

@@ -11,6 +11,7 @@ import {
 } from '@/domain/records/recordSet';
 
 import { STORE_FORMAT_VERSION } from './encryptedStore';
+import type { ProgressOptions } from './progress';
 import type { StorageContext } from './storageContext';
 import type { MergeCounts, SyncedTable } from './syncedTable';
 import { createStoreTimeSlicer, createTimeSlicer } from './timeSlicer';
@@ -19,11 +20,6 @@ const versionSchema = z.object({ formatVersion: z.int().positive() });
 const collectionsSchema = z.object({
   collections: z.record(z.string(), z.record(z.string(), z.array(z.unknown()))),
 });
-
-export interface ProgressOptions {
-  /** Receives the completed fraction, from 0 to 1. */
-  onProgress?(fraction: number): void;
-}
 
 export interface MergeOptions extends ProgressOptions {
   /** Takes the incoming profile even if this device's is newer, as it is after onboarding. */

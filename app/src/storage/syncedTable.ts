@@ -46,7 +46,7 @@ interface SyncedTableOptions<T extends SyncedRecord> {
   onChange(): void;
 }
 
-export function sumCounts({ addedCount, updatedCount, deletedCount }: MergeCounts): number {
+function sumCounts({ addedCount, updatedCount, deletedCount }: MergeCounts): number {
   return addedCount + updatedCount + deletedCount;
 }
 

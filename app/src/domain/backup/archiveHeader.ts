@@ -4,7 +4,7 @@ import { BackupError } from './backupError';
 import { concatenateBytes, decodeHex, encodeHex } from './bytes';
 
 /** Increment on any change to the header, the cipher or the payload's framing. */
-export const ARCHIVE_FORMAT_VERSION = 1;
+const ARCHIVE_FORMAT_VERSION = 1;
 
 export const SALT_LENGTH = 16;
 export const KEY_CHECK_LENGTH = 16;
@@ -27,7 +27,7 @@ const OFFSETS = {
 export const HEADER_LENGTH = 56;
 
 /** The limits keep a forged header from exhausting memory (at most 128 MiB) or time. */
-export const scryptParametersSchema = z.object({
+const scryptParametersSchema = z.object({
   /** N is 2 to this power. */
   costExponent: z.int().min(15).max(17),
   /** r */

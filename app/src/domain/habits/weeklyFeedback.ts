@@ -31,7 +31,7 @@ export function getComparedWeeks(today: LocalDate, firstWeekday: number): Compar
   };
 }
 
-export function countLoggedDays(
+function countLoggedDays(
   logs: readonly LogSummary[],
   actionTypeId: ActionTypeId,
   range: DateRange,

@@ -9,7 +9,7 @@ import { BackupError } from '@/domain/backup/backupError';
 import { concatenateBytes, decodeHex } from '@/domain/backup/bytes';
 import type { RecordSet } from '@/domain/records/recordSet';
 import type { Cipher } from '@/platform/cipher';
-import type { ProgressOptions } from '@/storage/recordSetStore';
+import type { ProgressOptions } from '@/storage/progress';
 
 import type { ArchiveAdapters, ArchiveKey } from './archiveKey';
 import { decodePayload, encodePayload } from './archivePayload';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { concatenateBytes } from '@/domain/backup/bytes';
 import type { RecordSet } from '@/domain/records/recordSet';
-import type { ProgressOptions } from '@/storage/recordSetStore';
+import type { ProgressOptions } from '@/storage/progress';
 import { createTimeSlicer } from '@/storage/timeSlicer';
 
 // The payload is gzipped JSON Lines: the format version, then one line per partition. No step

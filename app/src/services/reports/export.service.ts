@@ -12,7 +12,7 @@ import { formatExportFile } from '@/domain/export/exportFile';
 import { compareByTakenAt } from '@/domain/measurements/measurement';
 import { EMPTY_PROFILE, PROFILE_ID } from '@/domain/profile/profile';
 import { compareIsoStrings } from '@/domain/records/record';
-import type { ProgressOptions } from '@/storage/recordSetStore';
+import type { ProgressOptions } from '@/storage/progress';
 import { createStoreTimeSlicer } from '@/storage/timeSlicer';
 
 import type { ReportDependencies } from './reportDependencies';

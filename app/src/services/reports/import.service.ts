@@ -10,7 +10,7 @@ import { PROFILE_ID, profileSchema, type Profile } from '@/domain/profile/profil
 import { RecordSetError, type RecordSet } from '@/domain/records/recordSet';
 import { findFirstRecordDate } from '@/domain/reports/reportRecords';
 import type { PickedFile } from '@/platform/filePicker';
-import type { ProgressOptions } from '@/storage/recordSetStore';
+import { splitProgress, type ProgressOptions } from '@/storage/progress';
 import type { MergeCounts } from '@/storage/syncedTable';
 import { createTimeSlicer } from '@/storage/timeSlicer';
 
@@ -81,18 +81,16 @@ export function createImportService({
   }
 
   return {
-    async pickExport({ onProgress } = {}) {
+    async pickExport(options) {
       const pickedFile = await filePicker.pickFile();
       if (!pickedFile) return null;
+      const [parsing, validation] = splitProgress(options);
       const yieldIfDue = createTimeSlicer();
       const file = await parseExportFile(await readPickedFile(pickedFile), (fraction) => {
-        onProgress?.(fraction / 2);
+        parsing.onProgress?.(fraction);
         return yieldIfDue();
       });
-      const records = await parseRecords(file.records, {
-        onProgress: (fraction) => onProgress?.((1 + fraction) / 2),
-      });
-      return { ...file, records };
+      return { ...file, records: await parseRecords(file.records, validation) };
     },
 
     async mergeExport({ records, visitDetails }, options) {

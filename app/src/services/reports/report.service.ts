@@ -9,7 +9,7 @@ import {
   readInterval,
   type ReportInterval,
 } from '@/domain/reports/reportRecords';
-import type { ProgressOptions } from '@/storage/recordSetStore';
+import type { ProgressOptions } from '@/storage/progress';
 import { createTimeSlicer } from '@/storage/timeSlicer';
 
 import type { ReportDependencies } from './reportDependencies';

@@ -6,7 +6,7 @@ import { toLocalDate } from '@/domain/dates/localDate';
 import { ImportError } from '@/domain/export/exportFile';
 import { countRecords } from '@/domain/records/recordSet';
 import { formatCount } from '@/domain/text/formatCount';
-import type { ProgressOptions } from '@/storage/recordSetStore';
+import type { ProgressOptions } from '@/storage/progress';
 import type { MergeCounts } from '@/storage/syncedTable';
 import { useServices } from '@/stores/useServices';
 
