@@ -15,7 +15,7 @@ from sorrel.chat.projections import (
     THREADS,
     ThreadSnapshot,
     build_message,
-    load_snapshot,
+    build_queue_thread,
 )
 from sorrel.chat.schemas import (
     HistoryQuery,
@@ -26,6 +26,7 @@ from sorrel.chat.schemas import (
     Thread,
     ThreadHistory,
 )
+from sorrel.chat.thread_lookup import load_snapshot
 from sorrel.context import Context
 from sorrel.keyring import Keyring
 
@@ -113,7 +114,7 @@ async def list_patient_threads(context: Context, patient_id: UUID) -> list[Queue
                 THREADS.c.last_sequence
             )
         )
-    return [QueueThread.model_validate(row) for row in result.mappings()]
+    return [build_queue_thread(row) for row in result.mappings()]
 
 
 async def list_patient_messages(context: Context, patient_id: UUID) -> list[Message]:

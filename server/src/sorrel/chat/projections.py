@@ -1,18 +1,17 @@
 """Selection of threads and messages together with the names that the API shows."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import FromClause, RowMapping, Select, select
-from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
 from sorrel.accounts.models import Account
 from sorrel.chat.models import ChatMessage, ChatThread
 from sorrel.chat.schemas import Message, QueueThread, Thread
-from sorrel.errors import ApiError, ErrorCode
 from sorrel.keyring import Keyring
 
 THREADS = select(ChatThread).subquery("thread")
@@ -52,7 +51,12 @@ def select_thread_details(threads: FromClause) -> Select[*tuple[Any, ...]]:
 SELECT_THREADS = select_thread_details(THREADS)
 
 
-def build_snapshot(row: RowMapping) -> ThreadSnapshot:
+def build_queue_thread(row: RowMapping) -> QueueThread:
+    # Pydantic looks up each field's alias first, and a miss in a RowMapping raises an exception.
+    return QueueThread.model_validate(dict(row))
+
+
+def build_snapshot(row: Mapping[Any, Any]) -> ThreadSnapshot:
     values = dict(row)
     return ThreadSnapshot(
         patient_id=values["patient_id"],
@@ -61,22 +65,6 @@ def build_snapshot(row: RowMapping) -> ThreadSnapshot:
     )
 
 
-async def load_snapshot(connection: AsyncConnection, thread_id: UUID) -> ThreadSnapshot:
-    result = await connection.execute(SELECT_THREADS.where(THREADS.c.id == thread_id))
-    row = result.mappings().first()
-    if row is None:
-        raise build_thread_not_found_error()
-    return build_snapshot(row)
-
-
 def build_message(keyring: Keyring, row: RowMapping) -> Message:
     body = keyring.decrypt_body(row["id"], row["encrypted_body"])
     return Message.model_validate({**row, "body": body})
-
-
-def build_thread_not_found_error() -> ApiError:
-    return ApiError(ErrorCode.NOT_FOUND, "No thread has this threadId.")
-
-
-def build_thread_closed_error() -> ApiError:
-    return ApiError(ErrorCode.THREAD_CLOSED, "The thread is closed.")

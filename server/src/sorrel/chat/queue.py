@@ -8,8 +8,8 @@ from uuid import UUID
 from sqlalchemy import RowMapping, func, select, tuple_
 
 from sorrel.chat.models import ThreadStatus
-from sorrel.chat.projections import SELECT_THREADS, THREADS
-from sorrel.chat.schemas import MAX_QUEUE_COUNT, QueueCounts, QueuePage, QueueQuery, QueueThread
+from sorrel.chat.projections import SELECT_THREADS, THREADS, build_queue_thread
+from sorrel.chat.schemas import MAX_QUEUE_COUNT, QueueCounts, QueuePage, QueueQuery
 from sorrel.context import Context
 
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
@@ -59,7 +59,7 @@ async def get_queue_page(context: Context, query: QueueQuery) -> QueuePage:
         rows = (await connection.execute(statement)).mappings().all()
     page_rows = rows[: query.limit]
     return QueuePage(
-        threads=[QueueThread.model_validate(row) for row in page_rows],
+        threads=[build_queue_thread(row) for row in page_rows],
         next_cursor=Cursor.from_row(page_rows[-1]).serialize() if len(rows) > query.limit else None,
     )
 
@@ -67,7 +67,13 @@ async def get_queue_page(context: Context, query: QueueQuery) -> QueuePage:
 async def count_threads(context: Context) -> QueueCounts:
     counts = []
     for status in ThreadStatus:
-        threads = select(THREADS.c.id).where(THREADS.c.status == status).limit(MAX_QUEUE_COUNT)
+        threads = (
+            select(THREADS.c.id)
+            .where(THREADS.c.status == status)
+            # Without an order, PostgreSQL scans the table for a frequent status, not the index.
+            .order_by(THREADS.c.updated_at)
+            .limit(MAX_QUEUE_COUNT)
+        )
         counts.append(select(func.count()).select_from(threads.subquery()).label(status.value))
     async with context.database.connect_autocommit() as connection:
         result = await connection.execute(select(*counts))

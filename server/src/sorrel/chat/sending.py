@@ -9,17 +9,11 @@ from sqlalchemy.exc import IntegrityError
 from sqlmodel import col
 
 from sorrel.accounts.sessions import Principal, load_principal
-from sorrel.chat.models import ChatMessage, ChatThread
-from sorrel.chat.projections import (
-    SELECT_MESSAGES,
-    ThreadSnapshot,
-    build_message,
-    build_snapshot,
-    build_thread_closed_error,
-    build_thread_not_found_error,
-)
+from sorrel.chat.models import ChatMessage
+from sorrel.chat.projections import SELECT_MESSAGES, ThreadSnapshot, build_message, build_snapshot
 from sorrel.chat.schemas import ClinicianMessageRequest, Message, PatientMessageRequest
 from sorrel.chat.send_statements import SEND_CLINICIAN_MESSAGE, SEND_PATIENT_MESSAGE
+from sorrel.chat.thread_lookup import lock_active_thread
 from sorrel.context import Context
 from sorrel.errors import ApiError, ErrorCode
 from sorrel.rate_limits.service import Quota, build_rate_limit_error
@@ -47,7 +41,7 @@ async def send_message(context: Context, sender: Principal, request: MessageRequ
     if row is not None:
         return build_send_result(sender, request, build_snapshot(row))
 
-    # Nothing was stored. The remaining queries find the reason.
+    # Nothing was stored. Each remaining query returns or raises if it finds the reason.
     await load_principal(context, sender.session_id)
     stored_message = await find_message(context, sender.account_id, request.client_message_id)
     if stored_message is not None:
@@ -55,7 +49,8 @@ async def send_message(context: Context, sender: Principal, request: MessageRequ
     if has_conflict:
         raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "A concurrent change interfered; resend.")
     if isinstance(request, ClinicianMessageRequest):
-        await check_thread_is_active(context, request.thread_id)
+        async with context.database.begin_transaction() as session:
+            await lock_active_thread(session, request.thread_id)
     raise await build_rate_limit_error(context, quota)
 
 
@@ -118,12 +113,3 @@ async def find_message(context: Context, sender_id: UUID, client_message_id: str
         )
     row = result.mappings().first()
     return None if row is None else build_message(context.keyring, row)
-
-
-async def check_thread_is_active(context: Context, thread_id: UUID) -> None:
-    async with context.database.begin_transaction() as session:
-        thread = await session.get(ChatThread, thread_id)
-    if thread is None:
-        raise build_thread_not_found_error()
-    if thread.closed_at is not None:
-        raise build_thread_closed_error()

@@ -9,13 +9,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sorrel.audit.models import AuditAction
 from sorrel.audit.service import record_event
 from sorrel.chat.models import ChatThread, ThreadStatus
-from sorrel.chat.projections import (
-    ThreadSnapshot,
-    build_thread_closed_error,
-    build_thread_not_found_error,
-    load_snapshot,
-)
+from sorrel.chat.projections import ThreadSnapshot
 from sorrel.chat.schemas import CloseRequest
+from sorrel.chat.thread_lookup import load_snapshot, lock_active_thread, lock_thread
 from sorrel.context import Context
 from sorrel.errors import ApiError, ErrorCode
 
@@ -85,20 +81,6 @@ async def unassign_active_threads(session: AsyncSession, clinician_id: UUID) -> 
         .where(col(ChatThread.assignee_id) == clinician_id, col(ChatThread.closed_at).is_(None))
         .values(assignee_id=None, version=col(ChatThread.version) + 1)
     )
-
-
-async def lock_thread(session: AsyncSession, thread_id: UUID) -> ChatThread:
-    thread = await session.get(ChatThread, thread_id, with_for_update=True)
-    if thread is None:
-        raise build_thread_not_found_error()
-    return thread
-
-
-async def lock_active_thread(session: AsyncSession, thread_id: UUID) -> ChatThread:
-    thread = await lock_thread(session, thread_id)
-    if thread.closed_at is not None:
-        raise build_thread_closed_error()
-    return thread
 
 
 def record_change(
