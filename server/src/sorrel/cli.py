@@ -18,7 +18,7 @@ from sorrel.clinicians.schemas import ClinicianSelector, NewClinician
 from sorrel.context import Context, open_context
 from sorrel.database import DATABASE_UNAVAILABLE_ERRORS
 from sorrel.migration import SchemaMismatchError, check_schema_revision, migrate_database
-from sorrel.serving import configure_logging, create_uvicorn_server
+from sorrel.serving import configure_garbage_collection, configure_logging, create_uvicorn_server
 from sorrel.settings import Settings, describe_invalid_settings
 
 logger = logging.getLogger(__name__)
@@ -91,6 +91,7 @@ async def print_command_result(settings: Settings, arguments: argparse.Namespace
 def run_server(settings: Settings, host: str, port: int) -> None:
     if not settings.console_directory.is_dir():
         logger.warning("The console is not served: %s is missing.", settings.console_directory)
+    configure_garbage_collection()
     logger.info("Starting on %s:%d.", host, port)
     with suppress(KeyboardInterrupt):
         create_uvicorn_server(create_app(settings), host, port).run()

@@ -1,5 +1,6 @@
-"""The uvicorn and logging configuration that production, development and tests share."""
+"""The configuration of a server process: logging, garbage collection and uvicorn."""
 
+import gc
 import logging
 
 import uvicorn
@@ -8,11 +9,21 @@ from fastapi import FastAPI
 from sorrel.socket_server import MAX_FRAME_BYTES
 
 SHUTDOWN_TIMEOUT_SECONDS = 5
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def configure_logging() -> None:
     logging.basicConfig(level=logging.WARNING, format="%(asctime)s %(levelname)s %(message)s")
     logging.getLogger("sorrel").setLevel(logging.INFO)
+
+
+def configure_garbage_collection() -> None:
+    """Collect less often than Python's default, which suits programs with few live objects.
+
+    Each event replaces its socket's pending tasks, which then survive the young collections. At
+    the default threshold they trigger full collections, each of which pauses every socket.
+    """
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 def create_uvicorn_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
