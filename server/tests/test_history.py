@@ -7,7 +7,7 @@ from tests.support.driver import Driver
 
 
 @pytest.fixture
-async def writer(patient: Patient) -> Patient:
+async def patient_with_history(patient: Patient) -> Patient:
     """A patient who has sent the messages "1" to "5"."""
     for body in "12345":
         await patient.send_message(body)
@@ -32,9 +32,12 @@ async def test_history_is_empty_before_the_first_message(patient: Patient) -> No
     ],
 )
 async def test_history_pages_in_both_directions(
-    writer: Patient, query: dict[str, int], expected_bodies: list[str], expected_has_more: bool
+    patient_with_history: Patient,
+    query: dict[str, int],
+    expected_bodies: list[str],
+    expected_has_more: bool,
 ) -> None:
-    page = await writer.get_json("/chat/messages", limit=2, **query)
+    page = await patient_with_history.get_json("/chat/messages", limit=2, **query)
 
     assert [message["body"] for message in page["messages"]] == expected_bodies
     assert page["hasMore"] is expected_has_more

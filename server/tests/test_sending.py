@@ -167,15 +167,20 @@ async def test_unknown_event_gets_an_error_acknowledgement(patient: Patient) -> 
     assert (await patient.socket.call("message:edit", {}))["error"]["code"] == "not_found"
 
 
-async def test_sending_is_limited_to_30_messages_a_minute(
+async def test_concurrent_sends_store_at_most_30_messages_a_minute(
     patient: Patient, context: Context
 ) -> None:
     await asyncio.gather(*(patient.emit_message() for _ in range(35)))
 
+    assert await count_rows(context, ChatMessage) == 30
+
+
+async def test_send_over_the_limit_is_refused_with_the_retry_delay(patient: Patient) -> None:
+    await asyncio.gather(*(patient.send_message() for _ in range(30)))
+
     error = (await patient.emit_message())["error"]
 
     assert (error["code"], error["retryAfterSeconds"]) == ("rate_limited", 60)
-    assert await count_rows(context, ChatMessage) == 30
 
 
 async def test_resend_is_acknowledged_over_the_limit(start_server: StartServer) -> None:

@@ -53,7 +53,8 @@ async def test_close_is_announced_to_the_patient(patient: Patient, clinician: Cl
 
     updates = await patient.socket.wait_for_events("thread:update", 2)
 
-    assert [(each["version"], each["status"]) for each in updates] == [(1, "open"), (2, "closed")]
+    states = [(update["version"], update["status"]) for update in updates]
+    assert states == [(1, "open"), (2, "closed")]
 
 
 async def test_message_after_close_starts_a_new_thread(
@@ -65,16 +66,27 @@ async def test_message_after_close_starts_a_new_thread(
     second_message = await patient.send_message()
 
     assert second_message["threadId"] != first_message["threadId"]
-    assert second_message["sequence"] == 2
+
+
+async def test_sequence_continues_in_a_new_thread(patient: Patient, clinician: Clinician) -> None:
+    await clinician.close_thread(await patient.send_message())
+
+    assert (await patient.send_message())["sequence"] == 2
 
 
 async def test_close_is_refused_until_the_last_message_is_loaded(
     patient: Patient, clinician: Clinician
 ) -> None:
     first_message = await patient.send_message()
-    second_message = await patient.send_message()
+    await patient.send_message()
 
     assert (await clinician.close_thread(first_message))["error"]["code"] == "unloaded_messages"
+
+
+async def test_close_succeeds_with_the_last_message(patient: Patient, clinician: Clinician) -> None:
+    await patient.send_message()
+    second_message = await patient.send_message()
+
     assert (await clinician.close_thread(second_message))["thread"]["status"] == "closed"
 
 
