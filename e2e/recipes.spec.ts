@@ -3,22 +3,13 @@ import { readFile } from 'node:fs/promises';
 import { extractText } from 'unpdf';
 
 import { CHAPTERS } from '../app/content/recipes/chapters';
-import {
-  evaluateOnDevice,
-  fillField,
-  getButton,
-  getVisibleText,
-  openApp,
-  openTab,
-} from './support/preview';
+import { setOffline } from './support/network';
+import { fillField, getButton, getVisibleText, openApp, openTab } from './support/preview';
+import { unlockPro } from './support/pro';
 
 async function extractPageTexts(pdf: Buffer): Promise<string[]> {
   const { text } = await extractText(new Uint8Array(pdf));
   return text.map((pageText) => pageText.replace(/\s+/g, ' '));
-}
-
-async function purchasePro(page: Page): Promise<void> {
-  await evaluateOnDevice(page, ({ services }) => services.pro.purchase());
 }
 
 async function downloadGuide(page: Page): Promise<string[]> {
@@ -51,8 +42,8 @@ test('a locked recipe opens after a purchase', async ({ page }) => {
 });
 
 test('the guide is shared while the device is offline', async ({ page }) => {
-  await purchasePro(page);
-  await evaluateOnDevice(page, ({ adapters }) => adapters.network.setOnline(false));
+  await unlockPro(page);
+  await setOffline(page, true);
 
   const [coverText] = await downloadGuide(page);
 
@@ -60,7 +51,7 @@ test('the guide is shared while the device is offline', async ({ page }) => {
 });
 
 test('the guide’s contents give the page of every recipe', async ({ page }) => {
-  await purchasePro(page);
+  await unlockPro(page);
 
   const pageTexts = await downloadGuide(page);
 
@@ -72,7 +63,7 @@ test('the guide’s contents give the page of every recipe', async ({ page }) =>
 });
 
 test('a shared recipe prints on one page with its cautions', async ({ page, context }) => {
-  await purchasePro(page);
+  await unlockPro(page);
   await getButton(page, 'Search recipes').click();
   await fillField(page, 'Search recipes', 'gumbo');
   await getButton(page, /^Okra and kidney bean gumbo/).click();

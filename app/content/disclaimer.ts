@@ -23,5 +23,5 @@ export const DISCLAIMER_POINTS = {
 
 export const WITHDRAWAL_WARNING = {
   title: 'Drink heavily most days?',
-  body: 'Don’t stop suddenly: withdrawal can be fatal. Ask a doctor first if you drink more than 15 units a day, or get shakes, sweats, fits or hallucinations when you cut down.',
+  body: 'Don’t stop suddenly: withdrawal can be fatal. Ask a doctor first if you drink more than 15 units (about 8 US drinks) a day, or get shakes, sweats, fits or hallucinations when you cut down.',
 } as const;

@@ -56,6 +56,15 @@ export async function sendReply(page: Page, body: string): Promise<void> {
   await expect(getConsoleMessages(page).getByText(/^(Sending…|Waiting to send)$/)).toHaveCount(0);
 }
 
+export async function confirmClose(page: Page): Promise<void> {
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Close thread' }).click();
+}
+
+export async function closeThread(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Close thread' }).click();
+  await confirmClose(page);
+}
+
 export interface SocketControl {
   /** Discards frames from the server. `events` lets acknowledgements and pings through. */
   dropServerFrames(kind: 'events' | 'all'): void;

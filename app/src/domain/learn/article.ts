@@ -15,7 +15,7 @@ export const CATEGORY_IDS = [
 export type CategoryId = (typeof CATEGORY_IDS)[number];
 
 /** The ICD-10 codes for which the server has topic pages. */
-export const TOPIC_CODES = [
+const TOPIC_CODES = [
   'B15.9',
   'B17.0',
   'B17.2',

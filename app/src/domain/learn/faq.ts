@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { localDateSchema, type LocalDate } from '../dates/localDate';
 
-export const FREE_VOICE_ANSWERS_PER_DAY = 3;
+const FREE_VOICE_ANSWERS_PER_DAY = 3;
 
 export interface FaqItem<ArticleId extends string = string> {
   id: string;

@@ -18,7 +18,7 @@ function exhaustVoiceAnswers({ services }: TestApp) {
 test('listening reduces the remainder', async () => {
   await openFaq();
   await pressControl(`Listen: ${QUESTION}`);
-  await pressControl('Stop');
+  await pressControl(`Stop: ${QUESTION}`);
   expect(screen.getByText('2 voice answers left today')).toBeOnTheScreen();
 });
 
