@@ -8,7 +8,6 @@ interface WarningSignsButtonProps extends Pick<ComponentProps<typeof Button>, 'v
   leadingSectionId?: WarningSignsSection['id'];
 }
 
-/** Opens Warning signs from a Notice. */
 export function WarningSignsButton({
   leadingSectionId,
   variant,

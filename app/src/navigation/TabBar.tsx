@@ -21,7 +21,7 @@ const TAB_ICONS = {
   Learn: BookOpen,
 } satisfies Record<string, LucideIcon>;
 
-export type TabName = keyof typeof TAB_ICONS;
+type TabName = keyof typeof TAB_ICONS;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (

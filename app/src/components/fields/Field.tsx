@@ -1,10 +1,12 @@
 import { cn } from 'heroui-native/utils';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+
+const CAPTION_LINE_HEIGHT = 20;
 
 export interface FieldProps {
   label: string;
@@ -29,10 +31,11 @@ export function getInputBoxClass({
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
     <View role="alert" className="flex-row gap-1.5">
-      <View className="pt-0.5">
+      <View className="justify-center" style={{ height: CAPTION_LINE_HEIGHT * fontScale }}>
         <Icon icon={CircleAlert} color="danger" size={16} />
       </View>
       <Text variant="caption" className="flex-1 font-medium text-danger">

@@ -24,7 +24,11 @@ export function PeriodButton({ accessibleLabel, text, onPress }: PeriodButtonPro
       className="min-h-11 max-w-full flex-row items-center gap-1"
       onPress={() => onPress()}
     >
-      <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} className="shrink text-center">
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="shrink text-center text-[16px] leading-snug"
+      >
         {text.replaceAll(' ', '\u00a0').replace('–\u00a0', '– ')}
       </Text>
       <Icon icon={ChevronDown} color="muted" size={16} />

@@ -12,7 +12,7 @@ import type { ChoiceOption } from './ChoiceChips';
 
 const MAX_OPTION_COUNT = 4;
 
-export interface SegmentOption<Value> extends ChoiceOption<Value> {
+interface SegmentOption<Value> extends ChoiceOption<Value> {
   /** Marks an option that needs Pro. `onChange` still fires, so that the caller can offer it. */
   isLocked?: boolean;
 }

@@ -10,7 +10,7 @@ import { listSupplySummaries } from './supplyForecast';
 const REFILL_ALERT_TIME = '11:00';
 
 /** The medicines whose warning starts on one date. */
-export interface RefillAlert {
+interface RefillAlert {
   at: Date;
   items: ReminderDetails[];
 }

@@ -44,7 +44,8 @@ test('clearing a record makes a past dose missed again', async () => {
 test('each medicine has its own percentages', async () => {
   await openLog([createDetails(), createDetails({ title: 'Entecavir', dose: null })]);
 
-  await pressControl('Taken: Entecavir, 08:00');
+  await pressControl('Entecavir, 08:00, Due now');
+  await pressControl('Mark as taken');
 
   expect(screen.getByText('14%')).toBeOnTheScreen();
   expect(screen.getByText('6%')).toBeOnTheScreen();

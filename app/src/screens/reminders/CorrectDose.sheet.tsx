@@ -39,7 +39,7 @@ export function CorrectDoseSheet({
     ? `Recorded: ${formatDayAndTime({ localDate: toLocalDate(recordedAt), time: toLocalTime(recordedAt) })}`
     : 'Nothing recorded';
 
-  function chooseOutcome(outcome: DoseOutcome | null): void {
+  function selectOutcome(outcome: DoseOutcome | null): void {
     onClose();
     correctDose(dose, outcome);
   }
@@ -67,7 +67,7 @@ export function CorrectDoseSheet({
               label={`Mark as ${appearance.label.toLowerCase()}`}
               icon={appearance.icon}
               variant={outcome === 'taken' ? 'primary' : 'secondary'}
-              onPress={() => chooseOutcome(outcome)}
+              onPress={() => selectOutcome(outcome)}
             />
           );
         })}
@@ -79,7 +79,7 @@ export function CorrectDoseSheet({
           />
         )}
         {recordedAt && (
-          <Button label="Clear this record" variant="text" onPress={() => chooseOutcome(null)} />
+          <Button label="Clear this record" variant="text" onPress={() => selectOutcome(null)} />
         )}
       </View>
       {isMissedMedication(dose) && (

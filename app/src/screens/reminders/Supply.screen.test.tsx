@@ -33,6 +33,16 @@ async function openFormWithSupply(): Promise<void> {
 }
 
 describe('the reminder form', () => {
+  test('marks an empty count together with an empty name', async () => {
+    await openFormWithSupply();
+    await fillField('Name', '');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a number from 0 to 9999.')).toBeOnTheScreen();
+  });
+
   test('saves a first count with the reminder', async () => {
     await openFormWithSupply();
     await pressControl('Capsules', 'radio');

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import FileInput from 'lucide-react-native/icons/file-input';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Package from 'lucide-react-native/icons/package';
 import Table from 'lucide-react-native/icons/table';
@@ -18,6 +20,7 @@ import { useServices } from '@/stores/useServices';
 import { useTransfer } from './hooks/useTransfer';
 
 export function ExportDataScreen(): ReactElement {
+  const navigation = useNavigation();
   const { reports } = useServices();
   const { progress, runExport, runImport } = useTransfer();
 
@@ -64,6 +67,13 @@ export function ExportDataScreen(): ReactElement {
               title="Choose a file"
               description="A JSON file exported from Sorrel"
               onPress={runImport}
+            />
+            <ListRow
+              icon={FileSpreadsheet}
+              tone="orange"
+              title="Import a CSV file"
+              description="From a spreadsheet or another app"
+              onPress={() => navigation.navigate('CsvImport')}
             />
           </ListGroup>
           <Footnote>

@@ -33,11 +33,11 @@ export function ReportsScreen(): ReactElement {
   const navigation = useNavigation();
   const { database } = useServices();
   const isPro = useIsPro();
-  const [chosenPeriod, setChosenPeriod] = useState<ChartPeriod>(FREE_PERIOD);
-  const [chosenSectionIds, setChosenSectionIds] = useState<readonly SectionId[]>(SECTION_IDS);
+  const [selectedPeriod, setSelectedPeriod] = useState<ChartPeriod>(FREE_PERIOD);
+  const [selectedSectionIds, setSelectedSectionIds] = useState<readonly SectionId[]>(SECTION_IDS);
 
-  const period = isPro ? chosenPeriod : FREE_PERIOD;
-  const sectionIds = isPro ? chosenSectionIds : SECTION_IDS;
+  const period = isPro ? selectedPeriod : FREE_PERIOD;
+  const sectionIds = isPro ? selectedSectionIds : SECTION_IDS;
   const firstDate = isPro ? findFirstRecordDate(database) : undefined;
   const range = getPeriodRange(period, useToday(), firstDate);
   const hasSection = sectionIds.length > 0;
@@ -61,11 +61,11 @@ export function ReportsScreen(): ReactElement {
         range={range}
         firstDate={firstDate}
         freeDayCount={FREE_REPORT_DAY_COUNT}
-        onChange={setChosenPeriod}
+        onChange={setSelectedPeriod}
       />
       <VisitDetailsCard />
       <SectionHeading>What’s included</SectionHeading>
-      <SectionChooser sectionIds={sectionIds} onChange={setChosenSectionIds} />
+      <SectionChooser sectionIds={sectionIds} onChange={setSelectedSectionIds} />
       <ListGroup>
         <ListRow
           icon={Download}

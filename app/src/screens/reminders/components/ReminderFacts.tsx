@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { hasDayBeforeAlert } from '@/domain/reminders/reminder';
 import type { ReminderSummary } from '@/domain/reminders/reminderQueries';
 import { formatRepetition, formatRetainedAmount } from '@/domain/reminders/reminderText';
+import { useToday } from '@/stores/clock';
 import { useServices } from '@/stores/useServices';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 
@@ -25,6 +26,7 @@ function Fact({ name, value }: { name: string; value: string }): ReactElement {
 
 export function ReminderFacts({ reminder }: { reminder: ReminderSummary }): ReactElement {
   const { dateFormatter, locale } = useServices();
+  const today = useToday();
   const formatDayAndTime = useFormatDayAndTime();
   const { details, nextDose } = reminder;
   const { type, dose, schedule, endDate } = details;
@@ -35,7 +37,7 @@ export function ReminderFacts({ reminder }: { reminder: ReminderSummary }): Reac
       <Fact name="Type" value={REMINDER_APPEARANCES[type].label} />
       {dose !== null && <Fact name="Dose" value={dose} />}
       {schedule.kind === 'once' && schedule.date !== undefined ? (
-        <Fact name="Date" value={dateFormatter.formatDate(schedule.date)} />
+        <Fact name="Date" value={dateFormatter.formatRelativeDay(schedule.date, today)} />
       ) : (
         <Fact
           name="Repeats"
@@ -45,12 +47,13 @@ export function ReminderFacts({ reminder }: { reminder: ReminderSummary }): Reac
       <Fact name={schedule.times.length === 1 ? 'Time' : 'Times'} value={timesText} />
       {endDate !== null && <Fact name="Last day" value={dateFormatter.formatDate(endDate)} />}
       {hasDayBeforeAlert(details) && <Fact name="Extra alert" value="The day before" />}
-      {nextDose ? (
+      {nextDose && schedule.kind !== 'once' && (
         <Fact
           name="Next"
           value={formatDayAndTime(nextDose) + formatRetainedAmount(nextDose, details)}
         />
-      ) : (
+      )}
+      {!nextDose && (
         <Fact name="Status" value={reminder.state === 'paused' ? 'Paused' : 'Finished'} />
       )}
     </View>

@@ -10,8 +10,8 @@ import { useColor } from '@/theme/colors';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 
 function PagesIllustration(): ReactElement {
-  const paperColor = useColor('hero-foreground');
-  const inkColor = useColor('hero-start');
+  const pageColor = useColor('hero-foreground');
+  const strokeColor = useColor('hero-start');
   const accentColor = useColor('hero-accent');
   return (
     <View aria-hidden>
@@ -26,18 +26,18 @@ function PagesIllustration(): ReactElement {
           opacity={0.5}
           transform="rotate(7 47 50)"
         />
-        <Rect x={4} y={6} width={66} height={88} rx={9} fill={paperColor} />
+        <Rect x={4} y={6} width={66} height={88} rx={9} fill={pageColor} />
         <G fill={accentColor}>
           {[12, 30, 48].map((x) => (
             <Rect key={x} x={x} y={28} width={14} height={14} rx={4} />
           ))}
         </G>
-        <G stroke={inkColor} strokeLinecap="round" strokeLinejoin="round" fill="none">
+        <G stroke={strokeColor} strokeLinecap="round" strokeLinejoin="round" fill="none">
           <Path d="M14 18H42" strokeWidth={4} />
           <Path d="M13 53L23 57L32 54L44 63L59 66" strokeWidth={2.5} />
           <Path d="M13 77H61M13 84H45" strokeWidth={2.5} opacity={0.25} />
         </G>
-        <Circle cx={59} cy={66} r={3} fill={inkColor} />
+        <Circle cx={59} cy={66} r={3} fill={strokeColor} />
       </Svg>
     </View>
   );

@@ -10,7 +10,7 @@ import { useSnapshot } from '@/stores/useSnapshot';
 const DESCRIPTIONS: Record<Ownership, string> = {
   owned: 'Unlocked',
   pending: 'Waiting for your payment',
-  notOwned: 'Unlock it, or restore a purchase',
+  notOwned: 'Unlock or restore',
 };
 
 /** A row for a ListGroup that shows the ownership and opens the Pro screen. */
