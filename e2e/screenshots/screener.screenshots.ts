@@ -1,4 +1,4 @@
-import { getButton, openApp, openTab } from '../support/preview';
+import { getButton, openApp, openAppWithSampleData, openTab } from '../support/preview';
 import { submitChoice, submitNumber, submitStep } from '../support/screener';
 import { test } from './support/test';
 
@@ -28,8 +28,12 @@ test('the questions and the result', async ({ page, captureState }) => {
   await submitNumber(page, 'Alcohol in a usual week', '20');
   await submitChoice(page, 'Yes');
   await captureState('new-result');
+});
 
-  await getButton(page, 'Save to history').click();
+test('a saved result', async ({ page, captureState }) => {
+  await openAppWithSampleData(page);
+  await openTab(page, 'Tools');
+  await getButton(page, /^Calculation history/).click();
   await getButton(page, /^Fatty liver risk/).click();
   await captureState('saved-result');
 });

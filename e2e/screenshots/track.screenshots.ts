@@ -48,7 +48,7 @@ test('the measurement sheets', async ({ page, captureState }) => {
 
   await submitForm(page, { Systolic: '185' }, 'Save');
   await captureState('urgent-advice-dialog');
-  await getButton(page, 'Close').click();
+  await getButton(page, 'Got it').click();
 
   await getButton(page, 'Add alcohol').click();
   await getButton(page, 'Add Pint of beer').click();
@@ -66,7 +66,7 @@ test('flagged readings', async ({ page, captureState }) => {
   await submitForm(page, { Weight: '80' }, 'Save');
   await getButton(page, 'Add weight').click();
   await submitForm(page, { Weight: '84.5' }, 'Save');
-  await getButton(page, 'Close').click();
+  await getButton(page, 'Got it').click();
   await getButton(page, 'Add alcohol').click();
   await page.getByRole('radio', { name: 'Units' }).click();
   await submitForm(page, { Alcohol: '16' }, 'Save');
@@ -78,7 +78,7 @@ test('flagged readings', async ({ page, captureState }) => {
   );
   await captureState('high-glucose-dialog');
 
-  await getButton(page, 'Close').click();
+  await getButton(page, 'Got it').click();
   await captureState('flagged');
 
   await openMeasurement(page, 'Glucose');

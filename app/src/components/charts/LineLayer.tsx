@@ -6,9 +6,7 @@ import { getPlotHeight, PLOT_MARGIN, type Plot } from '@/domain/charts/plot';
 import type { ChartPoint } from '@/domain/charts/timeSeries';
 import { useColor, type Tone } from '@/theme/colors';
 
-/** Above this count, dots would merge into the line. */
-const MAX_DOT_COUNT = 16;
-const DOT_RADIUS = 3.5;
+const LINE_THICKNESS = 2.25;
 /** gifted-charts shifts its canvas up by this distance, which `yAxisExtraHeight` cancels. */
 const CANVAS_SHIFT = 11;
 
@@ -17,19 +15,16 @@ interface LineLayerProps {
   /** Each run is drawn as one line. */
   runs: ChartPoint[][];
   tone: Tone;
-  hasDots?: boolean;
 }
 
-/** Draws lines only. Axes, thresholds and the selection are other layers of the same plot. */
+/** Draws lines only. Axes, dots and the selection are other layers of the same plot. */
 export const LineLayer = memo(function LineLayer({
   plot,
   runs,
   tone,
-  hasDots = true,
 }: LineLayerProps): ReactElement | null {
   const color = useColor(tone);
   if (runs.length === 0) return null;
-  const isSparse = runs.flat().length <= MAX_DOT_COUNT;
 
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
@@ -44,11 +39,9 @@ export const LineLayer = memo(function LineLayer({
             label: ' ',
           })),
           color,
-          thickness: isSparse || !hasDots ? 2.5 : 2,
+          thickness: LINE_THICKNESS,
           strokeLinecap: 'round',
-          hideDataPoints: run.length > 1 && !(hasDots && isSparse),
-          dataPointsColor: color,
-          dataPointsRadius: DOT_RADIUS,
+          hideDataPoints: true,
         }))}
         width={plot.width + 2 * PLOT_MARGIN}
         height={plot.height}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 
 import {
@@ -15,11 +14,9 @@ import { useServices } from '@/stores/useServices';
 
 import { Card } from '../Card';
 import type { ChoiceOption } from '../fields/ChoiceChips';
+import { PeriodButton } from '../fields/PeriodButton';
 import { PeriodStepper } from '../fields/PeriodStepper';
 import { SegmentedControl } from '../fields/SegmentedControl';
-import { Icon } from '../Icon';
-import { Pressable } from '../Pressable';
-import { Text } from '../Text';
 import { DateRangeSheet } from './DateRange.sheet';
 
 /** A number of trailing days, or all time. */
@@ -51,7 +48,6 @@ export function PeriodSelector({
   const today = useToday();
   const isPro = useIsPro();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const rangeText = dateFormatter.formatRange(range);
 
   function isLocked(value: PeriodPreset['value']): boolean {
     return !isPro && value !== freeDayCount;
@@ -78,16 +74,11 @@ export function PeriodSelector({
             hasNext={range.endDate < today}
             onStep={(direction) => onChange(stepPeriod(range, direction, today))}
           >
-            <Pressable
-              aria-label={`Dates: ${rangeText}`}
-              className="min-h-11 max-w-full flex-row items-center gap-1"
+            <PeriodButton
+              accessibleLabel="Dates"
+              text={dateFormatter.formatRange(range)}
               onPress={() => setIsSheetOpen(true)}
-            >
-              <Text variant="caption" className="shrink text-center font-semibold text-foreground">
-                {rangeText}
-              </Text>
-              <Icon icon={ChevronDown} color="muted" size={16} />
-            </Pressable>
+            />
           </PeriodStepper>
         </Card>
       )}

@@ -1,18 +1,17 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getPlotOffset, PLOT_MARGIN } from '@/domain/charts/plot';
+import { PLOT_MARGIN } from '@/domain/charts/plot';
 import { downsamplePoints, splitAtGaps } from '@/domain/charts/timeSeries';
-import { TONE_CLASSES } from '@/theme/colors';
 
 import { BarLayer } from './BarLayer';
 import type { ChartModel } from './chartModel';
+import { DotLayer } from './DotLayer';
 import { LineLayer } from './LineLayer';
 
 const WIDTH = 104;
 const HEIGHT = 36;
 const BUCKET_COUNT = 16;
-const END_DOT_SIZE = 8;
 
 /** The first series of a chart at thumbnail size, without axes. */
 export function Sparkline({ model }: { model: ChartModel }): ReactElement | null {
@@ -27,9 +26,7 @@ export function Sparkline({ model }: { model: ChartModel }): ReactElement | null
       runs: splitAtGaps(drawnPoints),
     };
   }, [model]);
-  const lastPoint = points.at(-1);
-  if (!lastPoint || points.length < 2) return null;
-  const { x, y } = getPlotOffset(plot, lastPoint);
+  if (points.length < 2) return null;
 
   return (
     <View
@@ -44,16 +41,8 @@ export function Sparkline({ model }: { model: ChartModel }): ReactElement | null
         <BarLayer plot={plot} points={points} tone={model.tone} />
       ) : (
         <>
-          <LineLayer plot={plot} runs={runs} tone={model.tone} hasDots={false} />
-          <View
-            className={`absolute rounded-full ${TONE_CLASSES[model.tone].fill}`}
-            style={{
-              left: x - END_DOT_SIZE / 2,
-              top: y - END_DOT_SIZE / 2,
-              width: END_DOT_SIZE,
-              height: END_DOT_SIZE,
-            }}
-          />
+          <LineLayer plot={plot} runs={runs} tone={model.tone} />
+          <DotLayer plot={plot} runs={runs} tone={model.tone} />
         </>
       )}
     </View>

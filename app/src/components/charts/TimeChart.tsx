@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createChartLayout } from '@/domain/charts/chartLayout';
@@ -10,10 +10,13 @@ import { AreaLayer } from './AreaLayer';
 import { AxisLayer, DATE_AXIS_HEIGHT } from './AxisLayer';
 import { BarLayer } from './BarLayer';
 import type { ChartModel } from './chartModel';
+import { DotLayer } from './DotLayer';
 import { LineLayer } from './LineLayer';
 import { SelectionLayer } from './SelectionLayer';
 
 const VALUE_AXIS_WIDTH = 44;
+/** Above this count, dots would merge into the line. */
+const MAX_DOT_COUNT = 16;
 
 interface TimeChartProps {
   model: ChartModel;
@@ -64,7 +67,10 @@ export function TimeChart({
             <BarLayer plot={plot} points={series.flat()} tone={tone} />
           ) : (
             runsBySeries.map((runs, index) => (
-              <LineLayer key={index} plot={plot} runs={runs} tone={tone} />
+              <Fragment key={index}>
+                <LineLayer plot={plot} runs={runs} tone={tone} />
+                <DotLayer plot={plot} runs={runs} tone={tone} maxDotCount={MAX_DOT_COUNT} />
+              </Fragment>
             ))
           )}
           <SelectionLayer

@@ -7,6 +7,7 @@ import {
   type MeasurementKind,
 } from '../measurements/measurement';
 import {
+  findExtremes,
   formatMeasurement,
   getMeasurementUnit,
   sumValues,
@@ -94,12 +95,7 @@ function formatReadingSummary({
   const heading = `${getMeasurementLabel(kind)} chart, ${dateFormatter.formatRange(range)}`;
   const latest = measurements.at(-1);
   if (!latest) return `${heading}: no readings.`;
-  const lowest = measurements.reduce((first, second) =>
-    second.value1 < first.value1 ? second : first,
-  );
-  const highest = measurements.reduce((first, second) =>
-    second.value1 > first.value1 ? second : first,
-  );
+  const { lowest, highest } = findExtremes(measurements);
   const [lowestText, highestText, latestText] = [lowest, highest, latest].map((reading) =>
     formatMeasurement(reading, units),
   );

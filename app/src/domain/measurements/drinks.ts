@@ -40,29 +40,58 @@ export interface Drink {
 export interface DrinkPreset extends Drink {
   /** Unique among the presets of one volume unit. */
   name: string;
+  category: 'beer' | 'wine' | 'spirits';
 }
 
-/** UK and European servings are listed under ml, and US servings under fl oz. */
+/**
+ * UK and European servings are listed under ml, and US servings under fl oz. Each list starts with
+ * the usual serving of each category.
+ */
 export const DRINK_PRESETS: Record<VolumeUnitId, readonly DrinkPreset[]> = {
   ml: [
-    { name: 'Pint of beer', volumeMl: 568, strengthPercent: 4 },
-    { name: 'Pint of strong beer or cider', volumeMl: 568, strengthPercent: 5.2 },
-    { name: 'Half litre of beer', volumeMl: 500, strengthPercent: 5 },
-    { name: 'Small bottle of beer', volumeMl: 330, strengthPercent: 5 },
-    { name: 'Small glass of wine', volumeMl: 125, strengthPercent: 12 },
-    { name: 'Medium glass of wine', volumeMl: 175, strengthPercent: 12 },
-    { name: 'Large glass of wine', volumeMl: 250, strengthPercent: 12 },
-    { name: 'Bottle of wine', volumeMl: 750, strengthPercent: 12 },
-    { name: 'Single measure of spirits', volumeMl: 25, strengthPercent: 40 },
-    { name: 'Large shot of spirits', volumeMl: 40, strengthPercent: 40 },
+    { name: 'Pint of beer', category: 'beer', volumeMl: 568, strengthPercent: 4 },
+    { name: 'Medium glass of wine', category: 'wine', volumeMl: 175, strengthPercent: 12 },
+    { name: 'Single measure of spirits', category: 'spirits', volumeMl: 25, strengthPercent: 40 },
+    { name: 'Pint of strong beer or cider', category: 'beer', volumeMl: 568, strengthPercent: 5.2 },
+    { name: 'Half litre of beer', category: 'beer', volumeMl: 500, strengthPercent: 5 },
+    { name: 'Small bottle of beer', category: 'beer', volumeMl: 330, strengthPercent: 5 },
+    { name: 'Small glass of wine', category: 'wine', volumeMl: 125, strengthPercent: 12 },
+    { name: 'Large glass of wine', category: 'wine', volumeMl: 250, strengthPercent: 12 },
+    { name: 'Bottle of wine', category: 'wine', volumeMl: 750, strengthPercent: 12 },
+    { name: 'Large shot of spirits', category: 'spirits', volumeMl: 40, strengthPercent: 40 },
   ],
   'fl oz': [
-    { name: 'Can of beer or seltzer', volumeMl: 12 * ML_PER_US_FLUID_OUNCE, strengthPercent: 5 },
-    { name: 'Can of light beer', volumeMl: 12 * ML_PER_US_FLUID_OUNCE, strengthPercent: 4.2 },
-    { name: 'Pint of craft beer', volumeMl: 16 * ML_PER_US_FLUID_OUNCE, strengthPercent: 6.5 },
-    { name: 'Glass of wine', volumeMl: 5 * ML_PER_US_FLUID_OUNCE, strengthPercent: 12 },
-    { name: 'Bottle of wine', volumeMl: 750, strengthPercent: 12 },
-    { name: 'Shot of liquor', volumeMl: 1.5 * ML_PER_US_FLUID_OUNCE, strengthPercent: 40 },
+    {
+      name: 'Can of beer or seltzer',
+      category: 'beer',
+      volumeMl: 12 * ML_PER_US_FLUID_OUNCE,
+      strengthPercent: 5,
+    },
+    {
+      name: 'Glass of wine',
+      category: 'wine',
+      volumeMl: 5 * ML_PER_US_FLUID_OUNCE,
+      strengthPercent: 12,
+    },
+    {
+      name: 'Shot of liquor',
+      category: 'spirits',
+      volumeMl: 1.5 * ML_PER_US_FLUID_OUNCE,
+      strengthPercent: 40,
+    },
+    {
+      name: 'Can of light beer',
+      category: 'beer',
+      volumeMl: 12 * ML_PER_US_FLUID_OUNCE,
+      strengthPercent: 4.2,
+    },
+    {
+      name: 'Pint of craft beer',
+      category: 'beer',
+      volumeMl: 16 * ML_PER_US_FLUID_OUNCE,
+      strengthPercent: 6.5,
+    },
+    { name: 'Bottle of wine', category: 'wine', volumeMl: 750, strengthPercent: 12 },
   ],
 };
 

@@ -62,6 +62,18 @@ export function calculateAverage(
   };
 }
 
+/** Returns the first measurements with the lowest and the highest `value1`. Throws for an empty list. */
+export function findExtremes(
+  measurements: readonly Measurement[],
+): Record<'lowest' | 'highest', Measurement> {
+  return {
+    lowest: measurements.reduce((lowest, other) => (other.value1 < lowest.value1 ? other : lowest)),
+    highest: measurements.reduce((highest, other) =>
+      other.value1 > highest.value1 ? other : highest,
+    ),
+  };
+}
+
 /** Returns the total of `value1`, to one decimal. */
 export function sumValues(measurements: readonly MeasuredValues[]): number {
   return roundToDecimals(

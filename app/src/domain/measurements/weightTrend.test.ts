@@ -2,7 +2,7 @@ import { DEFAULT_UNITS } from '../profile/profile';
 import { formatWeightTrend } from './weightTrend';
 
 test.each([
-  [[86.4, 84.2], 175, 'Down 2.2 kg · BMI 27.5'],
+  [[86.4, 84.2], 175, 'Down 2.2 kg · BMI\u00a027.5'],
   [[84.2, 90, 85], null, 'Up 0.8 kg'],
   [[84.2, 84.22], 175, undefined],
   [[], 175, undefined],

@@ -23,5 +23,5 @@ export function formatWeightTrend(
   if (sizeText === null) return undefined;
   const changeText = `${last.value1 > first.value1 ? 'Up' : 'Down'} ${sizeText}`;
   if (heightCm === null) return changeText;
-  return `${changeText} · BMI ${formatScore(calculateBmiScore(last, heightCm))}`;
+  return `${changeText} · BMI\u00a0${formatScore(calculateBmiScore(last, heightCm))}`;
 }

@@ -119,11 +119,16 @@ test('leaving after a submitted answer requires confirmation', async () => {
   expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
 });
 
-test('the result shows its score, band, source, hepatitis list and disclaimer', async () => {
+test('the result shows its score and band', async () => {
   await openResult();
 
   expect(screen.getByLabelText('Fatty liver risk: 9 out of 15')).toBeOnTheScreen();
   expect(screen.getByText('High')).toBeOnTheScreen();
+});
+
+test('the result carries the fixed texts: source, hepatitis list and disclaimer', async () => {
+  await openResult();
+
   expect(screen.getByText(/Lee YH et al/)).toBeOnTheScreen();
   expect(screen.getByText('You have ever injected drugs')).toBeOnTheScreen();
   expect(screen.getByText(/Not a replacement for medical advice/)).toBeOnTheScreen();

@@ -27,11 +27,7 @@ function formatSummary({ values, unitIds }: BloodTest): string {
     const [{ text }] = getDisplayParts(value, getUnit(LAB_FIELDS[id], unitIds[id]));
     return `${LAB_FIELDS[id].label} ${text}`;
   });
-  const remainingCount = texts.length - SUMMARY_VALUE_COUNT;
-  return [
-    ...texts.slice(0, SUMMARY_VALUE_COUNT),
-    ...(remainingCount > 0 ? [`${remainingCount} more`] : []),
-  ].join(' · ');
+  return texts.slice(0, SUMMARY_VALUE_COUNT).join(' · ');
 }
 
 export function BloodTestsScreen(): ReactElement {

@@ -47,7 +47,7 @@ test('an elevated blood pressure is flagged on its card', async () => {
   await openTrack();
 
   await addBloodPressure('142', '88');
-  await pressControl('Close');
+  await pressControl('Got it');
 
   expect(screen.getByRole('button', { name: 'Blood pressure' })).toHaveTextContent(
     /142\/88.*Elevated/,
@@ -67,7 +67,7 @@ test('a high glucose shows its advice on save', async () => {
 test('a second elevated blood pressure does not repeat the advice', async () => {
   await openTrack();
   await addBloodPressure('142', '88');
-  await pressControl('Close');
+  await pressControl('Got it');
 
   await addBloodPressure('145', '88');
 
@@ -129,12 +129,21 @@ test('an entry moved to another month is stored once', async () => {
   ]);
 });
 
+test('Delete entry removes the measurement', async () => {
+  const { services } = await openTrack((app) => saveWeight(app, 84.2, '2027-01-14'));
+  await pressControl(/^Weight/);
+  await pressControl(/^84\.2 kg/);
+
+  await pressControl('Delete entry');
+
+  expect(services.database.measurements.weight.listAll()).toEqual([]);
+});
+
 test('Undo restores a deleted entry', async () => {
   const { services } = await openTrack((app) => saveWeight(app, 84.2, '2027-01-14'));
   await pressControl(/^Weight/);
   await pressControl(/^84\.2 kg/);
   await pressControl('Delete entry');
-  expect(services.database.measurements.weight.listAll()).toEqual([]);
 
   await pressControl('Undo');
 

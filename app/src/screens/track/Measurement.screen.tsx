@@ -7,7 +7,9 @@ import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/layout/Header';
 import { ListScreen } from '@/components/layout/ListScreen';
 import { SectionHeading } from '@/components/SectionHeading';
+import { isAdviceCurrent } from '@/domain/measurements/adviceWindow';
 import type { Measurement, MeasurementKind } from '@/domain/measurements/measurement';
+import { useNow } from '@/stores/clock';
 import { useServices } from '@/stores/useServices';
 import { useSnapshot } from '@/stores/useSnapshot';
 import { MEASUREMENT_APPEARANCES } from '@/theme/measurementAppearance';
@@ -35,6 +37,8 @@ export function MeasurementScreen({
   const { kind } = route.params;
   const { label, icon, tone } = MEASUREMENT_APPEARANCES[kind];
   const status = useMeasurementStatus(kind);
+  const now = useNow();
+  const advisedFlags = status && isAdviceCurrent(status.latest, now) ? status.flags : [];
   const [sheet, setSheet] = useState<{ saved?: Measurement } | null>(null);
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   const collection = useSnapshot(useServices().database.measurements[kind]);
@@ -58,8 +62,10 @@ export function MeasurementScreen({
       >
         {status ? (
           <>
-            <FlagNotices status={status} />
+            {/* Only advice that can need action at once moves the chart down. */}
+            <FlagNotices flags={advisedFlags.filter((flag) => flag.linksToWarningSigns)} />
             <ChartSection status={status} />
+            <FlagNotices flags={advisedFlags.filter((flag) => !flag.linksToWarningSigns)} />
           </>
         ) : (
           <EmptyState icon={icon} tone={tone} title="No entries yet" body={EMPTY_TEXTS[kind]} />

@@ -20,6 +20,7 @@ import type { ScreenerResult } from '@/domain/screener/screenerResult';
 
 import { AnswersCard } from './AnswersCard';
 import { HepatitisTestingCard } from './HepatitisTestingCard';
+import { LatestFib4Card } from './LatestFib4Card';
 import { ScreenerScoreCard } from './ScreenerScoreCard';
 
 interface ScreenerResultLayoutProps {
@@ -59,6 +60,7 @@ export function ScreenerResultLayout({
         <Text variant="caption">Already had a blood test?</Text>
         {calculatorButton}
       </DetailCard>
+      <LatestFib4Card />
       <ListGroup>
         <ArticleRow articleId="fatty-liver" />
       </ListGroup>

@@ -1,11 +1,8 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
+import { PeriodButton } from '@/components/fields/PeriodButton';
 import { PeriodStepper } from '@/components/fields/PeriodStepper';
-import { Icon } from '@/components/Icon';
-import { Pressable } from '@/components/Pressable';
-import { Text } from '@/components/Text';
 import { addDays, toInstant, toLocalDate, type LocalDate } from '@/domain/dates/localDate';
 import { useToday } from '@/stores/clock';
 import { useServices } from '@/stores/useServices';
@@ -20,25 +17,19 @@ export function DaySelector({
   const { dateFormatter, DateTimePicker } = useServices();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const dayText = dateFormatter.formatRelativeDay(date, today);
 
   return (
-    <Card className="p-2">
+    <Card className="p-1.5">
       <PeriodStepper
         periodName="day"
         hasNext={date < today}
         onStep={(direction) => onChange(addDays(date, direction))}
       >
-        <Pressable
-          aria-label={`Day: ${dayText}`}
-          className="min-h-11 max-w-full flex-row items-center gap-1 px-2"
+        <PeriodButton
+          accessibleLabel="Day"
+          text={dateFormatter.formatRelativeDay(date, today)}
           onPress={() => setIsPickerOpen(true)}
-        >
-          <Text variant="label" className="shrink text-center">
-            {dayText}
-          </Text>
-          <Icon icon={ChevronDown} color="muted" size={16} />
-        </Pressable>
+        />
       </PeriodStepper>
       {isPickerOpen && (
         <DateTimePicker

@@ -64,6 +64,7 @@ export function PrefillCard({
     <ListGroup>
       <ListRow
         icon={kind === 'bmi' ? Scale : TestTube}
+        tone={kind === 'bmi' ? 'accent' : 'danger'}
         title={title}
         description={dateFormatter.formatDate(prefill.localDate)}
         trailing={

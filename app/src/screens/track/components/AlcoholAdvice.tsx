@@ -20,7 +20,7 @@ export function AlcoholAdvice(): ReactElement {
           icon={Siren}
           tone="danger"
           title={WITHDRAWAL_WARNING.title}
-          description="Don’t stop suddenly. See the warning signs."
+          description="Don’t stop suddenly. See why."
           onPress={() =>
             navigation.navigate('WarningSigns', { leadingSectionId: 'alcoholWithdrawal' })
           }

@@ -61,7 +61,7 @@ export function ChartSection({ status }: { status: MeasurementStatus }): ReactEl
             <Text variant="caption">
               {kind === 'alcohol' ? status.caption : `Latest · ${status.caption}`}
             </Text>
-            <View className="flex-row flex-wrap items-center justify-between gap-x-2 pb-1">
+            <View className="flex-row flex-wrap items-center justify-between gap-2 pb-1">
               <ValueText parts={status.parts} variant="value" />
               {flag && <FlagChip flag={flag} />}
             </View>

@@ -6,24 +6,22 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { WarningSignsButton } from '@/components/WarningSignsButton';
-import { isAdviceCurrent } from '@/domain/measurements/adviceWindow';
-import { useNow } from '@/stores/clock';
+import type { Flag } from '@/domain/measurements/flags';
 
-import type { MeasurementStatus } from '../hooks/useMeasurementStatus';
 import { FLAG_TONES } from './FlagChip';
 
-export function FlagNotices({
-  status: { latest, flags },
-}: {
-  status: MeasurementStatus;
-}): ReactElement[] {
+export function FlagNotices({ flags }: { flags: Flag[] }): ReactElement[] {
   const navigation = useNavigation();
-  const isCurrent = isAdviceCurrent(latest, useNow());
 
-  return (isCurrent ? flags : []).map(({ id, severity, linksToWarningSigns }) => {
+  return flags.map(({ id, severity, linksToWarningSigns }) => {
     const { title, explanation, advice } = FLAG_TEXTS.byFlagId[id];
     return (
-      <Notice key={id} tone={FLAG_TONES[severity]} title={title} body={`${explanation} ${advice}`}>
+      <Notice
+        key={id}
+        tone={FLAG_TONES[severity]}
+        title={title}
+        body={`${explanation}\n\n${advice}`}
+      >
         {linksToWarningSigns && (
           <WarningSignsButton
             leadingSectionId={id === 'alcoholHigh' ? 'alcoholWithdrawal' : undefined}

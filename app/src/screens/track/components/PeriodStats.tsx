@@ -6,8 +6,8 @@ import type { DateRange } from '@/domain/dates/localDate';
 import type { Measurement } from '@/domain/measurements/measurement';
 import {
   calculateAverage,
+  findExtremes,
   getMeasurementParts,
-  getMeasurementUnit,
   sumValues,
 } from '@/domain/measurements/measurementDisplay';
 import { formatCount } from '@/domain/text/formatCount';
@@ -16,47 +16,43 @@ import { useProfile } from '@/stores/useProfile';
 import { StatTile } from './StatTile';
 import { WeightStats } from './WeightStats';
 
-/** Two figures about the measurements of the chart's period, which are oldest first. */
-export function PeriodStats({
-  measurements,
-  range,
-}: {
+interface PeriodStatsProps {
+  /** The measurements of `range`, oldest first. */
   measurements: Measurement[];
   range: DateRange;
-}): ReactElement | null {
+}
+
+function AlcoholStats({ measurements, range }: PeriodStatsProps): ReactElement {
+  const dayCount = countRangeDays(range);
+  const drinkingDates = new Set(
+    measurements.filter(({ value1 }) => value1 > 0).map(({ localDate }) => localDate),
+  );
+  return (
+    <FieldRow>
+      <StatTile
+        label="Total"
+        value={formatCount(sumValues(measurements), 'unit')}
+        caption={`in ${formatCount(dayCount, 'day')}`}
+      />
+      <StatTile
+        label="Days with a drink"
+        value={String(drinkingDates.size)}
+        caption={`out of ${dayCount}`}
+      />
+    </FieldRow>
+  );
+}
+
+function ReadingStats({
+  measurements,
+}: Pick<PeriodStatsProps, 'measurements'>): ReactElement | null {
   const { units } = useProfile();
-  const [first] = measurements;
-  const last = measurements.at(-1);
   const average = calculateAverage(measurements, units);
-  if (!first || !last || !average) return null;
-  if (first.kind === 'weight') return <WeightStats first={first} last={last} />;
+  if (!average) return null;
 
-  if (first.kind === 'alcohol') {
-    const drinkingDates = new Set(
-      measurements.filter(({ value1 }) => value1 > 0).map(({ localDate }) => localDate),
-    );
-    return (
-      <FieldRow>
-        <StatTile
-          label="Total"
-          value={formatCount(sumValues(measurements), 'unit')}
-          caption={`in ${formatCount(countRangeDays(range), 'day')}`}
-        />
-        <StatTile
-          label="Days with a drink"
-          value={String(drinkingDates.size)}
-          caption={`out of ${countRangeDays(range)}`}
-        />
-      </FieldRow>
-    );
-  }
-
-  const { symbol } = getMeasurementUnit(first.kind, units);
+  const { lowest, highest } = findExtremes(measurements);
   const formatValue = (values: typeof average): string =>
     getMeasurementParts(values, units)[0]!.text;
-  const highest = measurements.reduce((current, other) =>
-    other.value1 > current.value1 ? other : current,
-  );
   return (
     <FieldRow>
       <StatTile
@@ -64,7 +60,21 @@ export function PeriodStats({
         value={formatValue(average)}
         caption={formatCount(measurements.length, 'reading')}
       />
-      <StatTile label="Highest" value={formatValue(highest)} caption={symbol} />
+      <StatTile
+        label="Highest"
+        value={formatValue(highest)}
+        caption={`Lowest ${formatValue(lowest)}`}
+      />
     </FieldRow>
   );
+}
+
+/** Two figures about the chart's period. */
+export function PeriodStats({ measurements, range }: PeriodStatsProps): ReactElement | null {
+  const [first] = measurements;
+  const last = measurements.at(-1);
+  if (!first || !last) return null;
+  if (first.kind === 'weight') return <WeightStats first={first} last={last} />;
+  if (first.kind === 'alcohol') return <AlcoholStats measurements={measurements} range={range} />;
+  return <ReadingStats measurements={measurements} />;
 }

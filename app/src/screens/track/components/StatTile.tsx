@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
 
-const TILE_CLASS = 'grow rounded-3xl bg-surface p-4';
+const TILE_CLASS = 'grow justify-between rounded-3xl bg-surface p-4';
 
 interface StatTileProps {
   label: string;
@@ -19,16 +19,20 @@ export function StatTile({ label, value, caption, onPress }: StatTileProps): Rea
   const content = (
     <>
       <Text variant="caption">{label}</Text>
-      <Text variant="heading">{value}</Text>
-      <Text variant="caption">{caption}</Text>
+      <View>
+        <View className="flex-row items-center">
+          <Text variant="heading" className="flex-1">
+            {value}
+          </Text>
+          {onPress && <Icon icon={ChevronRight} color="muted" />}
+        </View>
+        <Text variant="caption">{caption}</Text>
+      </View>
     </>
   );
   return onPress ? (
     <Pressable className={TILE_CLASS} onPress={onPress}>
       {content}
-      <View className="absolute inset-y-0 right-3 justify-center">
-        <Icon icon={ChevronRight} color="muted" />
-      </View>
     </Pressable>
   ) : (
     <View accessible className={TILE_CLASS}>

@@ -44,14 +44,14 @@ export function SummaryCard({ kind }: { kind: MeasurementKind }): ReactElement {
     <Card className="gap-0 p-0">
       <Pressable className="gap-2 p-4" onPress={() => navigation.navigate('Measurement', { kind })}>
         <View className={`min-h-11 flex-row items-center gap-3 ${isLargeText ? '' : 'pr-22'}`}>
-          <IconBadge icon={icon} tone={tone} />
+          {!isLargeText && <IconBadge icon={icon} tone={tone} />}
           <View className="flex-1">
             <Text variant="label">{label}</Text>
             <Text variant="caption">{weightTrend ?? status?.caption ?? 'No entries yet'}</Text>
           </View>
         </View>
         {status && (
-          <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-2">
             <ValueText parts={status.parts} />
             {flag ? <FlagChip flag={flag} /> : <Sparkline model={model} />}
           </View>

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 
 import { FieldRow } from '@/components/fields/FieldRow';
 import { formatScore } from '@/domain/calculators/scoreDisplay';
+import { countDaysBetween } from '@/domain/dates/localDate';
 import type { Measurement } from '@/domain/measurements/measurement';
 import { formatWeightChange } from '@/domain/measurements/measurementDisplay';
 import { calculateBmiScore } from '@/domain/measurements/weightTrend';
+import { formatCount } from '@/domain/text/formatCount';
 import { useProfile } from '@/stores/useProfile';
-import { useServices } from '@/stores/useServices';
 
 import { StatTile } from './StatTile';
 
@@ -48,18 +49,18 @@ function BmiTile({ first, last }: WeightPair): ReactElement {
 }
 
 function ChangeTile({ first, last }: WeightPair): ReactElement {
-  const { dateFormatter } = useServices();
   const { units } = useProfile();
   if (first === last) return <StatTile label="Change" value="–" caption="Needs two entries" />;
 
   const changeKg = last.value1 - first.value1;
   const sizeText = formatWeightChange(changeKg, units);
+  const dayCount = Math.max(countDaysBetween(first.localDate, last.localDate), 1);
   const percentText = `${((Math.abs(changeKg) / first.value1) * 100).toFixed(1)}%`;
   return (
     <StatTile
-      label={`Since ${dateFormatter.formatDate(first.localDate)}`}
+      label="Change"
       value={sizeText === null ? 'Steady' : `${changeKg > 0 ? '+' : '−'}${sizeText}`}
-      caption={sizeText === null ? 'No change' : `${changeKg > 0 ? 'Up' : 'Down'} ${percentText}`}
+      caption={`${percentText} in ${formatCount(dayCount, 'day')}`}
     />
   );
 }

@@ -23,9 +23,10 @@ export function useSaveMeasurement(): (draft: Draft<Measurement>, replaced?: Mea
     const { title, explanation, advice } = FLAG_TEXTS.byFlagId[id];
     const isConfirmed = await confirm({
       title,
-      body: `${explanation}\n\n${advice}`,
+      // The advice leads, because at a large text size only the first lines are visible.
+      body: `${advice}\n\n${explanation} Your reading is saved.`,
       confirmLabel: linksToWarningSigns ? 'See warning signs' : 'Learn more',
-      cancelLabel: 'Close',
+      cancelLabel: 'Got it',
     });
     if (!isConfirmed) return;
     if (linksToWarningSigns) navigation.navigate('WarningSigns');

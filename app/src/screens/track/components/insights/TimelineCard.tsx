@@ -14,7 +14,7 @@ import { TONE_CLASSES } from '@/theme/colors';
 
 import { useFib4Chart } from '../../hooks/useFib4Chart';
 
-const CHART_HEIGHT = 88;
+const CHART_HEIGHT = 108;
 
 /** Stacks the charts that have data in `range` on one date axis. */
 export function TimelineCard({ range }: { range: DateRange }): ReactElement {
@@ -35,7 +35,7 @@ export function TimelineCard({ range }: { range: DateRange }): ReactElement {
       caption: getBarDayCount(range) === 1 ? 'units a day' : 'units a week',
       model: useMeasurementChart('alcohol', range).model,
     },
-    { title: 'FIB-4', caption: 'dashed lines divide the bands', model: useFib4Chart(range) },
+    { title: 'FIB-4', caption: 'lower is better', model: useFib4Chart(range) },
   ].filter(({ model }) => model.series.some((points) => points.length > 0));
 
   if (charts.length === 0) {
@@ -43,7 +43,7 @@ export function TimelineCard({ range }: { range: DateRange }): ReactElement {
       <EmptyState
         icon={ChartSpline}
         title="No readings in this period"
-        body="Weight, glucose, alcohol and FIB-4 appear here on one timeline when you add them in Track."
+        body="Add weight, glucose, alcohol or a blood test to see them on one timeline."
       />
     );
   }
