@@ -6,7 +6,7 @@ import { belongsToOtherAccount } from '@/domain/backup/backupLink';
 import { toLocalDate } from '@/domain/dates/localDate';
 import type { Adapters } from '@/platform/adapters';
 import type { PatientApi } from '@/platform/server';
-import { clearChat } from '@/storage/chatValues';
+import { clearChat, clearChatHistory } from '@/storage/chatValues';
 import type { Database } from '@/storage/database';
 
 const TOKEN_ENTRY_NAME = 'sessionToken';
@@ -121,7 +121,9 @@ export function createAccountService({
       // No session is active while the token changes, so one account's outbox never gets another's token.
       expireSession();
       await secureStore.setItem(TOKEN_ENTRY_NAME, token);
-      if (getAccount()?.id !== account.id) clearChat(database);
+      // Restoring the server from a snapshot ends every session and reuses sequence numbers.
+      if (getAccount()?.id === account.id) clearChatHistory(database);
+      else clearChat(database);
       const { id, displayName } = account;
       database.hasUsedAccount.setValue(true);
       database.account.setValue({ id, displayName, email, isSessionExpired: false });

@@ -67,11 +67,17 @@ export function updateChatState({ chatState }: ChatValues, changes: Partial<Chat
   chatState.setValue({ ...chatState.getSnapshot(), ...changes });
 }
 
-export function clearChat(values: ChatValues): void {
+/** Discards the copy of the server's messages. The outbox, the draft and the consent stay. */
+export function clearChatHistory(values: ChatValues): void {
   // The state goes first, so that an interrupted call leaves a history that is fetched again.
-  values.chatState.setValue(INITIAL_CHAT_STATE);
+  updateChatState(values, { syncedSequence: null });
   values.chatMessages.clear();
   values.chatThread.setValue(null);
+}
+
+export function clearChat(values: ChatValues): void {
+  values.chatState.setValue(INITIAL_CHAT_STATE);
+  clearChatHistory(values);
   values.chatOutbox.setValue([]);
   values.chatDraft.setValue('');
 }

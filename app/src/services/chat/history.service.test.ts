@@ -1,5 +1,5 @@
 import type { FakeServer } from '@dev/fakes/fakeServer';
-import { TEST_EMAIL } from '@dev/testing/signInTestUser';
+import { signInTestUser, TEST_EMAIL } from '@dev/testing/signInTestUser';
 
 import { advanceTime, createServer, startSignedInPhone } from './chat.fixture';
 
@@ -57,4 +57,19 @@ test('a new message rewrites only the last page', async () => {
     .map(([key]) => key)
     .filter((key) => key.startsWith('chatMessages/'));
   expect(pageKeys).toEqual(['chatMessages/2']);
+});
+
+test('signing in again shows a reply whose sequence a restored server reused', async () => {
+  const { chat, database, listTimeline, server, services } = await startSignedInPhone(
+    addReplies(createServer(), 1),
+  );
+  const [reply] = database.chatMessages.listAfter(0);
+  chat.history.saveMessages([{ ...reply!, id: 'lost', sequence: 2, body: 'lost in the restore' }]);
+  server.expireSessions();
+  server.addReply(TEST_EMAIL, 'after the restore');
+
+  await signInTestUser(services);
+  await advanceTime();
+
+  expect(listTimeline()).toEqual(['reply 0: sent', 'after the restore: sent']);
 });

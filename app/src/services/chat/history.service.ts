@@ -60,9 +60,10 @@ export function createHistoryService({ account, database }: ChatDependencies): H
     const lastSequence = messages.at(-1)?.sequence ?? 0;
     // The patient has seen the replies that precede their own last message.
     const lastOwnSequence = messages.findLast((message) => !isReply(message))?.sequence ?? 0;
+    const readSequence = Math.min(chatState.getSnapshot().readSequence, lastSequence);
     updateChatState(database, {
       syncedSequence: lastSequence,
-      readSequence: Math.max(lastOwnSequence, chatState.getSnapshot().readSequence),
+      readSequence: Math.max(lastOwnSequence, readSequence),
       notifiedSequence: lastSequence,
     });
     advanceSyncedSequence();
