@@ -122,6 +122,7 @@ async def test_patient_sign_in_of_clinician_is_refused(
         '{"email": "a\\u0000@example.com"}',
         '{"email": "\\ud800@example.com"}',
         '{"email": "a@example.com\\r\\nBcc: b@example.com"}',
+        '{"email": "=?utf-8?q?a=0Ab?=@example.com"}',
         b"\xff\xfe\xfd",
     ],
 )

@@ -3,7 +3,7 @@ from collections import Counter
 
 import pytest
 
-from sorrel.accounts.service import get_client_network
+from sorrel.accounts.client_address import get_client_network
 from tests.conftest import StartServer
 from tests.support.clients import get_error_code
 from tests.support.driver import Driver

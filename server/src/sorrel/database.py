@@ -1,6 +1,7 @@
 """Connections to PostgreSQL."""
 
 import asyncio
+import select
 import socket
 from collections.abc import AsyncIterator, Iterator
 from contextlib import (
@@ -13,8 +14,8 @@ from contextlib import (
 from typing import Any
 
 import psycopg
-from sqlalchemy import URL, make_url
-from sqlalchemy.exc import OperationalError
+from sqlalchemy import URL, AdaptedConnection, event, make_url
+from sqlalchemy.exc import DisconnectionError, OperationalError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -56,6 +57,17 @@ def abort_connection(connection: psycopg.AsyncConnection) -> None:
         duplicate.shutdown(socket.SHUT_RDWR)
 
 
+def reject_closed_connection(dbapi_connection: AdaptedConnection, *_arguments: object) -> None:
+    """Make the pool replace a connection that PostgreSQL closed, without pre-ping's round trip.
+
+    An idle connection is readable only if an error or the end of the stream has arrived.
+    """
+    poller = select.poll()
+    poller.register(dbapi_connection.driver_connection, select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError
+
+
 class Database:
     """A connection pool. It opens no connection until the first query.
 
@@ -75,6 +87,7 @@ class Database:
             connect_args=self._connection_options,
             hide_parameters=True,
         )
+        event.listen(self._engine.sync_engine, "checkout", reject_closed_connection)
         self._autocommit_engine = self._engine.execution_options(isolation_level="AUTOCOMMIT")
         # SQLAlchemy's pool lets a new caller overtake waiting ones, which under sustained load
         # starves them until they time out. A semaphore admits callers in order of arrival.

@@ -79,6 +79,15 @@ async def test_message_refused_during_the_outage_is_stored_once_when_resent(
     assert await proxied_patient.list_bodies() == ["Hello"]
 
 
+async def test_first_request_after_a_postgresql_restart_succeeds(
+    proxy: FaultProxy, proxied_patient: Patient
+) -> None:
+    proxy.start_fault("refuse")
+    proxy.end_fault()
+
+    assert (await proxied_patient.http.get("/account")).status_code == 200
+
+
 async def test_transaction_on_a_silent_connection_fails_and_releases_its_locks(
     proxy: FaultProxy, proxied_url: str, context: Context, exit_stack: AsyncExitStack
 ) -> None:

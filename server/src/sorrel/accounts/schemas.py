@@ -9,6 +9,7 @@ from sorrel.accounts.models import Role
 from sorrel.api_model import ApiModel
 
 MAX_EMAIL_LENGTH = 254
+ENCODED_WORD_PREFIX = "=?"
 
 
 def normalize_email(email: str) -> str:
@@ -16,6 +17,9 @@ def normalize_email(email: str) -> str:
         validated_email = validate_email(email, check_deliverability=False, allow_smtputf8=False)
     except EmailNotValidError:
         raise PydanticCustomError("email", "Input should be an email address") from None
+    # Python's email package decodes an RFC 2047 encoded word in a header, also inside an address.
+    if ENCODED_WORD_PREFIX in validated_email.local_part:
+        raise PydanticCustomError("email", "Input should not contain an encoded word")
     return (validated_email.ascii_email or validated_email.normalized).lower()
 
 
@@ -23,6 +27,7 @@ Email = Annotated[
     str,
     StringConstraints(strip_whitespace=True, max_length=MAX_EMAIL_LENGTH),
     AfterValidator(normalize_email),
+    Field(json_schema_extra={"format": "email"}),
 ]
 
 

@@ -1,7 +1,6 @@
 """Sign-in by email code."""
 
 import hmac
-import ipaddress
 import logging
 import secrets
 from datetime import datetime, timedelta
@@ -10,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from sorrel.accounts.client_address import hash_client
 from sorrel.accounts.models import Account, Role, SignInChallenge
 from sorrel.accounts.schemas import CodeReceipt, CodeVerification, SignInResult
 from sorrel.accounts.sessions import start_session
@@ -170,16 +170,3 @@ def check_account_access(account: Account, required_role: Role | None) -> None:
 def generate_pseudonym() -> str:
     suffix = "".join(secrets.choice(PSEUDONYM_ALPHABET) for _ in range(PSEUDONYM_LENGTH))
     return f"Patient {suffix}"
-
-
-def hash_client(context: Context, client_address: str) -> str:
-    return context.keyring.hash_client_address(get_client_network(client_address)).hex()
-
-
-def get_client_network(client_address: str) -> str:
-    """Group IPv6 addresses by /64, since one subscriber controls a whole such network."""
-    try:
-        address = ipaddress.IPv6Address(client_address)
-    except ValueError:
-        return client_address
-    return str(address.ipv4_mapped or ipaddress.IPv6Network((int(address), 64), strict=False))
