@@ -15,7 +15,7 @@ import { LockEmblem } from './components/LockEmblem';
 
 const DEFAULT_TEXTS = {
   title: 'Sorrel is locked',
-  body: 'Use your face, fingerprint or passcode to open it.',
+  body: 'Use your face, fingerprint or passcode.',
 };
 
 const PROBLEM_TEXTS: Partial<Record<AuthenticationResult, typeof DEFAULT_TEXTS>> = {
