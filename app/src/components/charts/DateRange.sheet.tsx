@@ -5,7 +5,6 @@ import { useToday } from '@/stores/clock';
 
 import { Button } from '../Button';
 import { DateField } from '../fields/DateTimeField';
-import { FieldRow } from '../fields/FieldRow';
 import { Sheet } from '../layout/Sheet';
 
 interface DateRangeSheetProps {
@@ -25,21 +24,19 @@ export function DateRangeSheet({
 
   return (
     <Sheet title="Choose dates" onClose={onClose}>
-      <FieldRow>
-        <DateField
-          label="From"
-          value={startDate}
-          maximumDate={today}
-          onChange={(date) => setRange({ startDate: date, endDate })}
-        />
-        <DateField
-          label="To"
-          value={endDate}
-          maximumDate={today}
-          errorMessage={isOrdered ? undefined : 'Choose a day on or after the first.'}
-          onChange={(date) => setRange({ startDate, endDate: date })}
-        />
-      </FieldRow>
+      <DateField
+        label="From"
+        value={startDate}
+        maximumDate={today}
+        onChange={(date) => setRange({ startDate: date, endDate })}
+      />
+      <DateField
+        label="To"
+        value={endDate}
+        maximumDate={today}
+        errorMessage={isOrdered ? undefined : 'Choose a day on or after the first.'}
+        onChange={(date) => setRange({ startDate, endDate: date })}
+      />
       <Button
         label="Use these dates"
         isDisabled={!isOrdered}

@@ -6,7 +6,9 @@ import { getPlotHeight, PLOT_MARGIN, type Plot } from '@/domain/charts/plot';
 import type { ChartPoint } from '@/domain/charts/timeSeries';
 import { useColor, type Tone } from '@/theme/colors';
 
-const LINE_THICKNESS = 2.25;
+const THICKNESSES = { sparse: 2.5, dense: 1.5 };
+/** Above this count, a thick line would hide its own peaks. */
+const MAX_SPARSE_POINT_COUNT = 45;
 /** gifted-charts shifts its canvas up by this distance, which `yAxisExtraHeight` cancels. */
 const CANVAS_SHIFT = 11;
 
@@ -25,6 +27,7 @@ export const LineLayer = memo(function LineLayer({
 }: LineLayerProps): ReactElement | null {
   const color = useColor(tone);
   if (runs.length === 0) return null;
+  const thickness = THICKNESSES[runs.flat().length > MAX_SPARSE_POINT_COUNT ? 'dense' : 'sparse'];
 
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
@@ -39,7 +42,7 @@ export const LineLayer = memo(function LineLayer({
             label: ' ',
           })),
           color,
-          thickness: LINE_THICKNESS,
+          thickness,
           strokeLinecap: 'round',
           hideDataPoints: true,
         }))}

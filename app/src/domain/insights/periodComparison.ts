@@ -21,7 +21,9 @@ export type InsightTopic =
 
 export interface Insight {
   topic: InsightTopic;
-  sentence: string;
+  statement: string;
+  /** Undefined if the previous period has no data on the topic. */
+  comparison?: string;
 }
 
 interface TopicRule {
@@ -81,7 +83,7 @@ const TOPIC_RULES: TopicRule[] = [
   },
 ];
 
-/** Each sentence covers one topic, so that none suggests that one change caused another. */
+/** Each insight covers one topic, so that none suggests that one change caused another. */
 export function comparePeriods(
   current: PeriodRecords,
   previous: PeriodRecords,
@@ -92,9 +94,8 @@ export function comparePeriods(
     if (figure === undefined) return [];
     const statement = formatStatement(figure);
     const previousFigure = formatFigure(previous, units);
-    if (previousFigure === undefined) return { topic, sentence: `${statement}.` };
-    const comparison =
-      previousFigure === figure ? 'the same as' : `compared with ${previousFigure} in`;
-    return { topic, sentence: `${statement}, ${comparison} the period before.` };
+    if (previousFigure === undefined) return { topic, statement };
+    const previousText = previousFigure === figure ? 'The same' : previousFigure;
+    return { topic, statement, comparison: `${previousText} in the period before` };
   });
 }

@@ -4,8 +4,9 @@ import { screen } from '@testing-library/react-native';
 async function openInsights({ isPro }: { isPro: boolean }) {
   await renderApp({
     async arrange({ services }) {
-      for (const date of ['2026-09-01', '2027-01-10', '2027-01-11'])
+      for (const date of ['2026-09-01', '2027-01-10', '2027-01-11']) {
         services.habits.logAction('walk', date);
+      }
       if (isPro) await services.pro.purchase();
     },
   });
@@ -22,9 +23,8 @@ test('a free user sees the offer', async () => {
 test('a Pro user sees this period against the previous one', async () => {
   await openInsights({ isPro: true });
 
-  expect(
-    screen.getByText('You logged a habit on 2 days, compared with 1 day in the period before.'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('You logged a habit on 2 days')).toBeOnTheScreen();
+  expect(screen.getByText('1 day in the period before')).toBeOnTheScreen();
 });
 
 test('Previous period looks back', async () => {
@@ -32,7 +32,7 @@ test('Previous period looks back', async () => {
 
   await pressControl('Previous period');
 
-  expect(screen.getByText('You logged a habit on 1 day.')).toBeOnTheScreen();
+  expect(screen.getByText('You logged a habit on 1 day')).toBeOnTheScreen();
 });
 
 test('a calendar day lists its habits', async () => {

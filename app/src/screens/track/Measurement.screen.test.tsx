@@ -65,9 +65,18 @@ test('a high glucose shows its advice on save', async () => {
 });
 
 test('a second elevated blood pressure does not repeat the advice', async () => {
-  await openTrack();
-  await addBloodPressure('142', '88');
-  await pressControl('Got it');
+  await openTrack(({ services }) =>
+    services.database.measurements.bp.save({
+      kind: 'bp',
+      value1: 142,
+      value2: 88,
+      unit: 'mmHg',
+      takenAt: '2027-01-14T08:00:00.000Z',
+      localDate: '2027-01-14',
+      localTime: '08:00',
+      note: null,
+    }),
+  );
 
   await addBloodPressure('145', '88');
 

@@ -31,14 +31,6 @@ import { MEASUREMENT_APPEARANCES } from '@/theme/measurementAppearance';
 import { AlcoholFields } from './components/AlcoholFields';
 import { useSaveMeasurement } from './hooks/useSaveMeasurement';
 
-const NOTE_PLACEHOLDERS: Record<MeasurementKind, string> = {
-  weight: 'Such as after a holiday',
-  bp: 'Such as left arm',
-  glucose: 'Such as before breakfast',
-  alcohol: 'Such as with dinner',
-  hr: 'Such as at rest',
-};
-
 interface MeasurementSheetProps {
   kind: MeasurementKind;
   /** The measurement to edit. Without it, the sheet adds one. */
@@ -110,13 +102,7 @@ export function MeasurementSheet({ kind, saved, onClose }: MeasurementSheetProps
           onChange={timeField.onChange}
         />
       </FieldRow>
-      <TextField
-        control={control}
-        name="note"
-        label="Note"
-        hint="optional"
-        placeholder={NOTE_PLACEHOLDERS[kind]}
-      />
+      <TextField control={control} name="note" label="Note" hint="optional" />
       <View className="gap-1">
         <Button label="Save" onPress={submitForm} />
         {saved && (

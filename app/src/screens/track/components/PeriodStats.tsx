@@ -35,7 +35,7 @@ function AlcoholStats({ measurements, range }: PeriodStatsProps): ReactElement {
         caption={`in ${formatCount(dayCount, 'day')}`}
       />
       <StatTile
-        label="Days with a drink"
+        label="Drinking days"
         value={String(drinkingDates.size)}
         caption={`out of ${dayCount}`}
       />

@@ -24,7 +24,7 @@ export function useSaveMeasurement(): (draft: Draft<Measurement>, replaced?: Mea
     const isConfirmed = await confirm({
       title,
       // The advice leads, because at a large text size only the first lines are visible.
-      body: `${advice}\n\n${explanation} Your reading is saved.`,
+      body: `${advice}\n\nYour reading is saved. ${explanation}`,
       confirmLabel: linksToWarningSigns ? 'See warning signs' : 'Learn more',
       cancelLabel: 'Got it',
     });

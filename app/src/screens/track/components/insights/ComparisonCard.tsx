@@ -1,11 +1,8 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { IconBadge } from '@/components/IconBadge';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
 import { getPreviousRange } from '@/domain/charts/chartPeriod';
 import { isInRange, type DateRange } from '@/domain/dates/localDate';
 import {
@@ -80,11 +77,14 @@ export function ComparisonCard({
           description="Log habits and measurements, and a summary appears here"
         />
       )}
-      {insights.map(({ topic, sentence }) => (
-        <View key={topic} className="flex-row items-center gap-3 py-3">
-          <IconBadge icon={TOPIC_APPEARANCES[topic].icon} tone={TOPIC_APPEARANCES[topic].tone} />
-          <Text className="flex-1">{sentence}</Text>
-        </View>
+      {insights.map(({ topic, statement, comparison }) => (
+        <ListRow
+          key={topic}
+          icon={TOPIC_APPEARANCES[topic].icon}
+          tone={TOPIC_APPEARANCES[topic].tone}
+          title={statement}
+          description={comparison}
+        />
       ))}
     </ListGroup>
   );
