@@ -22,7 +22,7 @@ export function ProgressCard({
       className="items-center py-8"
     >
       <ProgressRing progress={percentage / 100}>
-        <Text variant="label" maxFontSizeMultiplier={1.2}>
+        <Text variant="label" maxFontSizeMultiplier={1.2} className="text-[18px] leading-snug">
           {percentage}%
         </Text>
       </ProgressRing>

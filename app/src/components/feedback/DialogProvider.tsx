@@ -84,7 +84,7 @@ export function DialogProvider({
             <Dialog.Content
               animation={{ entering: FadeIn.duration(150) }}
               isSwipeable={false}
-              className="gap-5"
+              className="gap-5 border border-separator"
               style={{ maxHeight: windowHeight * MAX_HEIGHT_RATIO }}
             >
               <ScrollView

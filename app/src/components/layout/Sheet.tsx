@@ -19,6 +19,7 @@ import { BackHandler, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColor } from '@/theme/colors';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { useConfirmDiscard } from '../feedback/useDiscardGuard';
 import { IconButton } from '../IconButton';
@@ -50,6 +51,7 @@ export function Sheet({ title, hasUnsavedInput, children, onClose }: SheetProps)
   const confirmDiscard = useConfirmDiscard();
   const backdropColor = useColor('backdrop');
   const { scrollViewRef, contentRef, handleLayout } = useScrollToFocusedInput();
+  const isLargeText = useIsLargeText();
   const { toast } = useToast();
   useHideScreens();
 
@@ -116,8 +118,14 @@ export function Sheet({ title, hasUnsavedInput, children, onClose }: SheetProps)
           style={{ paddingBottom: insets.bottom + 12 }}
         >
           <View className="-mb-3 h-1 w-10 self-center rounded-full bg-separator" />
-          <View className="flex-row items-center gap-3">
-            <Text variant="heading" role="heading" className="flex-1">
+          <View
+            className={isLargeText ? 'flex-col-reverse items-end' : 'flex-row items-start gap-3'}
+          >
+            <Text
+              variant="heading"
+              role="heading"
+              className={isLargeText ? 'w-full' : 'flex-1 pt-2'}
+            >
               {title}
             </Text>
             <IconButton icon={X} accessibleLabel="Close" onPress={requestClose} />

@@ -32,7 +32,7 @@ export function TypeField({ value, onChange }: TypeFieldProps): ReactElement {
               aria-checked={isSelected}
               className={cn(
                 'min-h-13 grow flex-row items-center justify-center gap-1.5 rounded-2xl px-1.5 py-2',
-                isLargeText ? 'w-full' : 'w-2/5',
+                isLargeText ? 'w-full' : 'min-w-[48%]',
                 isSelected ? 'bg-accent' : 'bg-surface-secondary',
               )}
               onPress={() => onChange(type)}
