@@ -50,10 +50,13 @@ export async function encodePayload(
   for (const [index, line] of lines.entries()) {
     const bytes = strToU8(`${JSON.stringify(line)}\n`);
     countBytes(bytes);
-    gzip.push(bytes, index === lines.length - 1);
+    for (let offset = 0; offset < bytes.length; offset += INPUT_CHUNK_LENGTH) {
+      gzip.push(bytes.subarray(offset, offset + INPUT_CHUNK_LENGTH));
+      await yieldIfDue();
+    }
     onProgress?.((index + 1) / lines.length);
-    await yieldIfDue();
   }
+  gzip.push(new Uint8Array(0), true);
   return concatenateBytes(chunks);
 }
 
