@@ -7,13 +7,10 @@ export type ErrorDetail = Schemas['ErrorDetail'];
 export type ErrorResponse = Schemas['ErrorResponse'];
 export type Health = Schemas['Health'];
 
-export type Role = Schemas['Role'];
 export type CodeRequest = Schemas['CodeRequest'];
-export type CodeReceipt = Schemas['CodeReceipt'];
 export type CodeVerification = Schemas['CodeVerification'];
 export type SignInResult = Schemas['SignInResult'];
 export type AccountProfile = Schemas['AccountProfile'];
-export type AccountExport = Schemas['AccountExport'];
 
 export type Message = Schemas['Message'];
 export type Thread = Schemas['Thread'];
@@ -29,11 +26,8 @@ export type AssignmentRequest = Schemas['AssignmentRequest'];
 export type UrgencyRequest = Schemas['UrgencyRequest'];
 
 export type BackupInfo = Schemas['BackupInfo'];
-export type BackupStatus = Schemas['BackupStatus'];
 
 export type TopicPage = Schemas['TopicPage'];
-export type TopicPages = Schemas['TopicPages'];
-export type TopicSource = Schemas['TopicSource'];
 
 export type SocketAuth = Schemas['SocketAuth'];
 export type PatientMessageRequest = Schemas['PatientMessageRequest'];

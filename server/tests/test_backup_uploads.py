@@ -26,7 +26,7 @@ from tests.support.backups import (
 from tests.support.clients import Patient, get_error_code
 from tests.support.driver import Driver
 from tests.support.fakes import FakeMailSender
-from tests.support.servers import run_server_process
+from tests.support.servers import ServerProcess, run_server_process
 from tests.support.storage import wait_for_blocked_statements
 from tests.support.waiting import POLL_INTERVAL_SECONDS
 
@@ -37,14 +37,22 @@ async def etag(patient: Patient) -> str:
     return await store_archive(patient, b"previous")
 
 
-@pytest.fixture
-async def process_driver(
-    context: Context, mail_sender: FakeMailSender, exit_stack: AsyncExitStack
-) -> AsyncIterator[tuple[Driver, psutil.Process]]:
+@pytest.fixture(scope="module")
+async def server_process(database_url: str) -> AsyncIterator[ServerProcess]:
     """A server in a process of its own, on the same database and backup directory."""
-    environment = {"DATABASE_URL": context.settings.database_url, "REDIS_URL": ""}
-    async with run_server_process(environment, "--no-sample-threads") as server:
-        yield Driver(server.url, context, mail_sender, exit_stack), psutil.Process(server.pid)
+    environment = {"DATABASE_URL": database_url, "REDIS_URL": ""}
+    async with run_server_process(environment, "--no-sample-threads") as process:
+        yield process
+
+
+@pytest.fixture
+def process_driver(
+    server_process: ServerProcess,
+    context: Context,
+    mail_sender: FakeMailSender,
+    exit_stack: AsyncExitStack,
+) -> Driver:
+    return Driver(server_process.url, context, mail_sender, exit_stack)
 
 
 async def assert_previous_backup_is_intact(patient: Patient, context: Context) -> None:
@@ -164,10 +172,10 @@ async def test_download_survives_a_replacement(patient: Patient) -> None:
 async def test_one_of_two_simultaneous_uploads_to_two_processes_is_stored(
     patient: Patient,
     context: Context,
-    process_driver: tuple[Driver, psutil.Process],
+    process_driver: Driver,
     has_backup: bool,
 ) -> None:
-    second_http = process_driver[0].create_http_client(patient.token)
+    second_http = process_driver.create_http_client(patient.token)
     etag = await store_archive(patient, b"previous") if has_backup else None
 
     async with (
@@ -188,10 +196,10 @@ async def test_one_of_two_simultaneous_uploads_to_two_processes_is_stored(
 
 
 async def test_upload_of_60_mib_adds_under_10_mib_of_memory(
-    patient: Patient, process_driver: tuple[Driver, psutil.Process]
+    patient: Patient, process_driver: Driver, server_process: ServerProcess
 ) -> None:
-    driver, process = process_driver
-    device = await driver.connect_client(Patient, patient.token, patient.account)
+    process = psutil.Process(server_process.pid)
+    device = await process_driver.connect_client(Patient, patient.token, patient.account)
     etag = await store_archive(device, b"loads the upload's code and threads")
     baseline_bytes = peak_bytes = process.memory_info().rss
 

@@ -70,7 +70,9 @@ class RedisManager(AsyncPubSubManager):  # type: ignore[misc]
 
     async def _receive_message(self, subscription: PubSub) -> dict[str, Any]:
         """Return the next message, which on an idle channel is the reply to a PING."""
-        message = await subscription.get_message(timeout=self._timeout_seconds)
+        message: dict[str, Any] | None = await subscription.get_message(
+            timeout=self._timeout_seconds
+        )
         if message is None:
             await subscription.ping()
             message = await subscription.get_message(timeout=self._timeout_seconds)

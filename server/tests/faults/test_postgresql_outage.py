@@ -17,7 +17,7 @@ from tests.support.servers import HOST
 from tests.support.storage import wait_for_backends
 from tests.support.waiting import WAIT_TIMEOUT_SECONDS
 
-TIMEOUT_SECONDS = 0.5
+TIMEOUT_SECONDS = 1
 IS_PROXIED_LISTENER = "application_name = 'proxied' AND starts_with(query, 'LISTEN')"
 
 

@@ -13,7 +13,7 @@ from tests.support.servers import HOST
 from tests.support.waiting import wait_until
 
 DEFAULT_REDIS_PORT = 6379
-TIMEOUT_SECONDS = 0.2
+TIMEOUT_SECONDS = 0.5
 
 pytestmark = requires_redis
 

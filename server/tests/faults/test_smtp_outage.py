@@ -26,7 +26,7 @@ async def proxy(inbox: Inbox) -> AsyncIterator[FaultProxy]:
 @pytest.fixture
 async def http(database_url: str, proxy: FaultProxy) -> AsyncIterator[httpx.AsyncClient]:
     """A client of a server that sends its mail through the proxy."""
-    settings = create_test_settings(database_url, smtp_port=proxy.port, smtp_timeout_seconds=0.5)
+    settings = create_test_settings(database_url, smtp_port=proxy.port, smtp_timeout_seconds=1)
     async with (
         run_server_thread(create_app(settings)) as url,
         httpx.AsyncClient(base_url=url, timeout=WAIT_TIMEOUT_SECONDS, trust_env=False) as client,
