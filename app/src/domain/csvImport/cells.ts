@@ -9,10 +9,14 @@ export interface Row {
   cells: string[];
 }
 
+export function isPlaceholder(cell: string): boolean {
+  return cell.length <= MAX_PARSED_CELL_LENGTH && PLACEHOLDER_PATTERN.test(cell);
+}
+
 /** Returns an empty string for an absent cell and for a placeholder such as "-" or "N/A". */
 export function getCell({ cells }: Row, columnIndex: number | undefined): string {
   const cell = columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
-  return cell.length <= MAX_PARSED_CELL_LENGTH && PLACEHOLDER_PATTERN.test(cell) ? '' : cell;
+  return isPlaceholder(cell) ? '' : cell;
 }
 
 export function truncateCell(text: string): string {

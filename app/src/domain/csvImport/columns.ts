@@ -77,6 +77,8 @@ function detectRole(column: Column, previousColumns: Column[], table: Table): De
     if (isDay) return { role: 'ignored' };
   }
 
+  // "Name" can also name the measurement.
+  if (role === 'person' && ROLE_KINDS[parseHeader(exampleText).role]) return { role: 'kind' };
   // Numbers under "Units" can be alcohol or insulin.
   if (role === 'unit' && /^\d/.test(exampleText)) return { role: 'alcohol', isVague: true };
   // Under an unknown header, 7:30 can be a time of day or a duration.

@@ -39,11 +39,41 @@ export function hasShiftedCells(row: Row, columns: Column[], delimiter: string):
 }
 
 /** The second cell is suspect if nothing validates it, or if the row has a cell too many. */
+function hasSuspectFraction(row: Row, column: Column, columns: Column[]): boolean {
+  return columns[column.index + 1]?.role === 'ignored' || row.cells.length > columns.length;
+}
+
 function isPossiblyOneNumber(row: Row, column: Column, columns: Column[]): boolean {
   return (
     isSplitNumber(row, column) &&
-    (columns[column.index + 1]?.role === 'ignored' || row.cells.length > columns.length)
+    (hasSuspectFraction(row, column, columns) || getCell(row, column.index + 1).length === 1)
   );
+}
+
+/** Returns true if a number of `column` gives its row a cell too many, which no spreadsheet writes. */
+function* hasOverflowingNumber(rows: Row[], column: Column, columns: Column[]): Steps<boolean> {
+  const overflowingRow = yield* findInSteps(
+    rows,
+    (row) => row.cells.length > columns.length && isSplitNumber(row, column),
+  );
+  if (!overflowingRow) return false;
+  // Some programs end every row with a delimiter.
+  const irregularRow = yield* findInSteps(
+    rows,
+    ({ cells }) => cells.length !== overflowingRow.cells.length || cells.at(-1) !== '',
+  );
+  return irregularRow !== undefined;
+}
+
+/** Returns true if `column` has no decimals, and the next column has nothing but single digits. */
+function* isFollowedByTenths(rows: Row[], { index, unitId }: Column): Steps<boolean> {
+  // Meters show mg/dL in whole numbers.
+  if (unitId === 'mg/dL') return false;
+  const otherRow = yield* findInSteps(
+    rows,
+    (row) => /\d[.,]\d/.test(getCell(row, index)) || !/^\d?$/.test(getCell(row, index + 1)),
+  );
+  return otherRow === undefined;
 }
 
 /** Returns an example of what the user must decide, or undefined if the file determines it. */
@@ -53,13 +83,16 @@ export function* findDecimalCommaChoice(
 ): Steps<DecimalCommaChoice | undefined> {
   for (const column of columns.filter(({ role }) => DECIMAL_ROLES.includes(role))) {
     const { index } = column;
-    // A column with decimals in one cell was written by a program, if its rows are complete.
-    const hasDecimals = yield* findInSteps(rows, (row) => /\d[.,]\d/.test(getCell(row, index)));
+    const hasOverflow = yield* hasOverflowingNumber(rows, column, columns);
+    if (!hasOverflow && !(yield* isFollowedByTenths(rows, column))) continue;
+
     const row = yield* findInSteps(
       rows,
       (candidate) =>
         isPossiblyOneNumber(candidate, column, columns) &&
-        !(hasDecimals && candidate.cells.length === columns.length) &&
+        (hasOverflow ||
+          (hasSuspectFraction(candidate, column, columns) &&
+            getCell(candidate, index + 1) !== '0')) &&
         !hasShiftedCells(candidate, columns, ','),
     );
     if (row)

@@ -1,5 +1,6 @@
+import { isPlaceholder } from './cells';
 import { isDateCell } from './dateCells';
-import { parseHeader, parseUnitId, ROLE_KINDS } from './headers';
+import { parseHeader, parseUnitId, ROLE_KINDS, SUMMARY_LABEL_PATTERN } from './headers';
 
 const MINIMUM_HEADER_ROLE_COUNT = 2;
 
@@ -7,7 +8,7 @@ export interface HeaderRows {
   /** One row, two rows for a header with groups or units, or none. */
   headerRows: string[][];
   firstDataIndex: number;
-  /** The number of recognized roles, or 1 if the user must assign the columns. */
+  /** The number of recognized roles, with the date counted twice, or 1 if the user must assign the columns. */
   score: number;
 }
 
@@ -27,7 +28,7 @@ export function isDataRow(cells: string[]): boolean {
   );
 }
 
-/** A title has one cell, in the first column. */
+/** A row with a single cell in the first column is a title. */
 function isLabelRow(cells: string[]): boolean {
   return (
     cells.slice(1).some(Boolean) && !cells.some((cell) => /^\d/.test(cell) || isDateCell(cell))
@@ -38,17 +39,42 @@ function isReadingHeader(cell: string): boolean {
   return ROLE_KINDS[parseHeader(cell).role] !== undefined;
 }
 
+function isDateHeader(cell: string): boolean {
+  return parseHeader(cell).role === 'date';
+}
+
+/** Returns true for a role, a unit, a part of the day, or a word such as "Goal". */
+function isKnownLabel(text: string): boolean {
+  const { role, dayPeriod } = parseHeader(text);
+  return (
+    role !== 'ignored' ||
+    Boolean(dayPeriod ?? parseUnitId(text)) ||
+    SUMMARY_LABEL_PATTERN.test(text)
+  );
+}
+
+/** A centred title is one phrase, in any column. */
+function isTitleRow(cells: string[]): boolean {
+  const [text = '', ...otherTexts] = cells.filter(Boolean);
+  return otherTexts.length === 0 && text.includes(' ') && !isKnownLabel(text);
+}
+
 /** Returns true if `cells` put units or names, such as "kg" or "Sys", below readings' headers. */
 function isSubheaderRow(cells: string[], headers: string[]): boolean {
-  return (
-    isLabelRow(cells) && headers.some((header, index) => cells[index] && isReadingHeader(header))
+  const labels = cells.filter(
+    (cell, index) => !isPlaceholder(cell) && isReadingHeader(headers[index] ?? ''),
   );
+  // Unknown words under both the date and the readings are an invalid row.
+  const isInvalidRow =
+    headers.some((header, index) => cells[index] && isDateHeader(header)) &&
+    !labels.some(isKnownLabel);
+  return isLabelRow(cells) && labels.length > 0 && !isInvalidRow;
 }
 
 /** Returns true if `cells` label readings' columns, or name a column that has no header. */
 function isGroupRow(cells: string[], headers: string[]): boolean {
   // A preamble such as "Name,Anna" starts in the first column.
-  const canBePreamble = cells[0] !== '';
+  const canBePreamble = cells[0] !== '' || isTitleRow(cells);
   return (
     isLabelRow(cells) &&
     headers.some((header, index) => {
@@ -78,7 +104,10 @@ function findKnownHeaderRows(rows: string[][]): HeaderRows | undefined {
 
   // A preamble such as "Weight unit,kg" can precede the header, which names more roles.
   const dataIndex = rows.findIndex((cells, index) => index > firstIndex && isDataRow(cells));
-  const scores = rows.slice(firstIndex, Math.max(dataIndex, firstIndex + 1)).map(countHeaderRoles);
+  // A title such as "Weight, pulse" names as many, but no date.
+  const scores = rows
+    .slice(firstIndex, Math.max(dataIndex, firstIndex + 1))
+    .map((cells) => countHeaderRoles(cells) + Number(cells.some(isDateHeader)));
   const score = Math.max(...scores);
   const index = firstIndex + scores.indexOf(score);
 

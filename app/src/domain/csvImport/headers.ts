@@ -66,6 +66,9 @@ const TIME_ZONE_PATTERN = /\b(utc|gmt)\b( ?[+-][\d:]+)?/i;
  */
 const VAGUE_NAME_PATTERN = /^(sugar|alcohol|body mass|glycemie)$/;
 
+/** Labels a calculated or planned value. */
+export const SUMMARY_LABEL_PATTERN = /\b(averages?|avg|mean|totals?|goals?|targets?|summary)\b/i;
+
 /** The role of a header that is only a unit, such as "kg". */
 const UNIT_ROLES: Record<string, ColumnRole> = {
   kg: 'weight',

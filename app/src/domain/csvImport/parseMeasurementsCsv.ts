@@ -5,6 +5,7 @@ import { detectLayout, type CsvAmbiguity, type CsvCorrections, type CsvLayout } 
 import { createRowParser } from './rowParser';
 import { forEachInSteps, runSteps, scaleSteps, type Steps } from './steps';
 import { parseTable, type Table } from './table';
+import { createTwelveHourCheck } from './twelveHourTimes';
 import type { CsvMeasurement } from './validateReading';
 
 export type { CsvAmbiguity, CsvCorrections, CsvLayout };
@@ -39,10 +40,17 @@ export function* parseMeasurementsCsvInSteps(
   const { layout, ambiguity, readingRows, detectedUnitIds } = detection;
   if (ambiguity) return { layout, ambiguity };
 
+  const dateOrder = layout.dateOrder?.order ?? 'dayFirst';
+  const checkTwelveHourTime = yield* scaleSteps(
+    createTwelveHourCheck(table.rows, layout.columns, dateOrder),
+    0.3,
+    0.3,
+  );
   const parseRow = createRowParser({
     table,
     columns: layout.columns,
-    dateOrder: layout.dateOrder?.order ?? 'dayFirst',
+    dateOrder,
+    checkTwelveHourTime,
     detectedUnitIds,
     correctedUnitIds: corrections.unitIds ?? {},
     personName: corrections.personName,

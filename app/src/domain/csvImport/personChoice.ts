@@ -14,12 +14,13 @@ export interface PersonChoice {
 export function* findPersonChoice(rows: Row[], columns: Column[]): Steps<PersonChoice | undefined> {
   const column = findColumn(columns, 'person');
   if (!column) return undefined;
-  const names = new Set<string>();
+  const namesByLowercase = new Map<string, string>();
   yield* forEachInSteps(rows, (row) => {
     const name = getCell(row, column.index);
-    if (name !== '' && name !== column.header) names.add(name);
+    if (!namesByLowercase.has(name.toLowerCase())) namesByLowercase.set(name.toLowerCase(), name);
   });
-  return names.size > 1 && names.size <= MAX_PERSON_COUNT
-    ? { column, names: [...names] }
-    : undefined;
+  namesByLowercase.delete('');
+  namesByLowercase.delete(column.header.toLowerCase());
+  const names = [...namesByLowercase.values()];
+  return names.length > 1 && names.length <= MAX_PERSON_COUNT ? { column, names } : undefined;
 }

@@ -3,11 +3,9 @@ import { findColumn, isReadingColumn, type Column } from './columns';
 import { parseDateCell, type DateOrder } from './dateCells';
 import { hasShiftedCells } from './decimalCommas';
 import { isHeaderRow } from './headerRows';
-import { parseHeader } from './headers';
+import { parseHeader, SUMMARY_LABEL_PATTERN } from './headers';
 import { describeInvalidDate } from './readingTime';
 import type { Table } from './table';
-
-const SUMMARY_LABEL_PATTERN = /\b(averages?|avg|mean|totals?|goals?|targets?|summary)\b/i;
 
 export interface RowClassifierOptions {
   table: Table;
@@ -79,7 +77,11 @@ export function createRowClassifier({
       return rejectRow('This is part of a second table. Save that table as its own file.');
     if (hasShiftedCells(row, columns, table.delimiter))
       return rejectRow('It has more values than there are columns. Check for an extra comma.');
-    if (personColumn && personName && getCell(row, personColumn.index) !== personName)
+    if (
+      personColumn &&
+      personName &&
+      getCell(row, personColumn.index).toLowerCase() !== personName.toLowerCase()
+    )
       return rejectRow('It doesn’t have the name that you chose.');
     if (hasSummaryLabel(row, columns))
       return rejectRow('It’s a total, an average or a goal, not a reading.');

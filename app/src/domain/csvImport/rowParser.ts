@@ -4,6 +4,8 @@ import type { ReadingCells } from './readingCells';
 import type { ReadingSource } from './readingSources';
 import { parseReadingTime } from './readingTime';
 import { createRowClassifier, type RowClassifierOptions } from './rowClassifier';
+import type { TwelveHourCheck } from './twelveHourTimes';
+import { createUnitChangeCheck } from './unitChanges';
 import { createReadingValidator, type CsvMeasurement, type Validation } from './validateReading';
 
 /** Sorrel's export puts an apostrophe before a note that a spreadsheet would evaluate. */
@@ -12,7 +14,7 @@ const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@])/;
 interface RowParserOptions extends RowClassifierOptions {
   detectedUnitIds: Partial<Record<MeasurementKind, string>>;
   correctedUnitIds: Partial<Record<MeasurementKind, string>>;
-
+  checkTwelveHourTime: TwelveHourCheck;
   now: Date;
 }
 
@@ -42,7 +44,8 @@ function omitSharedTime(source: ReadingSource, readings: ReadingCells[]): Readin
 export function createRowParser(
   options: RowParserOptions,
 ): (row: Row, readings: ReadingCells[]) => ParsedRow {
-  const { dateOrder, detectedUnitIds, correctedUnitIds, now } = options;
+  const { dateOrder, detectedUnitIds, correctedUnitIds, checkTwelveHourTime, now } = options;
+  const checkUnitChange = createUnitChangeCheck();
   const validateReading = createReadingValidator(now);
   const classifyRow = createRowClassifier(options);
   const nowText = now.toISOString();
@@ -55,7 +58,12 @@ export function createRowParser(
     if (time.takenAt > nowText) return { reason: 'The date or time is in the future.' };
     const note = [timeLabel, ...listNotes(row, source)].filter(Boolean).join('; ');
     const defaultUnitId = correctedUnitIds[kind] ?? source.column.unitId ?? detectedUnitIds[kind];
-    return validateReading(reading, { time, note, defaultUnitId });
+    const validation = validateReading(reading, { time, note, defaultUnitId });
+    if ('reason' in validation) return validation;
+    const reason =
+      checkTwelveHourTime(row, source, time) ??
+      checkUnitChange(reading, validation.measurement.value1);
+    return reason === undefined ? validation : { reason };
   }
 
   function parseReadings(row: Row, readings: ReadingCells[]): ParsedRow {

@@ -165,6 +165,8 @@ describe('unquoted decimal commas', () => {
   test.each([
     'Date,Weight (kg),Mood\n2026-01-10,84,2',
     'Date,Weight (kg),Alcohol units\n2026-01-10,84,2,',
+    'Date,Weight (kg),Alcohol units\n2026-01-10,84,2,1\n2026-01-11,84,5',
+    'Date,Weight (kg),Steps\n2026-01-09,84.1,900\n2026-01-10,84,2,800\n2026-01-11,84,25',
   ])('they are asked about for %j', (text) => {
     expect(parseCsv(text)).toMatchObject({ ambiguity: { type: 'decimalComma' } });
   });
@@ -177,6 +179,16 @@ describe('unquoted decimal commas', () => {
       parseCsv('Date,Weight (kg),Mood\n2026-01-10,84,2', { hasUnquotedDecimalCommas }),
     ).toMatchObject({
       measurements: [{ value1 }],
+    });
+  });
+
+  test('a confirmed decimal comma is also joined in a row with one cell per column', () => {
+    expect(
+      parseCsv('Date,Weight (kg),Alcohol units\n2026-01-10,84,2,1\n2026-01-11,84,5', {
+        hasUnquotedDecimalCommas: true,
+      }),
+    ).toMatchObject({
+      measurements: [{ value1: 84.2 }, { kind: 'alcohol', value1: 1 }, { value1: 84.5 }],
     });
   });
 
@@ -233,6 +245,12 @@ describe('a file that a household shares', () => {
   test('the person is asked about', () => {
     expect(parseCsv(HOUSEHOLD_CSV)).toMatchObject({
       ambiguity: { type: 'person', choice: { names: ['Anna', 'Ben'] } },
+    });
+  });
+
+  test('the chosen name matches in any letter case', () => {
+    expect(parseCsv(`${HOUSEHOLD_CSV}\n2026-01-11,BEN,71`, { personName: 'Ben' })).toMatchObject({
+      measurements: [{ value1: 70 }, { value1: 71 }],
     });
   });
 

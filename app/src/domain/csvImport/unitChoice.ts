@@ -17,6 +17,8 @@ export interface UnitChoice {
   unitId: string | undefined;
   /** Set if every value names its own unit, so that there is nothing to choose. */
   rowUnitIds?: string[];
+  /** The units in which the values are in range. */
+  plausibleUnitIds: string[];
   exampleText: string;
 }
 
@@ -27,7 +29,7 @@ function isOpenScale2Export(columns: Column[]): boolean {
   );
 }
 
-function* inferUnitId(kind: UnitChoiceKind, values: number[]): Steps<string | undefined> {
+function* listPlausibleUnitIds(kind: UnitChoiceKind, values: number[]): Steps<string[]> {
   const { units, minimum, maximum } = MEASUREMENT_QUANTITIES[kind];
   const plausibleUnitIds: string[] = [];
   for (const { id, factor } of units) {
@@ -37,7 +39,7 @@ function* inferUnitId(kind: UnitChoiceKind, values: number[]): Steps<string | un
     });
     if (inRangeCount >= values.length * MINIMUM_IN_RANGE_SHARE) plausibleUnitIds.push(id);
   }
-  return plausibleUnitIds.length === 1 ? plausibleUnitIds[0] : undefined;
+  return plausibleUnitIds;
 }
 
 /** Returns null if the file has no reading of `kind`. */
@@ -61,11 +63,12 @@ export function* detectUnit(
 
   if (!example) {
     const rowUnitIds = [...new Set([...unitTexts].flatMap((text) => parseUnitId(text) ?? []))];
-    return { kind, unitId: undefined, rowUnitIds, exampleText: '' };
+    return { kind, unitId: undefined, rowUnitIds, plausibleUnitIds: [], exampleText: '' };
   }
 
   const sourceUnitId = kind === 'weight' && isOpenScale2Export(columns) ? 'kg' : undefined;
-  const unitId =
-    example.source.column.unitId ?? sourceUnitId ?? (yield* inferUnitId(kind, unitlessValues));
-  return { kind, unitId, exampleText: example.sourceText };
+  const plausibleUnitIds = yield* listPlausibleUnitIds(kind, unitlessValues);
+  const inferredUnitId = plausibleUnitIds.length === 1 ? plausibleUnitIds[0] : undefined;
+  const unitId = example.source.column.unitId ?? sourceUnitId ?? inferredUnitId;
+  return { kind, unitId, plausibleUnitIds, exampleText: example.sourceText };
 }

@@ -85,6 +85,13 @@ test('a confirmed decimal comma keeps its decimals', async () => {
   expect(screen.getByText(/Latest 84.2 kg/)).toBeOnTheScreen();
 });
 
+test('the unit question omits a unit in which the values are out of range', async () => {
+  await chooseFile('Date,Weight\n2027-01-10,84');
+
+  expect(screen.getByText('Pounds')).toBeOnTheScreen();
+  expect(screen.queryByText('Stones')).toBeNull();
+});
+
 test('an error of the file picker is shown', async () => {
   jest.spyOn(app.adapters.filePicker, 'pickFile').mockRejectedValue(new Error('No provider'));
 

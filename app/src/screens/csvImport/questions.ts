@@ -134,14 +134,17 @@ function createDateOrderQuestion(
   };
 }
 
-function createUnitQuestion({ kind, exampleText }: UnitChoice): Question {
+function createUnitQuestion({ kind, exampleText, plausibleUnitIds }: UnitChoice): Question {
+  const units = MEASUREMENT_QUANTITIES[kind].units.filter(
+    ({ id }) => plausibleUnitIds.length === 0 || plausibleUnitIds.includes(id),
+  );
   const { label, icon, tone } = MEASUREMENT_APPEARANCES[kind];
   return {
     icon,
     tone,
     title: `Which unit is ${label.toLowerCase()} in?`,
     body: 'The file doesn’t say.',
-    answers: MEASUREMENT_QUANTITIES[kind].units.map(({ id, symbol }) => ({
+    answers: units.map(({ id, symbol }) => ({
       title: UNIT_NAMES[id] ?? symbol,
       description: `${exampleText} ${symbol}`,
       changes: { unitIds: { [kind]: id } },

@@ -4,6 +4,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { StatusChip } from '@/components/StatusChip';
 import { summarizeByKind } from '@/domain/csvImport/importSummary';
+import { formatNonBreakingDates } from '@/domain/dates/nonBreakingDates';
 import type { Measurement } from '@/domain/measurements/measurement';
 import { formatMeasurement } from '@/domain/measurements/measurementDisplay';
 import { useProfile } from '@/stores/useProfile';
@@ -23,7 +24,9 @@ export function KindSummaries({ measurements }: { measurements: Measurement[] })
         const dateText =
           earliest.localDate === latest.localDate
             ? formatDate(latest.localDate)
-            : formatRange({ startDate: earliest.localDate, endDate: latest.localDate });
+            : formatNonBreakingDates(
+                formatRange({ startDate: earliest.localDate, endDate: latest.localDate }),
+              );
         return (
           <ListRow
             key={kind}
