@@ -39,7 +39,8 @@ async function importCorrectedWeight(device: TestDevice, value1: number): Promis
 
 async function runStartupImport({ service }: TestDevice): Promise<void> {
   service.start();
-  await new Promise((resolve) => setImmediate(resolve));
+  do await new Promise((resolve) => setImmediate(resolve));
+  while (service.run.getSnapshot().status === 'running');
 }
 
 test('start imports nothing before the user opts in', async () => {
@@ -130,6 +131,50 @@ test('a correction loses the merge against an earlier deletion on another device
   await mergeRecords(second, first);
 
   expect(listWeights(first)).toEqual([]);
+});
+
+test('a correction loses the merge against an earlier edit on another device', async () => {
+  const first = await openDevice([WEIGHT]);
+  const second = await openDevice([WEIGHT]);
+  await first.service.importAll();
+  await second.service.importAll();
+  const imported = second.database.measurements.weight.findLatest()!;
+  second.database.measurements.weight.replace(imported, {
+    ...imported,
+    localDate: '2026-11-14',
+    value1: 81,
+  });
+  first.adapters.clock.setNow(new Date('2027-01-20T09:00'));
+  await importCorrectedWeight(first, 80);
+
+  await mergeRecords(second, first);
+
+  expect(listWeights(first)).toEqual([81]);
+});
+
+test('a correction does not restore a deleted measurement', async () => {
+  const device = await openDevice([WEIGHT]);
+  await device.service.importAll();
+  device.database.measurements.weight.remove(device.database.measurements.weight.findLatest()!);
+
+  await importCorrectedWeight(device, 80);
+
+  expect(listWeights(device)).toEqual([]);
+});
+
+test('the stored months are loaded before a new sample is inserted', async () => {
+  const device = await openDevice([OLD_WEIGHT]);
+  await device.service.importAll();
+  device.adapters.healthApp.setState({ samples: [WEIGHT] });
+  const listMonth = jest.spyOn(device.database.measurements.weight, 'listMonth');
+  const insertMissing = jest.spyOn(device.database.measurements.weight, 'insertMissing');
+
+  await runStartupImport(device);
+
+  expect(listMonth).toHaveBeenNthCalledWith(1, '2020-03');
+  expect(listMonth.mock.invocationCallOrder[0]).toBeLessThan(
+    insertMissing.mock.invocationCallOrder[0]!,
+  );
 });
 
 test('a value from the other health app is not a correction', async () => {

@@ -24,6 +24,7 @@ import type { HealthApp } from '@/platform/healthApp';
 import type { Database } from '@/storage/database';
 import { createMeasurementRecordSet } from '@/storage/measurementRecordSet';
 import type { Observable } from '@/storage/observable';
+import { createTimeSlicer } from '@/storage/timeSlicer';
 
 export interface HealthImportService {
   healthApp: Pick<HealthApp, 'name' | 'consumePrivacyRequest' | 'getAvailability' | 'open'>;
@@ -64,6 +65,15 @@ export function createHealthImportService({
     }
   }
 
+  /** `insertMissing` looks for a new id in every month, and would read them all in one blocking step. */
+  async function loadMonths(kind: HealthKind): Promise<void> {
+    const yieldIfDue = createTimeSlicer();
+    for (const month of database.measurements[kind].listMonths()) {
+      database.measurements[kind].listMonth(month);
+      await yieldIfDue();
+    }
+  }
+
   async function importKind(kind: HealthKind, scope: ImportScope): Promise<void> {
     const now = clock.getNow();
     const checkpoint = now.toISOString();
@@ -78,6 +88,7 @@ export function createHealthImportService({
         startTime,
         pageToken,
       });
+      if (pageToken === undefined && samples.length > 0) await loadMonths(kind);
       // Deleting all data also resets `isEnabled`, so no page is written to the erased store.
       if (!getSettings().isEnabled) return;
 
