@@ -5,6 +5,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const APP_DIRECTORY = path.resolve(__dirname, '..');
+/** Without `--template`, prebuild downloads one if it fails to read this file. */
+const TEMPLATE_PATH = path.join(path.dirname(require.resolve('expo/package.json')), 'template.tgz');
 
 export interface NativeProject {
   resolvePath(relativePath: string): string;
@@ -30,7 +32,15 @@ export function setUpNativeProject(platform: 'ios' | 'android'): NativeProject {
     }
     execFileSync(
       process.execPath,
-      [require.resolve('expo/bin/cli'), 'prebuild', '--no-install', '--platform', platform],
+      [
+        require.resolve('expo/bin/cli'),
+        'prebuild',
+        '--no-install',
+        '--platform',
+        platform,
+        '--template',
+        TEMPLATE_PATH,
+      ],
       {
         cwd: projectRoot,
         env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },

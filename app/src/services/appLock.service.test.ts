@@ -53,6 +53,20 @@ test.each([-1, 0, 30])(
   },
 );
 
+test('a launch is locked even if a reboot has reset the uptime', async () => {
+  const { appLifecycle, appLock, uptime } = await createDevice();
+  uptime.advance(3_600_000);
+  const stop = appLock.start();
+  await flushPromises();
+  appLifecycle.emitBackground();
+  stop();
+  jest.spyOn(uptime, 'getMilliseconds').mockReturnValue(0);
+
+  appLock.start();
+
+  expect(appLock.status.getSnapshot()).toBe('locked');
+});
+
 test('a launch in the background prompts at the first foreground event', async () => {
   const { appLifecycle, appLock, deviceLock } = await createDevice();
   appLifecycle.emitBackground();
