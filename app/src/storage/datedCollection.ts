@@ -57,11 +57,13 @@ interface DatedCollectionOptions<T> {
   schema: z.ZodType<T>;
   /** Orders records of the same `localDate`. The default is insertion order. */
   compareWithinDay?(first: T, second: T): number;
+  /** Called before any write to `month`, including a merge's. */
+  onBeforeWrite?(month: LocalMonth): void;
 }
 
 export function createDatedCollection<T extends DatedRecord>(
   context: StorageContext,
-  { name, schema, compareWithinDay = () => 0 }: DatedCollectionOptions<T>,
+  { name, schema, compareWithinDay = () => 0, onBeforeWrite }: DatedCollectionOptions<T>,
 ): DatedCollection<T> {
   const reader: DatedCollectionReader<T> = {
     listMonths: () => table.listPartitions(),
@@ -113,6 +115,7 @@ export function createDatedCollection<T extends DatedRecord>(
     getPartition: ({ localDate }) => getMonth(localDate),
     compareRecords: (first, second) =>
       compareIsoStrings(first.localDate, second.localDate) || compareWithinDay(first, second),
+    onBeforeWrite,
     onChange: notifyChange,
   });
 

@@ -42,9 +42,16 @@ export interface PartitionStore<Entry extends SyncedRecord> {
   moveEntry(entry: Entry, sourcePartition: string, targetPartition: string): void;
 }
 
+interface PartitionStoreOptions<Entry> {
+  name: string;
+  entrySchema: z.ZodType<Entry>;
+  /** Discards stored values that derive from `partition`, so that no interruption leaves them stale. */
+  onBeforeWrite?(partition: string): void;
+}
+
 export function createPartitionStore<Entry extends SyncedRecord>(
   context: StorageContext,
-  { name, entrySchema }: { name: string; entrySchema: z.ZodType<Entry> },
+  { name, entrySchema, onBeforeWrite }: PartitionStoreOptions<Entry>,
 ): PartitionStore<Entry> {
   const partitionSchema = z.array(entrySchema);
   const keyPrefix = `records/${name}/`;
@@ -84,6 +91,7 @@ export function createPartitionStore<Entry extends SyncedRecord>(
   }
 
   function writeEntries(partition: string, entries: readonly Entry[]): void {
+    onBeforeWrite?.(partition);
     context.changeTracker.recordChange();
     context.getStore().set(keyPrefix + partition, JSON.stringify(entries));
     entriesByPartition.set(partition, entries);
@@ -156,6 +164,8 @@ export function createPartitionStore<Entry extends SyncedRecord>(
 
     moveEntry(entry, sourcePartition, targetPartition) {
       completePendingMove();
+      // The write of the target partition already hides the entry in the source partition.
+      onBeforeWrite?.(sourcePartition);
       const move: PendingMove = { id: entry.id, sourcePartition, targetPartition };
       context.getStore().set(pendingMoveKey, JSON.stringify(move));
       pendingMove = move;

@@ -43,6 +43,7 @@ interface PartitionTableOptions<T> {
   getPartition(record: T): string;
   /** The default is insertion order. */
   compareRecords?(first: T, second: T): number;
+  onBeforeWrite?(partition: string): void;
   onChange(): void;
 }
 
@@ -54,11 +55,12 @@ export function createPartitionTable<T extends SyncedRecord>(
     partitionPattern,
     getPartition,
     compareRecords,
+    onBeforeWrite,
     onChange,
   }: PartitionTableOptions<T>,
 ): PartitionTable<T> {
   const entrySchema: z.ZodType<T | Tombstone> = z.union([schema, tombstoneSchema]);
-  const store = createPartitionStore(context, { name, entrySchema });
+  const store = createPartitionStore(context, { name, entrySchema, onBeforeWrite });
   const recordsByEntries = new WeakMap<readonly SyncedRecord[], readonly T[]>();
   context.addResetListener(onChange);
   context.syncedTables.set(

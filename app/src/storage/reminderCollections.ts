@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { localDateSchema, type LocalDate } from '@/domain/dates/localDate';
+import {
+  getMonth,
+  localDateSchema,
+  type LocalDate,
+  type LocalMonth,
+} from '@/domain/dates/localDate';
 import { adherenceEventSchema, type AdherenceEvent } from '@/domain/reminders/adherenceEvent';
 import { reminderVersionSchema, type ReminderVersion } from '@/domain/reminders/reminder';
 import {
@@ -8,6 +13,7 @@ import {
   reminderSettingsSchema,
   type ReminderSettings,
 } from '@/domain/reminders/reminderSettings';
+import { supplyCheckpointSchema, type SupplyCheckpoint } from '@/domain/reminders/supplyCheckpoint';
 import { supplyEntrySchema, type SupplyEntry } from '@/domain/reminders/supplyEntry';
 import { timeZoneSampleSchema, type TimeZoneSample } from '@/domain/reminders/timeZoneSample';
 
@@ -26,14 +32,29 @@ export interface ReminderCollections {
   /** The time zone in which the user last saw the schedule. */
   reminderTimeZone: LocalValue<TimeZoneSample | null>;
   reminderVersions: Collection<ReminderVersion>;
+  /** A write to `adherenceEvents` discards the checkpoints that cover its month. */
+  supplyCheckpoints: LocalValue<SupplyCheckpoint[]>;
   supplyEntries: Collection<SupplyEntry>;
 }
 
 export function createReminderCollections(context: StorageContext): ReminderCollections {
+  const supplyCheckpoints = createLocalValue(context, {
+    name: 'supplyCheckpoints',
+    schema: z.array(supplyCheckpointSchema),
+    defaultValue: [],
+  });
+
+  function discardCheckpoints(changedMonth: LocalMonth): void {
+    const checkpoints = supplyCheckpoints.getSnapshot();
+    const validCheckpoints = checkpoints.filter(({ endDate }) => getMonth(endDate) < changedMonth);
+    if (validCheckpoints.length < checkpoints.length) supplyCheckpoints.setValue(validCheckpoints);
+  }
+
   return {
     adherenceEvents: createDatedCollection(context, {
       name: 'adherenceEvents',
       schema: adherenceEventSchema,
+      onBeforeWrite: discardCheckpoints,
     }),
     handledResponseKeys: createLocalValue(context, {
       name: 'handledResponseKeys',
@@ -59,6 +80,7 @@ export function createReminderCollections(context: StorageContext): ReminderColl
       name: 'reminderVersions',
       schema: reminderVersionSchema,
     }),
+    supplyCheckpoints,
     supplyEntries: createCollection(context, { name: 'supplyEntries', schema: supplyEntrySchema }),
   };
 }

@@ -10,10 +10,13 @@ import { useSnapshot } from './useSnapshot';
 /** Returns each tracked supply, the first to run out first. */
 export function useSupplySummaries(): SupplySummary[] {
   const records = useReminderRecords();
-  const supplyEntries = useSnapshot(useServices().database.supplyEntries);
+  const { database } = useServices();
+  // A checkpoint changes no result, so it needs no subscription.
+  const { supplyCheckpoints } = database;
+  const supplyEntries = useSnapshot(database.supplyEntries);
   const now = useNow();
   return useMemo(
-    () => listSupplySummaries({ ...records, supplyEntries }, now),
-    [now, records, supplyEntries],
+    () => listSupplySummaries({ ...records, supplyCheckpoints, supplyEntries }, now),
+    [now, records, supplyCheckpoints, supplyEntries],
   );
 }

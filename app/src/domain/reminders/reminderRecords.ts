@@ -2,6 +2,7 @@ import type { DateRange } from '../dates/localDate';
 
 import type { AdherenceEvent } from './adherenceEvent';
 import type { ReminderVersion } from './reminder';
+import type { SupplyCheckpoint } from './supplyCheckpoint';
 import type { SupplyEntry } from './supplyEntry';
 
 /** The input of every selector. The database, or snapshots of its two collections, satisfy it. */
@@ -11,5 +12,6 @@ export interface ReminderRecords {
 }
 
 export interface SupplyRecords extends ReminderRecords {
+  supplyCheckpoints: { getSnapshot(): SupplyCheckpoint[] };
   supplyEntries: { listAll(): SupplyEntry[] };
 }

@@ -55,6 +55,7 @@ export function createTestRecords(): TestRecords {
     versions,
     events,
     reminderVersions: { listAll: () => versions },
+    supplyCheckpoints: { getSnapshot: () => [] },
     supplyEntries: { listAll: () => [] },
     adherenceEvents: {
       listRange: (range) => events.filter(({ localDate }) => isInRange(localDate, range)),

@@ -1,13 +1,16 @@
-import { addDays, toLocalDate, type LocalDate } from '../dates/localDate';
+import { addDays, toLocalDate, type DateRange, type LocalDate } from '../dates/localDate';
 
 import { getDoseKey, type AdherenceEvent } from './adherenceEvent';
 import { isDoseMissed } from './dose';
 import { groupVersions, type Reminder } from './reminder';
 import type { SupplyRecords } from './reminderRecords';
+import { getCheckpointDate, type SupplyCheckpoint } from './supplyCheckpoint';
 import { selectReminderEntries, type CountEntry, type SupplyEntry } from './supplyEntry';
 
 export interface Supply extends Pick<CountEntry, 'amountPerDose' | 'unit'> {
   reminder: Reminder;
+  /** The latest count. */
+  count: CountEntry;
   /** Never negative. */
   remainingQuantity: number;
   /** Whether the taken doses exceed the recorded stock, which makes the latest count obsolete. */
@@ -16,14 +19,18 @@ export interface Supply extends Pick<CountEntry, 'amountPerDose' | 'unit'> {
   entries: SupplyEntry[];
 }
 
-/** Returns the taken events of `reminderId` from the day before `fromDate` on. */
-export function listTakenEvents(
-  records: SupplyRecords,
-  { reminderId, fromDate, now }: { reminderId: string; fromDate: LocalDate; now: Date },
-): AdherenceEvent[] {
+/** Returns the dates of the doses that can be recorded between `fromDate` and `now`. */
+export function getDoseRange(fromDate: LocalDate, now: Date): DateRange {
   // A dose of the previous day can be due after midnight. After travel westward, a recorded dose
   // can be dated up to two days ahead.
-  const range = { startDate: addDays(fromDate, -1), endDate: addDays(toLocalDate(now), 2) };
+  return { startDate: addDays(fromDate, -1), endDate: addDays(toLocalDate(now), 2) };
+}
+
+export function listTakenEvents(
+  records: SupplyRecords,
+  reminderId: string,
+  range: DateRange,
+): AdherenceEvent[] {
   return records.adherenceEvents
     .listRange(range)
     .filter((event) => event.reminderId === reminderId && event.status === 'taken');
@@ -38,6 +45,17 @@ function isTakenAfterCount(event: AdherenceEvent, count: CountEntry): boolean {
   );
 }
 
+/** Counts the doses of `range` that are deducted from `count`. `range` starts with `count`. */
+function countTakenDoses(records: SupplyRecords, count: CountEntry, range: DateRange): number {
+  const checkpoint = records.supplyCheckpoints
+    .getSnapshot()
+    .find(({ countId, endDate }) => countId === count.id && endDate <= range.endDate);
+  const startDate = checkpoint ? addDays(checkpoint.endDate, 1) : range.startDate;
+  const events = listTakenEvents(records, count.reminderId, { ...range, startDate });
+  const laterCount = events.filter((event) => isTakenAfterCount(event, count)).length;
+  return (checkpoint?.takenCount ?? 0) + laterCount;
+}
+
 function deriveSupply(records: SupplyRecords, reminder: Reminder, now: Date): Supply | undefined {
   const entries = selectReminderEntries(records.supplyEntries.listAll(), reminder.id);
   const countIndex = entries.findLastIndex(({ kind }) => kind !== 'refill');
@@ -47,15 +65,12 @@ function deriveSupply(records: SupplyRecords, reminder: Reminder, now: Date): Su
   const stockedQuantity = entries
     .slice(countIndex)
     .reduce((sum, entry) => sum + (entry.kind === 'stop' ? 0 : entry.quantity), 0);
-  const takenCount = listTakenEvents(records, {
-    reminderId: reminder.id,
-    fromDate: count.localDate,
-    now,
-  }).filter((event) => isTakenAfterCount(event, count)).length;
+  const takenCount = countTakenDoses(records, count, getDoseRange(count.localDate, now));
   const balance = stockedQuantity - takenCount * count.amountPerDose;
 
   return {
     reminder,
+    count,
     entries,
     amountPerDose: count.amountPerDose,
     unit: count.unit,
@@ -77,4 +92,15 @@ export function findSupply(
   now: Date,
 ): Supply | undefined {
   return listSupplies(records, now).find(({ reminder }) => reminder.id === reminderId);
+}
+
+/** Returns a checkpoint for each tracked supply whose count is old enough to need one. */
+export function createSupplyCheckpoints(records: SupplyRecords, now: Date): SupplyCheckpoint[] {
+  const endDate = getCheckpointDate(toLocalDate(now));
+  return listSupplies(records, now)
+    .filter(({ count }) => count.localDate <= endDate)
+    .map(({ count }) => {
+      const range = { ...getDoseRange(count.localDate, now), endDate };
+      return { countId: count.id, endDate, takenCount: countTakenDoses(records, count, range) };
+    });
 }

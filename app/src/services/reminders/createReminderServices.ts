@@ -28,6 +28,7 @@ export function createReminderServices(dependencies: ReminderDependencies): Remi
   const notifications = createNotificationService(dependencies);
   const responses = createNotificationResponseService(dependencies, { doses, notifications });
   const schedules = createReminderService(dependencies, notifications);
+  const supplies = createSupplyService(dependencies);
   const timeZoneNotice = createTimeZoneNoticeService(dependencies);
   let hasListeners = false;
 
@@ -36,6 +37,7 @@ export function createReminderServices(dependencies: ReminderDependencies): Remi
     const reconciliation = notifications.rescheduleAll();
     doseActionLogs.completePendingWrite();
     timeZoneNotice.checkTimeZone();
+    supplies.updateCheckpoints();
     await reconciliation;
   }
 
@@ -54,7 +56,7 @@ export function createReminderServices(dependencies: ReminderDependencies): Remi
     notifications,
     responses,
     schedules,
-    supplies: createSupplyService(dependencies),
+    supplies,
     timeZoneNotice,
 
     start() {

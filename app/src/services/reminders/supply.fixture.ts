@@ -40,7 +40,7 @@ export async function launchDevice(): Promise<SupplyDevice> {
 
 /** Returns the reminder's id. The default is daily at 08:00. */
 export function addMedicine(
-  { reminders }: Services,
+  { reminders }: Pick<Services, 'reminders'>,
   count: SupplyCount,
   details: ReminderDetails = createDetails(),
 ): string {

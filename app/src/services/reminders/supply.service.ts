@@ -2,7 +2,12 @@ import { toLocalDate } from '@/domain/dates/localDate';
 import { getNextUpdatedAt, type OmitFields } from '@/domain/records/record';
 import { getDoseKey } from '@/domain/reminders/adherenceEvent';
 import { findReminder } from '@/domain/reminders/reminderQueries';
-import { findSupply, listTakenEvents } from '@/domain/reminders/supply';
+import {
+  createSupplyCheckpoints,
+  findSupply,
+  getDoseRange,
+  listTakenEvents,
+} from '@/domain/reminders/supply';
 import {
   selectReminderEntries,
   type SupplyCount,
@@ -15,19 +20,21 @@ export interface SupplyChange {
   undo(): void;
 }
 
-/** Each call throws if `reminderId` is not an existing medication reminder, or storage fails. */
+/** Each change throws if `reminderId` is not an existing medication reminder, or storage fails. */
 export interface SupplyService {
   /** Starts tracking, or replaces the remainder, the unit and the amount per dose. */
   recordCount(reminderId: string, count: SupplyCount): SupplyChange;
   /** Adds `quantity` to a tracked supply. An overdrawn supply is set to `quantity`. */
   recordRefill(reminderId: string, quantity: number): SupplyChange;
   stopTracking(reminderId: string): SupplyChange;
+  /** Stores the subtotals of past months. It changes no remainder. */
+  updateCheckpoints(): void;
 }
 
 type EntryFields = OmitFields<SupplyEntry, 'id' | 'updatedAt' | 'createdAt' | 'localDate'>;
 
 export function createSupplyService({ clock, database }: ReminderDependencies): SupplyService {
-  const { supplyEntries } = database;
+  const { supplyCheckpoints, supplyEntries } = database;
 
   function saveEntry(fields: EntryFields): SupplyChange {
     const { reminderId } = fields;
@@ -46,7 +53,7 @@ export function createSupplyService({ clock, database }: ReminderDependencies): 
 
   function recordCount(reminderId: string, count: SupplyCount): SupplyChange {
     const now = clock.getNow();
-    const takenEvents = listTakenEvents(database, { reminderId, fromDate: toLocalDate(now), now });
+    const takenEvents = listTakenEvents(database, reminderId, getDoseRange(toLocalDate(now), now));
     return saveEntry({
       ...count,
       kind: 'count',
@@ -69,5 +76,11 @@ export function createSupplyService({ clock, database }: ReminderDependencies): 
     },
 
     stopTracking: (reminderId) => saveEntry({ kind: 'stop', reminderId }),
+
+    updateCheckpoints() {
+      const checkpoints = createSupplyCheckpoints(database, clock.getNow());
+      if (JSON.stringify(checkpoints) === JSON.stringify(supplyCheckpoints.getSnapshot())) return;
+      supplyCheckpoints.setValue(checkpoints);
+    },
   };
 }
