@@ -39,6 +39,14 @@ test('setting up', async ({ page, captureState }) => {
   await getButton(page, 'Turn on backup').click();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureState('upload-failed');
+
+  await setOffline(page, false);
+  await evaluateOnDevice(page, ({ adapters }) => {
+    adapters.cipher.deriveBytes = () => new Promise(() => undefined);
+  });
+  await getButton(page, 'Try again').click();
+  await expect(getVisibleText(page, 'Backing up')).toBeVisible();
+  await captureState('upload-in-progress');
 });
 
 test('an existing backup', async ({ page, captureState }) => {
@@ -72,10 +80,23 @@ test('an existing backup', async ({ page, captureState }) => {
 
 test('a backup that another device deleted', async ({ page, captureState }) => {
   const { api } = await signInPatient(await setUpBackup(page));
+  await expect(getVisibleText(page, 'Backup is on')).toBeHidden();
   await api.deleteBackup();
   await getButton(page, 'Backup now').click();
   await expect(getButton(page, 'Set up backup')).toBeVisible();
   await captureState('interrupted');
+});
+
+test('a pending lookup', async ({ page, captureState }) => {
+  await openApp(page);
+  await evaluateOnDevice(page, ({ services }) => {
+    services.backup.fetchInfo = () => new Promise(() => undefined);
+  });
+  await openBackup(page);
+  await getButton(page, 'Sign in to restore').click();
+  await signIn(page, createEmailAddress());
+  await expect(getVisibleText(page, 'Looking for your backup…')).toBeVisible();
+  await captureState('lookup-loading');
 });
 
 test('restoring in onboarding', async ({ page, captureState }) => {

@@ -19,7 +19,7 @@ import { ProLockCard } from '@/components/pro/ProLockCard';
 import { SectionHeading } from '@/components/SectionHeading';
 import { calculateNutrition } from '@/domain/recipes/nutrition';
 import type { Recipe } from '@/domain/recipes/recipe';
-import { getChapterOfRecipe, getRecipe, isRecipeLocked } from '@/domain/recipes/recipeQueries';
+import { getRecipe, isRecipeLocked } from '@/domain/recipes/recipeQueries';
 import { formatAllergens, listNutritionValues } from '@/domain/recipes/recipeText';
 import { useIsPro } from '@/stores/useIsPro';
 import { useServices } from '@/stores/useServices';
@@ -65,12 +65,7 @@ export function RecipeScreen({ route }: StaticScreenProps<{ recipeId: string }>)
 
   return (
     <Screen
-      header={
-        <Header
-          title={getChapterOfRecipe(recipe).title}
-          actions={isPro && <ShareRecipeButton recipe={recipe} />}
-        />
-      }
+      header={<Header title="Recipe" actions={isPro && <ShareRecipeButton recipe={recipe} />} />}
     >
       <RecipeHeroCard recipe={recipe} />
       {!isRecipeLocked(recipe, isPro) && <RecipeDetails recipe={recipe} />}

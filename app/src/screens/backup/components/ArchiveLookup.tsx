@@ -37,7 +37,7 @@ export function ArchiveLookup({ title, children }: ArchiveLookupProps): ReactEle
         </View>
       ) : (
         <Card aria-busy className="items-center gap-4 px-6 py-14">
-          <Spinner size="lg" color={spinnerColor} />
+          <Spinner aria-label="Loading" size="lg" color={spinnerColor} />
           <Text className="text-center text-muted">Looking for your backup…</Text>
         </Card>
       )}
