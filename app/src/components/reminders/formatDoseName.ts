@@ -1,6 +1,7 @@
 import { formatReminderName, type ReminderDetails } from '@/domain/reminders/reminder';
+import { preventBreaksAfterNumbers } from '@/domain/text/preventBreaksAfterNumbers';
 
-/** Returns "Metformin 500 mg" with a no-break space after each number, so that "500 mg" never wraps. */
+/** Returns "Metformin 500 mg" for a row, where it can wrap. */
 export function formatDoseName(details: ReminderDetails): string {
-  return formatReminderName(details).replace(/(\d) /g, '$1\u00a0');
+  return preventBreaksAfterNumbers(formatReminderName(details));
 }

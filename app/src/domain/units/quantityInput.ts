@@ -41,7 +41,7 @@ export function changeInputUnit(
     : createQuantityInput(quantity, { value: input.prefilledValue, unitId });
 }
 
-export function isInputEmpty(input: QuantityInput): boolean {
+function isInputEmpty(input: QuantityInput): boolean {
   return input.text.trim() === '' && input.minorText.trim() === '';
 }
 

@@ -7,6 +7,8 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/layout/Header';
 import { ListScreen } from '@/components/layout/ListScreen';
+import { ArticleRow } from '@/components/learn/ArticleRow';
+import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { BandedValue } from '@/components/ScoreSummary';
 import { formatScore } from '@/domain/calculators/scoreDisplay';
@@ -66,12 +68,17 @@ export function BloodTestsScreen(): ReactElement {
       renderRow={renderRow}
     >
       {tests.length === 0 && (
-        <EmptyState
-          icon={TestTube}
-          tone="danger"
-          title="No blood tests yet"
-          body="Enter a lab report once. Sorrel works out FIB-4 and APRI, and shows each result beside the last ones."
-        />
+        <>
+          <EmptyState
+            icon={TestTube}
+            tone="danger"
+            title="No blood tests yet"
+            body="Enter a lab report once. Sorrel works out FIB-4 and APRI, and shows each result beside the last ones."
+          />
+          <ListGroup>
+            <ArticleRow articleId="liver-blood-tests" />
+          </ListGroup>
+        </>
       )}
     </ListScreen>
   );

@@ -9,6 +9,7 @@ import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
 import type { Score } from '@/domain/calculators/calculation';
 import { formatScore } from '@/domain/calculators/scoreDisplay';
+import { preventBreaksAfterNumbers } from '@/domain/text/preventBreaksAfterNumbers';
 import { useScores } from '@/stores/useScores';
 import { useServices } from '@/stores/useServices';
 
@@ -20,7 +21,7 @@ function LatestScore({ score }: { score: Score }): ReactElement {
     <>
       <View>
         <Text variant="caption" className="text-hero-muted">
-          Your latest FIB-4 · {dateFormatter.formatDate(score.localDate)}
+          Your latest FIB-4 · {preventBreaksAfterNumbers(dateFormatter.formatDate(score.localDate))}
         </Text>
         <View className="flex-row flex-wrap items-baseline gap-x-3">
           <Text variant="display" className="text-hero-foreground">

@@ -10,6 +10,7 @@ import {
   type InsightTopic,
   type PeriodRecords,
 } from '@/domain/insights/periodComparison';
+import { preventBreaksAfterNumbers } from '@/domain/text/preventBreaksAfterNumbers';
 import { useProfile } from '@/stores/useProfile';
 import { useScores } from '@/stores/useScores';
 import { useServices } from '@/stores/useServices';
@@ -82,7 +83,7 @@ export function ComparisonCard({
           key={topic}
           icon={TOPIC_APPEARANCES[topic].icon}
           tone={TOPIC_APPEARANCES[topic].tone}
-          title={statement}
+          title={preventBreaksAfterNumbers(statement)}
           description={comparison}
         />
       ))}
