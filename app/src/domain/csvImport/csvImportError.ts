@@ -1,4 +1,4 @@
-export const MAX_CSV_BYTE_COUNT = 20 * 1024 * 1024;
+const MAX_CSV_BYTE_COUNT = 20 * 1024 * 1024;
 /** Ten rows a day for 27 years. A million rows fit in MAX_CSV_BYTE_COUNT, but not in a phone's memory. */
 export const MAX_CSV_ROW_COUNT = 100_000;
 /** A row can hold several readings, and each takes about 1 kB of memory. */
