@@ -18,7 +18,7 @@ test('the chunks of stringifyInChunks join to the text of JSON.stringify', () =>
 
 test('parseInChunks equals JSON.parse wherever a chunk ends', async () => {
   const value = {
-    a: { '2027-01': [{ note: 'a\\"], 😀', value1: -1.5e3 }, null], all: [] },
+    a: { '2027-01': [{ note: 'a\\"}], 😀', value1: -1.5e3 }, null], all: [] },
     b: true,
   };
   const text = JSON.stringify(value, null, 1);
@@ -37,10 +37,22 @@ test.each(['', '{', '{"a":[{"b":1}', '{"a":[{"b":1}]', '{"a":1} {"a":1}', '{"a":
   },
 );
 
+test('parseInChunks rejects a space inside a number at the chunk length', async () => {
+  const text = `${'{"value1":8'.padStart(CHUNK_LENGTH)} 0}`;
+
+  await expect(parseText(text)).rejects.toThrow();
+});
+
+test('parseInChunks leaves Object.prototype unchanged by a __proto__ key in a later chunk', async () => {
+  await parseText(`${'{"a":{}'.padStart(CHUNK_LENGTH)},"__proto__":{"isPolluted":true}}`);
+
+  expect({}).not.toHaveProperty('isPolluted');
+});
+
 test('parseInChunks reports the parsed fraction after each chunk', async () => {
   const completeStep = jest.fn();
 
-  await parseInChunks('{}'.padEnd(2 * CHUNK_LENGTH), completeStep);
+  await parseInChunks('{}'.padStart(CHUNK_LENGTH).padEnd(2 * CHUNK_LENGTH), completeStep);
 
   expect(completeStep.mock.calls).toEqual([[0.5], [1]]);
 });

@@ -1,6 +1,6 @@
 import { parseChunked } from '@discoveryjs/json-ext';
 
-const CHUNK_LENGTH = 65_536;
+const MIN_CHUNK_LENGTH = 65_536;
 
 /** Yields the text of `JSON.stringify(value)`, each array as one chunk. No field may be undefined. */
 export function* stringifyInChunks(value: unknown): Generator<string> {
@@ -16,15 +16,27 @@ export function* stringifyInChunks(value: unknown): Generator<string> {
   yield '}';
 }
 
+/**
+ * A chunk ends with a brace, never inside a number: parseChunked drops a chunk's leading whitespace,
+ * and would read a damaged `8 0` as 80.
+ */
+function findChunkEnd(text: string, start: number): number {
+  const braceIndex = text.indexOf('}', start + MIN_CHUNK_LENGTH - 1);
+  return braceIndex === -1 ? text.length : braceIndex + 1;
+}
+
 /** `JSON.parse` that awaits `completeStep` after each chunk, with the parsed fraction of `text`. */
 export async function parseInChunks(
   text: string,
   completeStep: (fraction: number) => Promise<void>,
 ): Promise<unknown> {
   async function* splitText(): AsyncGenerator<string> {
-    for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
-      yield text.slice(offset, offset + CHUNK_LENGTH);
-      await completeStep(Math.min(1, (offset + CHUNK_LENGTH) / text.length));
+    let start = 0;
+    while (start < text.length) {
+      const end = findChunkEnd(text, start);
+      yield text.slice(start, end);
+      await completeStep(end / text.length);
+      start = end;
     }
   }
 
