@@ -165,12 +165,15 @@ test('listDates shows a write that follows an earlier call', async () => {
   expect(actionLogs.listDates('2027-01')).toEqual(new Set(['2027-01-02']));
 });
 
-test('listDates refuses an invalid date', async () => {
-  const { connection, database } = await openTestStore();
-  connection.getStore().set(JANUARY_KEY, '[{"localDate":"January"}]');
+test.each(['[{"localDate":"January"}]', '[{"localDate":1}]', '[null]', '{}'])(
+  'listDates refuses %s',
+  async (text) => {
+    const { connection, database } = await openTestStore();
+    connection.getStore().set(JANUARY_KEY, text);
 
-  expect(() => database.actionLogs.listDates('2027-01')).toThrow('unreadable');
-});
+    expect(() => database.actionLogs.listDates('2027-01')).toThrow('unreadable');
+  },
+);
 
 test('findEarliestDate skips a month whose records are all deleted', async () => {
   const { actionLogs } = (await openTestStore()).database;

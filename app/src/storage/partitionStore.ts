@@ -22,7 +22,7 @@ function collectDates(entries: readonly object[]): Set<LocalDate> {
 
 /** Validates each distinct date once and no other field, which is several times faster. */
 const partitionDatesSchema = z
-  .array(z.object({ localDate: z.string().optional() }))
+  .custom<object[]>(Array.isArray)
   .transform(collectDates)
   .pipe(z.set(localDateSchema));
 
