@@ -10,7 +10,7 @@ from sorrel.database import DATABASE_UNAVAILABLE_ERRORS, Database
 
 @pytest.fixture
 async def database(database_url: str) -> AsyncIterator[Database]:
-    database = Database(database_url, pool_size=1, timeout_seconds=0.5)
+    database = Database(database_url, pool_size=1, timeout_seconds=2)
     yield database
     await database.close()
 
@@ -36,9 +36,7 @@ async def test_exhausted_pool_times_out(database: Database) -> None:
                 pass
 
 
-async def test_time_in_the_queue_does_not_shorten_the_time_to_connect(database_url: str) -> None:
-    database = Database(database_url, pool_size=1, timeout_seconds=2)
-
+async def test_time_in_the_queue_does_not_shorten_the_time_to_connect(database: Database) -> None:
     async def select_one() -> int | None:
         async with database.connect_autocommit() as connection:
             return (await connection.exec_driver_sql("SELECT 1")).scalar()
@@ -49,4 +47,3 @@ async def test_time_in_the_queue_does_not_shorten_the_time_to_connect(database_u
         event.listen(Pool, "checkout", lambda *_: await_(asyncio.sleep(1.1)), once=True)
 
     assert await waiting_task == 1
-    await database.close()
