@@ -30,17 +30,26 @@ const pathAliases = {
 // Screens and native adapters run under each platform's preset. Other code needs no React Native.
 const PLATFORM_TEST_PATTERNS = ['\\.test\\.tsx$', '/platform/native/.*\\.test\\.ts$'];
 
-function createPlatformProject(displayName, preset) {
+/** Compiles for Hermes, as Metro does. The default target is ES5, which is slower in both phases. */
+function createBabelTransform(platform) {
+  return ['babel-jest', { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } }];
+}
+
+function createPlatformProject(platform, preset) {
   const { watchPlugins, ...projectOptions } = preset;
   return {
     ...projectOptions,
-    displayName,
+    displayName: platform,
     testMatch: undefined,
     testRegex: PLATFORM_TEST_PATTERNS,
     resolver: 'react-native-worklets/jest/resolver',
     fakeTimers: { enableGlobally: true },
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpPlatformTests.ts'],
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': createBabelTransform(platform),
+      '\\.mjs$': createBabelTransform(platform),
+    },
     transformIgnorePatterns,
     moduleNameMapper: {
       '\\.css$': '<rootDir>/dev/testing/emptyModule.ts',
@@ -52,6 +61,7 @@ function createPlatformProject(displayName, preset) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {
@@ -59,6 +69,7 @@ module.exports = {
       testEnvironment: '<rootDir>/dev/testing/timeZoneEnvironment.js',
       testRegex: '\\.test\\.ts$',
       testPathIgnorePatterns: ['/node_modules/', ...PLATFORM_TEST_PATTERNS],
+      transform: { '\\.[jt]sx?$': createBabelTransform() },
       transformIgnorePatterns,
       moduleNameMapper: pathAliases,
     },

@@ -44,6 +44,7 @@ export default defineConfig({
   outputDir: `test-results/${DATABASE_NAME}`,
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  workers: '100%',
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },

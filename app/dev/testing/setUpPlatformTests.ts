@@ -3,7 +3,12 @@ import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+const FRAME_MILLISECONDS = 1000 / 30;
+
 setUpTests();
+// The worklets package installs a version without a delay, which computes 1,000 frames a second.
+globalThis.requestAnimationFrame = (callback) =>
+  Number(setTimeout(() => callback(performance.now()), FRAME_MILLISECONDS));
 configure({ asyncUtilTimeout: 3000 });
 
 jest.mock('react-native-keyboard-controller', () =>

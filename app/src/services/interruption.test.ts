@@ -1,5 +1,4 @@
 import { signInTestUser } from '@dev/testing/signInTestUser';
-import { testCipher } from '@dev/testing/testCipher';
 
 import { createDetails } from '@/domain/reminders/reminders.fixture';
 import { createAlcoholDraft, createLogDraft, createWeightDraft } from '@/storage/records.fixture';
@@ -20,9 +19,6 @@ const CSV_TEXT = [
   '2027-01-02,08:00,Weight,82,,kg,',
   '2027-01-15,08:00,Alcohol,2,,units,',
 ].join('\n');
-
-// Each repeated restore would spend most of its time in scrypt.
-jest.spyOn(testCipher, 'deriveBytes').mockResolvedValue(new Uint8Array(48));
 
 function interruptMeasurementEdit(localDate: string): Promise<InterruptedRun> {
   return interruptAfterEachWrite({

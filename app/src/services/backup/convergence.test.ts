@@ -1,4 +1,3 @@
-import { testCipher } from '@dev/testing/testCipher';
 import fc from 'fast-check';
 
 import { isTombstone, type SyncedRecord } from '@/domain/records/record';
@@ -29,13 +28,6 @@ const stepArbitrary = fc.record({
   clockSkewMs: fc.constantFrom(-86_400_000, 0, 0, 1, 3_600_000),
 });
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
-
-// The property concerns merging, and one scrypt call per device and run would dominate its time.
-beforeAll(() => {
-  jest
-    .spyOn(testCipher, 'deriveBytes')
-    .mockImplementation(async (_, { byteCount }) => new Uint8Array(byteCount).fill(7));
-});
 
 async function applyStep(device: Device, step: Step) {
   device.adapters.clock.setNow(new Date(BASE_TIME + step.clockSkewMs));
