@@ -58,6 +58,21 @@ test.each(['a;=1+1', 'a\t=1+1'])('the note %j is quoted', async (note) => {
   expect(getSharedText(app)).toContain(`,"${note}"`);
 });
 
+test('the measurements CSV has a record that moves to an earlier month during the export', async () => {
+  saveMeasurement(app, 'weight', { localDate: '2027-05-02', value1: 85 });
+  const weight = saveMeasurement(app, 'weight', { localDate: '2027-06-02', value1: 84 });
+  const onProgress = jest.fn().mockImplementationOnce(() => {
+    app.services.database.measurements.weight.replace(weight, {
+      ...weight,
+      localDate: '2027-05-03',
+    });
+  });
+
+  await app.services.reports.shareMeasurementsCsv({ onProgress });
+
+  expect(parseSharedCsv()).toMatchObject([{ value: '85' }, { value: '84' }]);
+});
+
 test('the blood tests CSV has one row per value, in the unit of the lab report', async () => {
   saveBloodTest(app, '2027-06-01', { alt: 36, albumin: 43 }, { albumin: 'g/dL' });
 

@@ -1,4 +1,4 @@
-import { toLocalDate } from '@/domain/dates/localDate';
+import { toLocalDate, type LocalMonth } from '@/domain/dates/localDate';
 import {
   BLOOD_TEST_COLUMNS,
   createBloodTestRows,
@@ -9,10 +9,10 @@ import {
   MEASUREMENT_COLUMNS,
 } from '@/domain/export/csvExport';
 import { formatExportFile } from '@/domain/export/exportFile';
-import { compareByTakenAt } from '@/domain/measurements/measurement';
+import { compareByTakenAt, type Measurement } from '@/domain/measurements/measurement';
 import { EMPTY_PROFILE, PROFILE_ID } from '@/domain/profile/profile';
 import { compareIsoStrings } from '@/domain/records/record';
-import type { ProgressOptions } from '@/storage/progress';
+import { splitProgress, type ProgressOptions } from '@/storage/progress';
 import { createStoreTimeSlicer } from '@/storage/timeSlicer';
 
 import type { ReportDependencies } from './reportDependencies';
@@ -38,6 +38,27 @@ export function createExportService({
     });
   }
 
+  /** Returns the measurements as they are at one instant, oldest month first. */
+  async function readMeasurementsByMonth(
+    { onProgress }: ProgressOptions,
+    yieldToUi: () => Promise<void>,
+  ): Promise<Measurement[][]> {
+    const collections = Object.values(database.measurements);
+    const listMonths = (): LocalMonth[] =>
+      [...new Set(collections.flatMap((collection) => collection.listMonths()))].sort();
+    const listMonth = (month: LocalMonth): Measurement[] =>
+      collections.flatMap((collection) => collection.listMonth(month));
+
+    const months = listMonths();
+    for (const [index, month] of months.entries()) {
+      listMonth(month);
+      onProgress?.((index + 1) / months.length);
+      await yieldToUi();
+    }
+    // From the cache and without yielding, so that a record that changes month appears exactly once.
+    return listMonths().map(listMonth);
+  }
+
   return {
     async shareJson(options) {
       const { recordSet } = await database.records.readSnapshot(options);
@@ -55,24 +76,21 @@ export function createExportService({
       });
     },
 
-    async shareMeasurementsCsv({ onProgress } = {}) {
-      const { units } = database.profiles.findById(PROFILE_ID) ?? EMPTY_PROFILE;
-      const collections = Object.values(database.measurements);
-      const months = [...new Set(collections.flatMap(({ listMonths }) => listMonths()))].sort();
+    async shareMeasurementsCsv(options) {
+      const [loading, formatting] = splitProgress(options);
       const yieldToUi = createStoreTimeSlicer(connection);
+      const months = await readMeasurementsByMonth(loading, yieldToUi);
+      const { units } = database.profiles.findById(PROFILE_ID) ?? EMPTY_PROFILE;
       const rowTexts: string[] = [];
-      for (const [index, month] of months.entries()) {
-        const measurements = collections
-          .flatMap(({ listMonth }) => listMonth(month))
-          .sort(
-            (first, second) =>
-              compareIsoStrings(first.localDate, second.localDate) ||
-              compareByTakenAt(first, second),
-          );
+      for (const [index, measurements] of months.entries()) {
+        measurements.sort(
+          (first, second) =>
+            compareIsoStrings(first.localDate, second.localDate) || compareByTakenAt(first, second),
+        );
         for (const measurement of measurements) {
           rowTexts.push(formatCsvRow(createMeasurementRow(measurement, units)));
         }
-        onProgress?.((index + 1) / months.length);
+        formatting.onProgress?.((index + 1) / months.length);
         await yieldToUi();
       }
       await shareCsv('measurements', formatCsvFile(MEASUREMENT_COLUMNS, rowTexts));
