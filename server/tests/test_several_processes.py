@@ -2,7 +2,8 @@ import asyncio
 from contextlib import AsyncExitStack
 
 from sorrel.context import Context
-from tests.conftest import StartServer
+from sorrel.socket_server import create_socket_server
+from tests.conftest import StartServer, create_test_settings
 from tests.support.clients import Clinician, Patient
 from tests.support.driver import Driver
 from tests.support.fakes import FakeMailSender
@@ -33,6 +34,20 @@ async def test_messages_cross_between_two_processes(
     reply = await clinician.send_reply(thread["id"])
 
     assert await patient.socket.wait_for_events("message:new", 2) == [question, reply]
+
+
+def test_deployments_with_one_database_name_have_separate_redis_channels(
+    database_url: str, refusing_port: int
+) -> None:
+    redis_url = f"redis://127.0.0.1:{refusing_port}"
+    first_settings = create_test_settings(database_url, redis_url=redis_url)
+    second_settings = create_test_settings(
+        database_url, redis_url=redis_url, message_secret="another secret of 32 characters."
+    )
+
+    first_channel = create_socket_server(first_settings).manager.channel
+
+    assert create_socket_server(second_settings).manager.channel != first_channel
 
 
 async def test_message_is_acknowledged_while_redis_is_unreachable(

@@ -6,6 +6,7 @@ from functools import partial
 from socketio import AsyncServer
 from sqlalchemy import make_url
 
+from sorrel.keyring import derive_key
 from sorrel.redis_manager import RedisManager
 from sorrel.settings import Settings
 
@@ -31,8 +32,10 @@ def remove_default_port(host: str) -> str:
 def create_redis_manager(settings: Settings) -> RedisManager | None:
     if settings.redis_url is None:
         return None
-    # Channels span all databases of a Redis server, which other deployments may share.
-    channel = f"sorrel:{make_url(settings.database_url).database}"
+    # Channels span all databases of a Redis server, which other deployments may share. Their
+    # PostgreSQL databases can have the same name, so the channel also depends on a secret.
+    deployment_id = derive_key(settings.message_secret, "redis channel").hex()
+    channel = f"sorrel:{make_url(settings.database_url).database}:{deployment_id}"
     return RedisManager(settings.redis_url, channel, settings.redis_timeout_seconds)
 
 
