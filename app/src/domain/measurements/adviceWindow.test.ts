@@ -1,10 +1,17 @@
+import { EPOCH_UPDATED_AT } from '../records/record';
 import { findAdviceFlag, isAdviceCurrent, type FlaggedReading } from './adviceWindow';
-import { getAlcoholFlags, getGlucoseFlags } from './flags';
+import { getAlcoholFlags, getBloodPressureFlags, getGlucoseFlags } from './flags';
 
 const NOW = new Date('2027-01-15T00:00Z');
 
 function createGlucoseReading(glucoseMmolL: number, takenAt = '2027-01-14T23:59Z'): FlaggedReading {
-  return { kind: 'glucose', takenAt, flags: getGlucoseFlags(glucoseMmolL) };
+  return {
+    kind: 'glucose',
+    value1: glucoseMmolL,
+    takenAt,
+    updatedAt: takenAt,
+    flags: getGlucoseFlags(glucoseMmolL),
+  };
 }
 
 test.each([
@@ -38,6 +45,28 @@ describe('findAdviceFlag', () => {
     expect(findAdviceFlag(createGlucoseReading(13), previousReading, NOW)?.id).toBe(expectedId);
   });
 
+  test('a high glucose above the previous one repeats its advice', () => {
+    const previousReading = createGlucoseReading(11.5, '2027-01-14T23:00Z');
+
+    expect(findAdviceFlag(createGlucoseReading(28), previousReading, NOW)?.id).toBe('glucoseHigh');
+  });
+
+  test.each([
+    ['imported', EPOCH_UPDATED_AT],
+    ['backdated', '2027-01-14T23:58Z'],
+  ])('a previous reading that was %s does not suppress the advice', (_, updatedAt) => {
+    const reading: FlaggedReading = {
+      kind: 'bp',
+      value1: 150,
+      takenAt: '2027-01-14T23:59Z',
+      updatedAt: '2027-01-14T23:59Z',
+      flags: getBloodPressureFlags(150, 80),
+    };
+    const previousReading = { ...reading, takenAt: '2027-01-13T08:00Z', updatedAt };
+
+    expect(findAdviceFlag(reading, previousReading, NOW)?.id).toBe('bpElevated');
+  });
+
   test('a flag that links to Warning signs is repeated', () => {
     const previousReading = createGlucoseReading(3.4, '2027-01-14T23:44Z');
 
@@ -47,7 +76,9 @@ describe('findAdviceFlag', () => {
   test('the weekly alcohol flag is not returned', () => {
     const reading: FlaggedReading = {
       kind: 'alcohol',
+      value1: 20,
       takenAt: '2027-01-14T23:59Z',
+      updatedAt: '2027-01-14T23:59Z',
       flags: getAlcoholFlags(20),
     };
 
