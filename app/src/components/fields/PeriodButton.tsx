@@ -1,6 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 
+import { formatNonBreakingDates } from '@/domain/dates/nonBreakingDates';
+
 import { Icon } from '../Icon';
 import { Pressable } from '../Pressable';
 import { Text } from '../Text';
@@ -29,7 +31,7 @@ export function PeriodButton({ accessibleLabel, text, onPress }: PeriodButtonPro
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="shrink text-center text-[16px] leading-snug"
       >
-        {text.replaceAll(' ', '\u00a0').replace('–\u00a0', '– ')}
+        {formatNonBreakingDates(text)}
       </Text>
       <Icon icon={ChevronDown} color="muted" size={16} />
     </Pressable>

@@ -14,7 +14,6 @@ import { getStatusAppearance } from './DoseStatusChip';
 interface DoseActions {
   /** `doses` share one time. Undo reverts all of them. */
   recordDoses(doses: Dose[], outcome: DoseOutcome): void;
-  recordDose(dose: Dose, outcome: DoseOutcome): void;
   correctDose(dose: Dose, outcome: DoseOutcome | null): void;
   snoozeDoses(doses: Dose[]): void;
   /** Announces a change that the caller wrote. Does nothing for a null `change`. */
@@ -60,7 +59,6 @@ export function useDoseActions(): DoseActions {
 
   return {
     recordDoses,
-    recordDose: (dose, outcome) => recordDoses([dose], outcome),
     showOutcome: (change, outcome) => showOutcomes([change], outcome),
     correctDose: (dose, outcome) =>
       runWrite(() => showOutcomes([reminders.doses.correctDose(dose, outcome)], outcome)),
