@@ -3,7 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { openHealthImport, setHealthAppState } from './support/healthImport';
 import { getButton, getVisibleText, openApp, openTab } from './support/preview';
 
-async function goBackTwice(page: Page): Promise<void> {
+async function pressBackTwice(page: Page): Promise<void> {
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
 }
@@ -22,7 +22,7 @@ test('an imported reading appears in Track, and stays deleted', async ({ page })
   await openHealthImport(page);
   await getButton(page, 'Start importing').click();
   await expect(page.getByRole('heading', { name: 'Up to date' })).toBeVisible();
-  await goBackTwice(page);
+  await pressBackTwice(page);
 
   await openTab(page, 'Track');
   await getButton(page, /^Weight/).click();
@@ -34,7 +34,7 @@ test('an imported reading appears in Track, and stays deleted', async ({ page })
   await openHealthImport(page);
   await getButton(page, 'Import now').click();
   await expect(getVisibleText(page, 'Nothing new')).toBeVisible();
-  await goBackTwice(page);
+  await pressBackTwice(page);
   await openTab(page, 'Track');
   await getButton(page, /^Weight/).click();
   await expect(getButton(page, /^83\.1 kg/)).toBeVisible();

@@ -8,7 +8,7 @@ import type { BackupInfo } from './types';
 const ARCHIVE_MEDIA_TYPE = 'application/octet-stream';
 
 /** React Native cannot build a Blob from bytes, so its `FormData` takes a file instead. */
-export interface NativeFilePart {
+interface NativeFilePart {
   uri: string;
   name: string;
   type: string;
@@ -20,7 +20,7 @@ export interface TransferProgress {
   totalBytes: number | null;
 }
 
-export interface TransferOptions {
+interface TransferOptions {
   onProgress?: (progress: TransferProgress) => void;
 }
 
@@ -32,7 +32,7 @@ export interface BackupUpload extends TransferOptions {
   expectedEtag: string | null;
 }
 
-export interface BackupDownload {
+interface BackupDownload {
   bytes: Uint8Array<ArrayBuffer>;
   etag: string;
 }

@@ -19,7 +19,7 @@ import type {
 const REFUSAL_RETRY_DELAY_MS = 3_000;
 const MAX_RESYNC_DELAY_MS = 5_000;
 
-export interface ConnectionEvents {
+interface ConnectionEvents {
   /** Fetch what was missed. Also fires on a connected socket, after the server has lost events. */
   connect: () => void;
   /** The connection was lost, or an attempt failed. The socket keeps trying by itself. */
@@ -40,7 +40,7 @@ export interface ClinicianEvents extends ConnectionEvents {
   'thread:remove': (removal: ThreadRemoval) => void;
 }
 
-export interface ChatSocket<Events> {
+interface ChatSocket<Events> {
   connect(): void;
   disconnect(): void;
   isConnected(): boolean;

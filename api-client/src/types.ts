@@ -5,7 +5,6 @@ type Schemas = components['schemas'];
 export type ServerErrorCode = Schemas['ErrorCode'];
 export type ErrorDetail = Schemas['ErrorDetail'];
 export type ErrorResponse = Schemas['ErrorResponse'];
-export type Health = Schemas['Health'];
 
 export type CodeRequest = Schemas['CodeRequest'];
 export type CodeVerification = Schemas['CodeVerification'];

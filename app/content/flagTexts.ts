@@ -1,7 +1,7 @@
 import type { LocalDate } from '@/domain/dates/localDate';
 import type { FlagId } from '@/domain/measurements/flags';
 
-export interface FlagText {
+interface FlagText {
   title: string;
   /** What the flag means. */
   explanation: string;

@@ -4,7 +4,7 @@ import type { PreviewDevice } from '../../app/dev/preview/previewDevice';
 import { API_URL } from './environment';
 
 /** A Friday. */
-export const DEFAULT_TIME = '2027-01-15T09:00';
+const DEFAULT_TIME = '2027-01-15T09:00';
 
 /** Runs `callback` in the page. It cannot use variables of the test, except through `argument`. */
 export async function evaluateOnDevice<Result, Argument = undefined>(

@@ -20,7 +20,7 @@ export const ALLERGEN_ADVICE = 'Brands differ, so check the labels.';
 export const CIRRHOSIS_ADVICE =
   'If you have cirrhosis, you may need more protein and energy than these portions give. Ask your liver team or a dietitian.';
 
-export const GUIDE_PROMISES = [
+export const GUIDE_LIMIT_TEXTS = [
   `At most ${SERVING_LIMITS.saltGrams} g of salt in a serving`,
   `At most ${SERVING_LIMITS.saturatedFatGrams} g of saturated fat in a serving`,
   `At most ${SERVING_LIMITS.addedSugarGrams} g of added sugar in a serving`,

@@ -21,7 +21,7 @@ const STATE_KEY = 'notifications';
 /** The limit of iOS. The fake rejects a request above it, where iOS evicts one silently. */
 const MAX_PENDING_REQUESTS = 64;
 
-export interface FakeNotificationsState {
+interface FakeNotificationsState {
   permission: NotificationPermission;
   /** What the user answers at the permission prompt. */
   promptAnswer: 'granted' | 'denied';

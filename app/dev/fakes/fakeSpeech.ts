@@ -1,7 +1,7 @@
 import type { Speech, UtteranceListener } from '@/platform/speech';
 
 /** `unresponsive` accepts an utterance and never reports on it. */
-export type FakeEngineState = 'working' | 'noVoice' | 'failing' | 'unresponsive';
+type FakeEngineState = 'working' | 'noVoice' | 'failing' | 'unresponsive';
 
 export interface FakeSpeech extends Speech {
   setEngineState(state: FakeEngineState): void;

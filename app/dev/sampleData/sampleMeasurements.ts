@@ -12,7 +12,7 @@ import { getTrendWeightKg } from './samplePerson';
 import { drawPastTime, listTrackedDays, type SampleDay, type Timeline } from './timeline';
 
 const NOTE_PROBABILITY = 0.06;
-const USUAL_DRINKS = DRINK_PRESETS.ml.filter(({ name }) =>
+const SAMPLE_DRINKS = DRINK_PRESETS.ml.filter(({ name }) =>
   ['Pint of beer', 'Small bottle of beer', 'Medium glass of wine'].includes(name),
 );
 
@@ -55,7 +55,7 @@ const MEASUREMENT_PATTERNS: Record<MeasurementKind, MeasurementPattern> = {
     note: 'Meal out',
     getProbability: ({ drinkCount }) => (drinkCount > 0 ? 1 : 0),
     drawValues({ drinkCount }, random) {
-      const drink = USUAL_DRINKS[random.drawInteger(0, USUAL_DRINKS.length - 1)]!;
+      const drink = SAMPLE_DRINKS[random.drawInteger(0, SAMPLE_DRINKS.length - 1)]!;
       return [roundToDecimals(drinkCount * calculateAlcoholUnits(drink), 1)];
     },
   },

@@ -2,7 +2,7 @@ import { DISCLAIMER_LINE } from '@content/disclaimer';
 import { CHAPTERS } from '@content/recipes/chapters';
 import {
   CIRRHOSIS_ADVICE,
-  GUIDE_PROMISES,
+  GUIDE_LIMIT_TEXTS,
   GUIDE_SECTIONS,
   REVIEW_NOTE,
 } from '@content/recipes/guide';
@@ -90,7 +90,7 @@ export function renderIntroduction(): Html {
   );
   const content = html`<h1>${INTRODUCTION_TITLE}</h1>
     <ul class="promises">
-      ${GUIDE_PROMISES.map((promise) => html`<li>${renderLogo()} ${promise}</li>`)}
+      ${GUIDE_LIMIT_TEXTS.map((text) => html`<li>${renderLogo()} ${text}</li>`)}
     </ul>
     ${sections}
     <h3>About this guide</h3>

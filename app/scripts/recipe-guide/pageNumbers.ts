@@ -1,7 +1,7 @@
 import { CHAPTERS } from '@content/recipes/chapters';
 
 /** The id of each page in order. A chapter's or a recipe's page has that chapter's or recipe's id. */
-export const PAGE_IDS = [
+const PAGE_IDS = [
   'cover',
   'contents',
   'contents-continued',

@@ -13,7 +13,7 @@ const CENTER = { x: WIDTH / 2, y: 142 };
 const RADIUS = 112;
 const LABEL_RADIUS = RADIUS + 21;
 /** The gap at each inner end of an arc, as a fraction of the half circle. */
-const GAP = 0.03;
+const ARC_GAP_FRACTION = 0.03;
 
 export interface GaugeScale {
   minimum: number;
@@ -41,8 +41,8 @@ function getPoint(position: number, radius = RADIUS): { x: number; y: number } {
 /** Bands get arcs of equal length, so that a narrow band stays readable. */
 function getArcSpan(bandIndex: number, bandCount: number): { start: number; end: number } {
   return {
-    start: bandIndex === 0 ? 0 : bandIndex / bandCount + GAP,
-    end: bandIndex === bandCount - 1 ? 1 : (bandIndex + 1) / bandCount - GAP,
+    start: bandIndex === 0 ? 0 : bandIndex / bandCount + ARC_GAP_FRACTION,
+    end: bandIndex === bandCount - 1 ? 1 : (bandIndex + 1) / bandCount - ARC_GAP_FRACTION,
   };
 }
 

@@ -1,6 +1,6 @@
 import type { ScryptParameters } from '@/domain/backup/archiveHeader';
 
-export interface CipherParameters {
+interface CipherParameters {
   /** 32 bytes. */
   key: Uint8Array;
   /** 12 bytes, never used twice with one key. */

@@ -5,7 +5,7 @@ export type HealthAppAvailability = (typeof HEALTH_APP_AVAILABILITIES)[number];
 
 export type HealthAppName = 'Apple Health' | 'Health Connect';
 
-export interface SamplePageRequest {
+interface SamplePageRequest {
   kind: HealthKind;
   /** Must be the same for every page of one read. */
   startTime: Date;

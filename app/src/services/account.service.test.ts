@@ -39,12 +39,12 @@ test('sign-out revokes the token', async () => {
 });
 
 test('signOutOtherDevices expires the session of every device but the caller', async () => {
-  const lostPhone = await startSignedInPhone();
-  const { account, database } = await startSignedInPhone(lostPhone.server);
+  const otherPhone = await startSignedInPhone();
+  const { account, database } = await startSignedInPhone(otherPhone.server);
 
   await account.signOutOtherDevices();
 
-  expect(lostPhone.database.account.getSnapshot()?.isSessionExpired).toBe(true);
+  expect(otherPhone.database.account.getSnapshot()?.isSessionExpired).toBe(true);
   expect(database.account.getSnapshot()?.isSessionExpired).toBe(false);
 });
 

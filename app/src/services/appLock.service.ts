@@ -10,7 +10,7 @@ import type { Observable } from '@/storage/observable';
 const PROMPT_RETURN_TIMEOUT_MILLISECONDS = 5000;
 
 /** `covered`: in the background, until the return shows whether the timeout has elapsed. */
-export type AppLockStatus = 'stopped' | 'unlocked' | 'covered' | 'locked';
+type AppLockStatus = 'stopped' | 'unlocked' | 'covered' | 'locked';
 
 export type AppLockChangeResult = 'changed' | 'saveFailed' | 'cancelled' | 'failed' | 'noPasscode';
 

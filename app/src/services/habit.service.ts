@@ -3,7 +3,7 @@ import type { ActionLog, ActionTypeId } from '@/domain/habits/actionLog';
 import type { Clock } from '@/platform/clock';
 import type { Database } from '@/storage/database';
 
-export type LogActionResult =
+type LogActionResult =
   | { status: 'logged'; log: ActionLog }
   /** The day already counts as alcohol-free. */
   | { status: 'alreadyLogged' }

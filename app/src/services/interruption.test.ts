@@ -142,12 +142,14 @@ describe.each([...REPEATABLE_OPERATIONS, ['a reminder edit', interruptReminderEd
 
     test('has every record that the operation does not delete', async () => {
       const finalIds = run.finalRecords.map(({ id }) => id);
-      const keptIds = run.initialRecords.map(({ id }) => id).filter((id) => finalIds.includes(id));
+      const retainedIds = run.initialRecords
+        .map(({ id }) => id)
+        .filter((id) => finalIds.includes(id));
 
       for (const device of run.restartedDevices) {
         const ids = (await listRecords(device)).map(({ id }) => id);
 
-        expect(ids).toEqual(expect.arrayContaining(keptIds));
+        expect(ids).toEqual(expect.arrayContaining(retainedIds));
       }
     });
 

@@ -2,7 +2,7 @@ import type { AppLifecycle } from '@/platform/appLifecycle';
 import type { Billing, Ownership, PurchaseResult, RestoreResult } from '@/platform/billing';
 import type { ProValues } from '@/storage/proValues';
 
-export type PurchaseOutcome = PurchaseResult | 'failed';
+type PurchaseOutcome = PurchaseResult | 'failed';
 export type RestoreOutcome = RestoreResult | 'failed';
 
 export interface ProServiceDependencies {

@@ -6,7 +6,7 @@ import { Checkbox } from './Checkbox';
 export function DeviceControls({ device }: { device: PreviewDevice }): ReactElement {
   const { keyValueStoreFactory, secureStore, storage } = device.adapters;
 
-  function restartAfter(change: () => void): void {
+  function applyChangeAndRestart(change: () => void): void {
     change();
     device.restart();
   }
@@ -17,12 +17,12 @@ export function DeviceControls({ device }: { device: PreviewDevice }): ReactElem
       <button onClick={() => device.restart()}>Restart app</button>
       <button
         onClick={() =>
-          restartAfter(() => [...storage.keys()].forEach((key) => storage.delete(key)))
+          applyChangeAndRestart(() => [...storage.keys()].forEach((key) => storage.delete(key)))
         }
       >
         Factory reset
       </button>
-      <button onClick={() => restartAfter(secureStore.clearItems)}>Lose the key</button>
+      <button onClick={() => applyChangeAndRestart(secureStore.clearItems)}>Lose the key</button>
       <a href="/?device=B" target="_blank">
         Open a second device
       </a>

@@ -39,7 +39,7 @@ export function belongsToOtherAccount(link: BackupLink | null, account: Account)
 
 export type SyncState = 'restoreUnfinished' | 'failed' | 'needsPro' | 'pending' | 'synced';
 
-/** Returns what most needs the user's attention about an active link. */
+/** Returns the highest-priority state of an active link. */
 export function getSyncState(
   link: BackupLink,
   {

@@ -2,7 +2,7 @@ import type { Score } from './calculation';
 
 export type BandTone = 'success' | 'warning' | 'danger';
 
-/** How much attention each band asks for, on screen and in print. */
+/** The severity color of each band, on screen and in print. */
 export const BAND_TONES: Record<Score['band'], BandTone> = {
   low: 'success',
   indeterminate: 'warning',

@@ -29,16 +29,18 @@ export function createPositionScale(
  */
 export function downsamplePoints(points: ChartPoint[], bucketCount: number): ChartPoint[] {
   if (points.length <= 2 * bucketCount) return points;
-  const keptPoints = new Set([points[0], points.at(-1)]);
+  const retainedPoints = new Set([points[0], points.at(-1)]);
   for (const bucket of groupItems(points, ({ position }) =>
     Math.floor(position * bucketCount),
   ).values()) {
-    keptPoints.add(bucket.reduce((lowest, point) => (point.value < lowest.value ? point : lowest)));
-    keptPoints.add(
+    retainedPoints.add(
+      bucket.reduce((lowest, point) => (point.value < lowest.value ? point : lowest)),
+    );
+    retainedPoints.add(
       bucket.reduce((highest, point) => (point.value > highest.value ? point : highest)),
     );
   }
-  return points.filter((point) => keptPoints.has(point));
+  return points.filter((point) => retainedPoints.has(point));
 }
 
 /** Splits `points` into runs, so that no line crosses an unusually long time without readings. */

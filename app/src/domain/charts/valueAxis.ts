@@ -20,10 +20,11 @@ export function createValueAxis(values: number[], minSpan: number): ValueAxis {
   const span = Math.max(highestValue - lowestValue, minSpan);
   const lowerLimit = Math.max((lowestValue + highestValue - span) / 2, 0);
 
-  const roughStep = removeFloatError(span / TARGET_INTERVAL_COUNT);
-  const magnitude = 10 ** Math.floor(Math.log10(roughStep));
+  const unroundedStep = removeFloatError(span / TARGET_INTERVAL_COUNT);
+  const magnitude = 10 ** Math.floor(Math.log10(unroundedStep));
   const step =
-    magnitude * (STEP_MULTIPLIERS.find((multiplier) => multiplier * magnitude >= roughStep) ?? 10);
+    magnitude *
+    (STEP_MULTIPLIERS.find((multiplier) => multiplier * magnitude >= unroundedStep) ?? 10);
 
   const firstIndex = Math.floor(removeFloatError(lowerLimit / step));
   const lastIndex = Math.ceil(removeFloatError((lowerLimit + span) / step));

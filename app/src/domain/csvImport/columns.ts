@@ -19,7 +19,7 @@ export interface Column extends Header {
   isCorrected: boolean;
 }
 
-type Detection = Pick<Column, 'role' | 'isVague'>;
+type Detection = Pick<Column, 'role' | 'isAmbiguous'>;
 
 export function findColumn(columns: Column[], role: ColumnRole): Column | undefined {
   return columns.find((column) => column.role === role);
@@ -55,7 +55,7 @@ function findSimilarColumn(
     ['date', 'time'].includes(previous.role),
   );
   return filterColumns(previousColumns.slice(startIndex + 1), role).find(
-    (previous) => !previous.isVague && previous.dayPeriod === dayPeriod,
+    (previous) => !previous.isAmbiguous && previous.dayPeriod === dayPeriod,
   );
 }
 
@@ -80,11 +80,11 @@ function detectRole(column: Column, previousColumns: Column[], table: Table): De
   // "Name" can also name the measurement.
   if (role === 'person' && ROLE_KINDS[parseHeader(exampleText).role]) return { role: 'kind' };
   // Numbers under "Units" can be alcohol or insulin.
-  if (role === 'unit' && /^\d/.test(exampleText)) return { role: 'alcohol', isVague: true };
+  if (role === 'unit' && /^\d/.test(exampleText)) return { role: 'alcohol', isAmbiguous: true };
   // Under an unknown header, 7:30 can be a time of day or a duration.
   const isTime = exampleText.includes(':') && parseTime(exampleText) !== null;
   if (role === 'ignored' && isTime && !hasHeaderRole(table.headers, 'time'))
-    return { role: 'time', isVague: true };
+    return { role: 'time', isAmbiguous: true };
 
   if (SINGLE_COLUMN_ROLES.includes(role) && findColumn(previousColumns, role))
     return { role: 'ignored' };
@@ -93,10 +93,13 @@ function detectRole(column: Column, previousColumns: Column[], table: Table): De
   if (!similarColumn) return column;
   // In another unit, it is a conversion. Without a name of its own, it can be one, or a difference.
   if (similarColumn.unitId !== column.unitId) return { role: 'ignored' };
-  return { role, isVague: column.isVague || column.isUnitOnly || similarColumn.header === header };
+  return {
+    role,
+    isAmbiguous: column.isAmbiguous || column.isUnitOnly || similarColumn.header === header,
+  };
 }
 
-/** If only one of two header rows is known, as in "Goal" above "Weight", a reading is vague. */
+/** If only one of two header rows is known, as in "Goal" above "Weight", its role is ambiguous. */
 function parseColumnHeader({ headers, headerRows }: Table, index: number): Header {
   const header = parseHeader(headers[index] ?? '');
   if (header.role !== 'ignored' || headerRows.length < 2) return header;
@@ -104,7 +107,7 @@ function parseColumnHeader({ headers, headerRows }: Table, index: number): Heade
     .map((cells) => parseHeader(cells[index] ?? ''))
     .findLast(({ role, isUnitOnly }) => role !== 'ignored' && !isUnitOnly);
   return partialHeader
-    ? { ...partialHeader, isVague: ROLE_KINDS[partialHeader.role] !== undefined }
+    ? { ...partialHeader, isAmbiguous: ROLE_KINDS[partialHeader.role] !== undefined }
     : header;
 }
 
@@ -123,17 +126,17 @@ export function detectColumns(
     const exampleText = table.exampleTexts[index] ?? '';
     const isCorrected = index in correctedRoles;
     const column = { ...parseColumnHeader(table, index), index, header, exampleText, isCorrected };
-    const { role, isVague } = detectRole(column, columns, table);
-    columns.push({ ...column, role, isVague });
+    const { role, isAmbiguous } = detectRole(column, columns, table);
+    columns.push({ ...column, role, isAmbiguous });
   }
 
   return columns.map((column) => {
-    const { index, isVague, isCorrected, exampleText, header } = column;
-    const isResolvedByUnit = parseHeader(header).isVague && hasUnit(column, columns);
+    const { index, isAmbiguous, isCorrected, exampleText, header } = column;
+    const isResolvedByUnit = parseHeader(header).isAmbiguous && hasUnit(column, columns);
     return {
       ...column,
       role: correctedRoles[index] ?? column.role,
-      isVague: isVague && !isCorrected && !isResolvedByUnit && exampleText !== '',
+      isAmbiguous: isAmbiguous && !isCorrected && !isResolvedByUnit && exampleText !== '',
     };
   });
 }

@@ -38,7 +38,7 @@ export function hasShiftedCells(row: Row, columns: Column[], delimiter: string):
   );
 }
 
-/** The second cell is suspect if nothing validates it, or if the row has a cell too many. */
+/** The second cell can be a fraction if nothing validates it, or if the row has an excess cell. */
 function hasSuspectFraction(row: Row, column: Column, columns: Column[]): boolean {
   return columns[column.index + 1]?.role === 'ignored' || row.cells.length > columns.length;
 }
@@ -50,7 +50,7 @@ function isPossiblyOneNumber(row: Row, column: Column, columns: Column[]): boole
   );
 }
 
-/** Returns true if a number of `column` gives its row a cell too many, which no spreadsheet writes. */
+/** Returns true if a number of `column` gives its row an excess cell, which no spreadsheet writes. */
 function* hasOverflowingNumber(rows: Row[], column: Column, columns: Column[]): Steps<boolean> {
   const overflowingRow = yield* findInSteps(
     rows,

@@ -81,11 +81,11 @@ test('every record from a generated table is a valid measurement in the past', (
 });
 
 test('a file with damaged bytes throws nothing but a CsvImportError', () => {
-  const damageArbitrary = fc.uint8Array({ minLength: 1, maxLength: 4 });
+  const corruptionArbitrary = fc.uint8Array({ minLength: 1, maxLength: 4 });
   fc.assert(
-    fc.property(fileArbitrary, damageArbitrary, fc.nat(), (text, damage, position) => {
+    fc.property(fileArbitrary, corruptionArbitrary, fc.nat(), (text, corruption, position) => {
       const bytes = new TextEncoder().encode(text);
-      bytes.set(damage, position % (bytes.length - damage.length + 1));
+      bytes.set(corruption, position % (bytes.length - corruption.length + 1));
       expect(() => listRecords(bytes, {})).not.toThrow();
     }),
     { seed: 1, numRuns: RUN_COUNT },

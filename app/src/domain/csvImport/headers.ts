@@ -64,7 +64,7 @@ const TIME_ZONE_PATTERN = /\b(utc|gmt)\b( ?[+-][\d:]+)?/i;
  * Without a unit, these can be sugar eaten, a number of drinks, the body mass index, and glucose
  * in g/L.
  */
-const VAGUE_NAME_PATTERN = /^(sugar|alcohol|body mass|glycemie)$/;
+const AMBIGUOUS_NAME_PATTERN = /^(sugar|alcohol|body mass|glycemie)$/;
 
 /** Labels a calculated or planned value. */
 export const SUMMARY_LABEL_PATTERN = /\b(averages?|avg|mean|totals?|goals?|targets?|summary)\b/i;
@@ -81,7 +81,7 @@ export interface Header {
   role: ColumnRole;
   unitId?: string;
   /** True if the name also has a meaning other than `role`. */
-  isVague?: boolean;
+  isAmbiguous?: boolean;
   /** True for a header such as "kg". */
   isUnitOnly?: boolean;
   dayPeriod?: DayPeriod;
@@ -113,7 +113,7 @@ export function parseUnitId(text: string): string | undefined {
 function parseName(name: string): Header | undefined {
   const unqualifiedName = name.replace(QUALIFIER_PATTERN, '').replace(/ +/g, ' ').trim();
   const role = findRole(name) ?? findRole(unqualifiedName);
-  if (role) return { role, isVague: VAGUE_NAME_PATTERN.test(unqualifiedName) };
+  if (role) return { role, isAmbiguous: AMBIGUOUS_NAME_PATTERN.test(unqualifiedName) };
 
   const [, subject = '', unitText = ''] = UNIT_SUFFIX_PATTERN.exec(unqualifiedName) ?? [];
   const unitId = parseUnitId(unitText);

@@ -77,7 +77,7 @@ function* findColumnAmbiguity(
 ): Steps<CsvAmbiguity | undefined> {
   const missingColumn = findMissingColumn(columns);
   if (missingColumn) return { type: 'columns', missingColumn };
-  const column = columns.find(({ isVague }) => isVague);
+  const column = columns.find(({ isAmbiguous }) => isAmbiguous);
   if (column) return { type: 'columnRole', column };
 
   const personChoice = personName === undefined && (yield* findPersonChoice(rows, columns));

@@ -81,7 +81,7 @@ describe('spreadsheets', () => {
     ['a goal column', 'Date,Goal weight (kg),Weight (kg)\n2027-01-10,75,84.2'],
     ['a weekday column', 'Day,Date,Weight (kg)\nSun,2027-01-10,84.2'],
     ['German headers', 'Datum;Gewicht (kg)\n2027-01-10;84,2'],
-  ])('a file with %s gives the clean result', (_, text) => {
+  ])('a file with %s yields the same measurements as a plain file', (_, text) => {
     expect(parseCsv(text)).toMatchObject({
       measurements: [{ kind: 'weight', value1: 84.2, localDate: '2027-01-10' }],
       rejectedRows: [],

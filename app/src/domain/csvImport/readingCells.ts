@@ -13,7 +13,7 @@ const PRESSURE_PAIR_PATTERN = /^(\d+)\s*(?:\/|over)\s*(\d+)\s*(?:mm ?hg)?$/i;
 export interface ReadingCells {
   kind: MeasurementKind;
   /** True if a kind cell such as "Sugar" has no unit to confirm its meaning. */
-  isKindVague: boolean;
+  isKindAmbiguous: boolean;
   /** As the file spells it. */
   sourceText: string;
   valueText: string;
@@ -91,7 +91,7 @@ export function createReadingLister(columns: Column[]): (row: Row) => ReadingCel
       } = splitValue(kind, sourceText);
       return {
         kind,
-        isKindVague: kindCell?.isVague === true && unitText === '',
+        isKindAmbiguous: kindCell?.isAmbiguous === true && unitText === '',
         source,
         sourceText,
         unitText,

@@ -212,7 +212,7 @@ describe('headers and other rows', () => {
     ['a merged header', 'Date,Weight (kg),\n,Actual,Goal\n2026-01-10,84.2,75'],
     ['a preamble', 'Name,Anna\nWeight unit,kg\nDate,Time,Weight (kg)\n2026-01-10,,84.2'],
     ['a repeated header', 'Date,Weight (kg)\n2026-01-10,84.2\nDATE,WEIGHT (KG)'],
-  ])('a file with %s gives the clean result', (_, text) => {
+  ])('a file with %s yields the same measurements as a plain file', (_, text) => {
     expect(parseCsv(text)).toMatchObject({ measurements: [{ value1: 84.2 }], rejectedRows: [] });
   });
 
@@ -229,7 +229,7 @@ describe('headers and other rows', () => {
     ['a blank cell under a merged date', 'Date,Pulse\n2026-01-10,60\n,65', 3],
     ['a range of days', 'Date,Pulse\n2026-01-10,60\nJan 10-16,65', 3],
     ['12:15 under AM', 'Date,Time AM,Pulse\n2026-01-10,7:00,60\n2026-01-11,12:15,65', 3],
-    ['a vague kind', 'Date,Type,Value\n2026-01-10,Pulse,60\n2026-01-10,Sugar,25', 3],
+    ['an ambiguous kind', 'Date,Type,Value\n2026-01-10,Pulse,60\n2026-01-10,Sugar,25', 3],
     ['glucose in g/L', 'Date;Pulse;Glucose;Unit\n2026-01-10;60;1,05;g/L', 2],
   ])('%s is rejected', (_, text, rowNumber) => {
     expect(parseCsv(text)).toMatchObject({

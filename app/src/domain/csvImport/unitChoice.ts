@@ -55,7 +55,7 @@ export function* detectUnit(
     if (reading.kind !== kind) return;
     unitTexts.add(reading.unitText);
     const value = Number(reading.valueText);
-    if (reading.unitText !== '' || reading.isKindVague || !(value > 0)) return;
+    if (reading.unitText !== '' || reading.isKindAmbiguous || !(value > 0)) return;
     unitlessValues.push(value);
     example ??= reading;
   });

@@ -69,7 +69,7 @@ export function createReadingValidator(
 
   return (reading, { time, note, defaultUnitId }) => {
     const { kind, valueText, secondText, unitText } = reading;
-    if (reading.isKindVague)
+    if (reading.isKindAmbiguous)
       return { reason: 'It needs a unit, because this type of reading could mean something else.' };
     const { units } = MEASUREMENT_QUANTITIES[kind];
     const unitId = unitText === '' ? (defaultUnitId ?? units[0].id) : parseUnitId(unitText);

@@ -32,12 +32,12 @@ test('compareHabits counts days, within the compared ranges only', () => {
 });
 
 test('findBestComparison returns the largest gain', () => {
-  const best = findBestComparison([
+  const bestComparison = findBestComparison([
     { actionTypeId: 'water', dayCount: 5, previousDayCount: 5 },
     { actionTypeId: 'walk', dayCount: 3, previousDayCount: 1 },
   ]);
 
-  expect(best?.actionTypeId).toBe('walk');
+  expect(bestComparison?.actionTypeId).toBe('walk');
 });
 
 test.each([

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { timestampSchema } from '../records/record';
 import { HEALTH_KINDS, type HealthKind } from './healthSample';
 
-/** A scale or a watch can hand its readings to the health app long after they were taken. */
+/** A scale or a watch can write its readings to the health app long after they were taken. */
 const OVERLAP_DAY_COUNT = 30;
 
 export const importSettingsSchema = z.object({

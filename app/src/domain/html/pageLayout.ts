@@ -6,8 +6,8 @@ export interface PaperSize {
   height: number;
 }
 
-export const A4: PaperSize = { width: 595, height: 842 };
-export const LETTER: PaperSize = { width: 612, height: 792 };
+const A4: PaperSize = { width: 595, height: 842 };
+const LETTER: PaperSize = { width: 612, height: 792 };
 export const PAGE_MARGIN_POINTS = 40;
 
 const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');

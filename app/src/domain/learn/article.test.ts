@@ -26,9 +26,12 @@ describe('listRelatedArticles', () => {
   });
 
   test('sorts by shared code count', () => {
-    const oneShared = createArticle({ id: 'a', codes: ['K76.0'] });
-    const twoShared = createArticle({ id: 'b', codes: ['E66.9', 'K76.0'], category: 'tests' });
-    expect(listRelatedArticles(article, [oneShared, twoShared])).toEqual([twoShared, oneShared]);
+    const oneCodeArticle = createArticle({ id: 'a', codes: ['K76.0'] });
+    const twoCodeArticle = createArticle({ id: 'b', codes: ['E66.9', 'K76.0'], category: 'tests' });
+    expect(listRelatedArticles(article, [oneCodeArticle, twoCodeArticle])).toEqual([
+      twoCodeArticle,
+      oneCodeArticle,
+    ]);
   });
 
   test('breaks a tie in favor of the same category', () => {

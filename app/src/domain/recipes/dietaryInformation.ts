@@ -10,8 +10,12 @@ export function listIngredients({ ingredients }: IngredientList): Ingredient[] {
 }
 
 export function listAllergens(recipe: IngredientList): Allergen[] {
-  const present = new Set(listIngredients(recipe).flatMap(({ allergens = [] }) => allergens));
-  return (Object.keys(ALLERGEN_LABELS) as Allergen[]).filter((allergen) => present.has(allergen));
+  const includedAllergens = new Set(
+    listIngredients(recipe).flatMap(({ allergens = [] }) => allergens),
+  );
+  return (Object.keys(ALLERGEN_LABELS) as Allergen[]).filter((allergen) =>
+    includedAllergens.has(allergen),
+  );
 }
 
 /** The strictest diet that allows every ingredient. */

@@ -20,7 +20,7 @@ export interface Recipe {
   picture: Picture;
 }
 
-export type ChapterTone = 'accent' | 'success' | 'blue' | 'orange' | 'violet' | 'brown' | 'pink';
+type ChapterTone = 'accent' | 'success' | 'blue' | 'orange' | 'violet' | 'brown' | 'pink';
 
 export interface Chapter {
   id: string;

@@ -167,8 +167,8 @@ describe('changing both the amount and the number of doses', () => {
   const NOW = `${TODAY}T08:30`;
   const ONCE_IN_MORNING = { ...createDailyDetails('08:00'), dose: '60 mg' };
   const ONCE_IN_EVENING = { ...createDailyDetails('20:00'), dose: '60 mg' };
-  const TWICE = { ...createDailyDetails('08:00', '20:00'), dose: '30 mg' };
-  const TWICE_FROM_14 = { ...createDailyDetails('14:00', '20:00'), dose: '30 mg' };
+  const TWICE_DAILY = { ...createDailyDetails('08:00', '20:00'), dose: '30 mg' };
+  const TWICE_DAILY_FROM_14 = { ...createDailyDetails('14:00', '20:00'), dose: '30 mg' };
   const THREE_TIMES = { ...createDailyDetails('08:00', '14:00', '20:00'), dose: '20 mg' };
 
   function createRecords(details: ReminderDetails): TestRecords {
@@ -188,9 +188,15 @@ describe('changing both the amount and the number of doses', () => {
   }
 
   describe.each([
-    ['from 2 to 1', TWICE, ONCE_IN_EVENING, ['30 mg', '30 mg'], ['60 mg']],
-    ['from 1 to 2', ONCE_IN_MORNING, TWICE, ['60 mg'], ['30 mg', '30 mg']],
-    ['from 3 to 2', THREE_TIMES, TWICE_FROM_14, ['20 mg', '20 mg', '20 mg'], ['30 mg', '30 mg']],
+    ['from 2 to 1', TWICE_DAILY, ONCE_IN_EVENING, ['30 mg', '30 mg'], ['60 mg']],
+    ['from 1 to 2', ONCE_IN_MORNING, TWICE_DAILY, ['60 mg'], ['30 mg', '30 mg']],
+    [
+      'from 3 to 2',
+      THREE_TIMES,
+      TWICE_DAILY_FROM_14,
+      ['20 mg', '20 mg', '20 mg'],
+      ['30 mg', '30 mg'],
+    ],
   ])('%s after a taken dose', (_, oldDetails, newDetails, oldAmounts, newAmounts) => {
     test('keeps the old regimen today', () => {
       const records = createTakenRecords(oldDetails);
@@ -221,7 +227,7 @@ describe('changing both the amount and the number of doses', () => {
 
   test('applies today if no dose is recorded or missed', () => {
     const records = createRecords(ONCE_IN_MORNING);
-    records.saveVersion(NOW, TWICE);
+    records.saveVersion(NOW, TWICE_DAILY);
     expect(listAmounts(records)).toEqual(['30 mg', '30 mg']);
   });
 
@@ -232,7 +238,7 @@ describe('changing both the amount and the number of doses', () => {
   });
 
   test('today’s notification names the old amount', () => {
-    const records = createTakenRecords(TWICE);
+    const records = createTakenRecords(TWICE_DAILY);
     records.saveVersion(NOW, ONCE_IN_EVENING);
     const { requests } = planNotifications(records, { now: new Date(NOW), showsNames: true });
     expect(requests[0]).toMatchObject({

@@ -1,7 +1,7 @@
 import type { ChartData } from '../charts/chartData';
 import type { SectionId } from './reportOptions';
 
-export type ReportTone = 'success' | 'warning' | 'danger';
+type ReportTone = 'success' | 'warning' | 'danger';
 
 export interface ReportFact {
   label: string;
@@ -11,7 +11,7 @@ export interface ReportFact {
 
 export interface ScoreSummary {
   name: string;
-  /** Null if the score was never worked out. */
+  /** Null if the score was never calculated. */
   result: {
     value: string;
     band: string;

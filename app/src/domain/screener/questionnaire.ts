@@ -3,13 +3,12 @@ import type { LocalDate } from '../dates/localDate';
 import type { Quantity } from '../units/quantity';
 import type { QuestionnaireVersion, ScreenerAnswers, ScreenerBand } from './screenerResult';
 
-export type QuestionId = keyof ScreenerAnswers;
-export type NumberQuestionId =
-  'ageYears' | 'heightCm' | 'weightKg' | 'waistCm' | 'weeklyAlcoholUnits';
-export type ChoiceQuestionId = Exclude<QuestionId, NumberQuestionId>;
-export type ChoiceValue = NonNullable<ScreenerAnswers[ChoiceQuestionId]>;
+type QuestionId = keyof ScreenerAnswers;
+type NumberQuestionId = 'ageYears' | 'heightCm' | 'weightKg' | 'waistCm' | 'weeklyAlcoholUnits';
+type ChoiceQuestionId = Exclude<QuestionId, NumberQuestionId>;
+type ChoiceValue = NonNullable<ScreenerAnswers[ChoiceQuestionId]>;
 
-export interface TitledList {
+interface TitledList {
   title: string;
   items: readonly string[];
 }
@@ -60,14 +59,14 @@ export interface Scoring {
   maximumScore: number;
 }
 
-export interface BandText {
+interface BandText {
   label: string;
   tone: BandTone;
   explanation: string;
   advice: string;
 }
 
-export type CaveatId = 'alcoholAboveStudyLimit' | 'scoredWithBothTables';
+type CaveatId = 'alcoholAboveStudyLimit' | 'scoredWithBothTables';
 
 export interface Caveat {
   title: string;

@@ -46,7 +46,7 @@ const REQUEST: NotificationRequest = {
   trigger: { kind: 'daily', time: '08:00' },
   slots: [{ reminderId: 'first', localDate: null, time: '08:00' }],
 };
-const DATA = { request: serializeRequest(REQUEST) };
+const NOTIFICATION_DATA = { request: serializeRequest(REQUEST) };
 
 let notifications: Notifications;
 
@@ -150,7 +150,7 @@ test.each([
 test('listScheduled omits the requests of other features', async () => {
   getMock(ExpoNotifications.getAllScheduledNotificationsAsync).mockResolvedValue([
     { identifier: 'other', content: { data: {} } },
-    { identifier: REQUEST.id, content: { data: DATA } },
+    { identifier: REQUEST.id, content: { data: NOTIFICATION_DATA } },
   ]);
   expect(await notifications.listScheduled()).toEqual([REQUEST]);
 });
@@ -160,7 +160,7 @@ test.each([
   ['expo.modules.notifications.actions.DEFAULT', 'open', true],
 ])('the launch response %s is reported and cleared', (actionIdentifier, action, opensApp) => {
   getMock(ExpoNotifications.getLastNotificationResponse).mockReturnValue(
-    createExpoResponse(actionIdentifier, { data: DATA }),
+    createExpoResponse(actionIdentifier, { data: NOTIFICATION_DATA }),
   );
   const listener = jest.fn();
 
@@ -178,7 +178,7 @@ test('a response while the app runs reaches the listener', () => {
   const [emitResponse] = getMock(ExpoNotifications.addNotificationResponseReceivedListener).mock
     .lastCall;
 
-  emitResponse(createExpoResponse('snoozed', { data: DATA }));
+  emitResponse(createExpoResponse('snoozed', { data: NOTIFICATION_DATA }));
 
   expect(listener.mock.calls).toMatchObject([[{ action: 'snoozed' }]]);
 });
@@ -199,7 +199,7 @@ if (IS_ANDROID) {
     const [, executeTask] = getMock(defineTask).mock.lastCall;
 
     await executeTask({
-      data: createExpoResponse('taken', { dataString: JSON.stringify(DATA) }),
+      data: createExpoResponse('taken', { dataString: JSON.stringify(NOTIFICATION_DATA) }),
       error: null,
     });
 

@@ -1,7 +1,7 @@
 import { pressControl, renderApp } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
-import { renderWithLock, switchAppsFor } from './appLock.fixture';
+import { renderWithLock, simulateAppSwitch } from './appLock.fixture';
 
 async function openAppLockSettings(): Promise<void> {
   await pressControl('Settings');
@@ -64,7 +64,7 @@ test('At once locks after a switch of one second', async () => {
   await pressControl('At once', 'radio');
   app.adapters.deviceLock.setResult('cancelled');
 
-  await switchAppsFor(app, 1);
+  await simulateAppSwitch(app, 1);
 
   expect(screen.getByText('Sorrel is locked')).toBeOnTheScreen();
 });

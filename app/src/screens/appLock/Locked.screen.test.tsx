@@ -4,7 +4,7 @@ import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { createDetails } from '@/domain/reminders/reminders.fixture';
 
-import { lockApp, renderWithLock, switchAppsFor } from './appLock.fixture';
+import { lockApp, renderWithLock, simulateAppSwitch } from './appLock.fixture';
 
 const LOCKED_TITLE = 'Sorrel is locked';
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
@@ -97,7 +97,7 @@ describe('after a switch to another app', () => {
   test('a disabled lock never prompts', async () => {
     const app = await renderApp();
 
-    await switchAppsFor(app, 3600);
+    await simulateAppSwitch(app, 3600);
 
     expect(queryTodayTab()).toBeOnTheScreen();
     expect(app.adapters.deviceLock.getPromptCount()).toBe(0);

@@ -18,7 +18,7 @@ export function renderWithLock(
   });
 }
 
-export async function switchAppsFor({ adapters }: TestApp, seconds: number): Promise<void> {
+export async function simulateAppSwitch({ adapters }: TestApp, seconds: number): Promise<void> {
   await act(async () => adapters.appLifecycle.emitBackground());
   adapters.clock.setNow(addSeconds(adapters.clock.getNow(), seconds));
   await act(async () => adapters.appLifecycle.emitForeground());
@@ -28,6 +28,6 @@ export async function switchAppsFor({ adapters }: TestApp, seconds: number): Pro
 /** Returns after the timeout and cancels the prompt. The next prompt succeeds. */
 export async function lockApp(app: TestApp): Promise<void> {
   app.adapters.deviceLock.setResult('cancelled');
-  await switchAppsFor(app, 60);
+  await simulateAppSwitch(app, 60);
   app.adapters.deviceLock.setResult('authenticated');
 }

@@ -9,7 +9,7 @@ import {
 
 import { NETWORK_ERROR, openBackup, renderSignedInApp } from './backupScreens.fixture';
 
-test('a free user without a backup is led to Pro', async () => {
+test('a free user without a backup is offered Pro', async () => {
   await renderSignedInApp(createServer(), { isPro: false });
   await openBackup();
 

@@ -99,7 +99,7 @@ export function BackupPassphraseScreen({
       onSuccess: () => navigation.navigate('Backup', undefined, { pop: true }),
     });
   });
-  const submit = (): void => runSinglePress(submitForm);
+  const handleSubmitPress = (): void => runSinglePress(submitForm);
 
   return (
     <Screen
@@ -110,7 +110,7 @@ export function BackupPassphraseScreen({
         <Button
           label={upload.isError ? 'Try again' : texts.submitLabel}
           isLoading={upload.isPending}
-          onPress={submit}
+          onPress={handleSubmitPress}
         />
       }
     >
@@ -149,7 +149,7 @@ export function BackupPassphraseScreen({
           autoComplete="new-password"
           readOnly={upload.isPending}
           returnKeyType="done"
-          onSubmitEditing={submit}
+          onSubmitEditing={handleSubmitPress}
         />
       </Card>
       {mode === 'changePassphrase' && (

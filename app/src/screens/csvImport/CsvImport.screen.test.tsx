@@ -64,7 +64,7 @@ test('the answers about the date order and the unit are both applied', async () 
   expect(listWeights()).toMatchObject([{ localDate: '2026-01-02', value1: 90.718474 }]);
 });
 
-test('the answers about the date column, a vague header and the person are all applied', async () => {
+test('the answers about the date column, an ambiguous header and the person are all applied', async () => {
   await chooseFile(
     'Timestamp,Date,Name,Weight (kg),Sugar\n2027-01-14,2027-01-10,Anna,84.2,25\n2027-01-14,2027-01-11,Ben,91.5,31',
   );

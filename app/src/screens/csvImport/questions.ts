@@ -38,7 +38,7 @@ type DateFormatter = (date: LocalDate) => string;
 
 const UNIT_NAMES: Record<string, string> = { kg: 'Kilograms', lb: 'Pounds', st: 'Stones' };
 
-/** Each tells a role from the other meanings of a vague header. */
+/** Each distinguishes a role from the other meanings of an ambiguous header. */
 const ROLE_DESCRIPTIONS: Partial<Record<ColumnRole, string>> = {
   time: 'When the reading was taken',
   weight: 'Your own, as the scale showed it',

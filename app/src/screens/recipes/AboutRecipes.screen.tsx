@@ -1,5 +1,5 @@
 import { DISCLAIMER_LINE } from '@content/disclaimer';
-import { GUIDE_PROMISES, GUIDE_SECTIONS, REVIEW_NOTE } from '@content/recipes/guide';
+import { GUIDE_LIMIT_TEXTS, GUIDE_SECTIONS, REVIEW_NOTE } from '@content/recipes/guide';
 import { NUTRIENT_SOURCE } from '@content/recipes/usdaNutrients';
 import Leaf from 'lucide-react-native/icons/leaf';
 import type { ReactElement } from 'react';
@@ -16,7 +16,7 @@ export function AboutRecipesScreen(): ReactElement {
   return (
     <Screen header={<Header title="Before you cook" />}>
       <DetailCard icon={Leaf} title="In every recipe">
-        <BulletList items={GUIDE_PROMISES} />
+        <BulletList items={GUIDE_LIMIT_TEXTS} />
       </DetailCard>
       {GUIDE_SECTIONS.map(({ title, paragraphs }) => (
         <Card key={title} className="gap-2">

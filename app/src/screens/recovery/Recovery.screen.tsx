@@ -18,7 +18,7 @@ interface Explanation {
   icon: LucideIcon;
   title: string;
   body: string;
-  /** True if a retry is unlikely to help, so the user needs another way forward. */
+  /** True if a retry is unlikely to succeed, so the screen offers an erase. */
   canErase?: boolean;
 }
 

@@ -27,7 +27,7 @@ test('a Pro user sees this period against the previous one', async () => {
   expect(screen.getByText('1 day in the period before')).toBeOnTheScreen();
 });
 
-test('Previous period looks back', async () => {
+test('Previous period shows the preceding range', async () => {
   await openInsights({ isPro: true });
 
   await pressControl('Previous period');

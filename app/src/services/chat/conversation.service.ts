@@ -13,7 +13,7 @@ import type { ChatDependencies } from './chatDependencies';
 
 /** The patient's actions in Chat. All are local writes: the socket session observes the outbox. */
 export interface ConversationService {
-  giveConsent(): void;
+  recordConsent(): void;
   /** Adds `draft` to the outbox and clears the stored draft. Throws without consent. */
   sendMessage(draft: string): void;
   retryMessage(clientMessageId: string): void;
@@ -31,7 +31,7 @@ export function createConversationService({
   const { chatDraft, chatOutbox, chatState } = database;
 
   return {
-    giveConsent: () => updateChatState(database, { hasConsented: true }),
+    recordConsent: () => updateChatState(database, { hasConsented: true }),
 
     sendMessage(draft) {
       if (!chatState.getSnapshot().hasConsented) throw new Error('sendMessage requires consent');

@@ -11,7 +11,7 @@ import type { ProService } from '../pro.service';
 
 const START_TIMEOUT_MILLISECONDS = 10_000;
 
-export type VoiceOutcome = 'ended' | 'limitReached' | 'noVoice' | 'failed';
+type VoiceOutcome = 'ended' | 'limitReached' | 'noVoice' | 'failed';
 
 export interface VoiceAnswerDependencies {
   clock: Clock;

@@ -24,7 +24,7 @@ test('an overdue request that the system has not delivered is not cancelled', as
   await app.addReminder(createDetails({ endDate: '2027-06-07' }));
   jest.spyOn(app.system, 'listScheduled').mockResolvedValue(await app.system.listScheduled());
   const cancel = jest.spyOn(app.system, 'cancel');
-  await app.advanceTo('2027-06-07T08:20');
+  await app.advanceClockTo('2027-06-07T08:20');
 
   await app.emitForeground();
 
@@ -36,7 +36,7 @@ describe('returning to the foreground while the 08:00 dose is due', () => {
   async function launchWithDueDose({ isDelivered }: { isDelivered: boolean }) {
     const app = await launchReminderApp();
     await app.addReminder();
-    await app.advanceTo('2027-06-07T08:10');
+    await app.advanceClockTo('2027-06-07T08:10');
     if (!isDelivered) await app.system.dismiss('dose-08:00-daily');
     return { ...app, schedule: jest.spyOn(app.system, 'schedule') };
   }
@@ -56,7 +56,7 @@ describe('returning to the foreground while the 08:00 dose is due', () => {
   test('does not count yesterday’s notification as its delivery', async () => {
     const app = await launchWithDueDose({ isDelivered: true });
     jest.spyOn(app.system, 'listDelivered').mockResolvedValue(await app.system.listDelivered());
-    await app.advanceTo('2027-06-08T08:10');
+    await app.advanceClockTo('2027-06-08T08:10');
     await app.emitForeground();
     expect(app.schedule).not.toHaveBeenCalled();
   });

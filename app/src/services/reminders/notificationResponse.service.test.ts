@@ -95,7 +95,7 @@ test('All taken records the open doses and leaves a skipped one', async () => {
 });
 
 describe('a 23:55 dose that is snoozed and taken after midnight', () => {
-  async function takeAfterMidnight() {
+  async function recordTakenAfterMidnight() {
     const app = await launchWithReminders(`${MONDAY}T23:55`, [createDailyDetails('23:55')]);
     await app.pressLatest('snoozed');
     app.setNow('2027-06-08T00:06');
@@ -104,14 +104,14 @@ describe('a 23:55 dose that is snoozed and taken after midnight', () => {
   }
 
   test('is recorded on its own date', async () => {
-    expect((await takeAfterMidnight()).database.adherenceEvents.listAll()).toMatchObject([
+    expect((await recordTakenAfterMidnight()).database.adherenceEvents.listAll()).toMatchObject([
       { localDate: MONDAY, status: 'snoozed' },
       { localDate: MONDAY, status: 'taken' },
     ]);
   });
 
   test("leaves the next day's dose to fire", async () => {
-    const app = await takeAfterMidnight();
+    const app = await recordTakenAfterMidnight();
     app.setNow('2027-06-08T23:55');
     expect(app.system.deliverDue()).toMatchObject([{ deliveredAt: new Date('2027-06-08T23:55') }]);
   });

@@ -30,7 +30,7 @@ interface ReminderApp extends ReminderServices {
   /** Returns the reminder's id. The default is daily at 08:00. */
   addReminder(details?: ReminderDetails): Promise<string>;
   /** Moves the clock, and returns the local delivery times in the tray, newest first. */
-  advanceTo(now: string): Promise<string[]>;
+  advanceClockTo(now: string): Promise<string[]>;
   emitForeground(): Promise<void>;
 }
 
@@ -72,7 +72,7 @@ export function createReminderApp({
       await flushPromises();
       return id;
     },
-    async advanceTo(now) {
+    async advanceClockTo(now) {
       await flushPromises();
       adapters.clock.setNow(new Date(now));
       return system

@@ -20,7 +20,7 @@ test('the notice stays visible across restarts until it is dismissed', async () 
 test('the notice does not appear for a daylight-saving transition', async () => {
   const app = await launchReminderApp();
   await app.addReminder();
-  await app.advanceTo('2027-12-01T07:00');
+  await app.advanceClockTo('2027-12-01T07:00');
   await app.emitForeground();
   expect(app.timeZoneNotice.isVisible.getSnapshot()).toBe(false);
 });

@@ -20,16 +20,16 @@ export function ConsentRequest({ account }: { account: Account }): ReactElement 
   const { chat, reminders } = useServices();
   const runWrite = useRunWrite();
 
-  function giveConsent(): void {
+  function recordConsent(): void {
     runWrite(() => {
-      chat.conversation.giveConsent();
+      chat.conversation.recordConsent();
       // The permission is the app's, and the reminders must reschedule when it changes.
       void reminders.notifications.requestPermission();
     });
   }
 
   return (
-    <Screen header={<ChatHeader />} footer={<Button label="I agree" onPress={giveConsent} />}>
+    <Screen header={<ChatHeader />} footer={<Button label="I agree" onPress={recordConsent} />}>
       <ScreenIntroduction title="Before you write">
         Do you agree to the clinical team reading and storing your messages, including any health
         details in them?

@@ -19,7 +19,7 @@ const MIRROR_SCALES = [1, -1];
 const TAPE_PATH = 'M-44 98Q0 106 44 98V111Q0 119 -44 111Z';
 const TAPE_TICK_OFFSETS = [-36, -28, -20, -12, -4, 4, 12];
 
-const LANDMARKS = [
+const BODY_LABELS = [
   { label: 'Bottom of ribs', x: 28, y: 78, isTape: false },
   { label: 'Measure here', x: 44, y: 105, isTape: true },
   { label: 'Top of hips', x: 28, y: 133, isTape: false },
@@ -69,7 +69,7 @@ export function WaistIllustration(): ReactElement {
           ))}
           <Rect x={19} y={97} width={13} height={20} rx={4} fill={tickColor} stroke={tapeColor} />
         </G>
-        {LANDMARKS.map(({ label, x, y, isTape }) => {
+        {BODY_LABELS.map(({ label, x, y, isTape }) => {
           const color = isTape ? accentColor : mutedColor;
           return (
             <G key={label}>

@@ -11,15 +11,17 @@ import { useWeeklyComparisons } from '../hooks/useWeeklyComparisons';
 
 export function FeedbackCard(): ReactElement {
   const navigation = useNavigation();
-  const best = findBestComparison(useWeeklyComparisons().comparisons);
+  const bestComparison = findBestComparison(useWeeklyComparisons().comparisons);
   const isImproved =
-    best !== undefined && best.previousDayCount > 0 && best.dayCount > best.previousDayCount;
+    bestComparison !== undefined &&
+    bestComparison.previousDayCount > 0 &&
+    bestComparison.dayCount > bestComparison.previousDayCount;
 
   return (
     <ListGroup>
       <ListRow
         icon={isImproved ? TrendingUp : Sprout}
-        title={best ? formatFeedback(best) : 'Your week starts with one tap'}
+        title={bestComparison ? formatFeedback(bestComparison) : 'Your week starts with one tap'}
         description={isImproved ? 'Compared with this point last week' : 'Small steps add up'}
         onPress={() => navigation.navigate('Week')}
       />

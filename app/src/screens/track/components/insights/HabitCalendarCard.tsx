@@ -19,7 +19,7 @@ const EMPTY_LEVEL = {
 };
 
 /** Ascending by the number of different habits logged in a day. */
-const LEVELS = [
+const HABIT_COUNT_LEVELS = [
   EMPTY_LEVEL,
   { minHabitCount: 1, label: '1–2', dot: 'bg-accent/15', text: '' },
   { minHabitCount: 3, label: '3–4', dot: 'bg-accent/35', text: 'font-bold' },
@@ -52,7 +52,8 @@ export function HabitCalendarCard({ initialMonth }: { initialMonth: LocalMonth }
   function renderDay(date: LocalDate): ReactElement {
     const habitCount = listHabitLabels(date).length;
     const { dot, text } =
-      LEVELS.findLast(({ minHabitCount }) => habitCount >= minHabitCount) ?? EMPTY_LEVEL;
+      HABIT_COUNT_LEVELS.findLast(({ minHabitCount }) => habitCount >= minHabitCount) ??
+      EMPTY_LEVEL;
     return <CalendarDay date={date} className={dot} textClassName={text} />;
   }
 
@@ -68,7 +69,7 @@ export function HabitCalendarCard({ initialMonth }: { initialMonth: LocalMonth }
         onSelectDay={setSelectedDate}
       />
       <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4">
-        {LEVELS.map(({ label, dot }) => (
+        {HABIT_COUNT_LEVELS.map(({ label, dot }) => (
           <View key={label} className="flex-row items-center gap-1.5">
             <View className={`size-3 rounded-full ${dot}`} />
             <Text variant="footnote">{label}</Text>
