@@ -15,10 +15,12 @@ import { formatDoseName } from '@/components/reminders/formatDoseName';
 import { useFormatDayAndTime } from '@/components/reminders/useFormatDayAndTime';
 import type { Dose } from '@/domain/reminders/dose';
 import { useServices } from '@/stores/useServices';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 function DoseCheckbox({ dose }: { dose: Dose }): ReactElement {
   const { dateFormatter, haptics, reminders } = useServices();
   const runWrite = useRunWrite();
+  const isLargeText = useIsLargeText();
   const timeText = useFormatDayAndTime()(dose);
   const name = formatDoseName(dose.version.details);
   const isTaken = dose.status === 'taken';
@@ -30,6 +32,10 @@ function DoseCheckbox({ dose }: { dose: Dose }): ReactElement {
     });
   }
 
+  // At a large text size the icon moves below the name, because a long word needs the full width.
+  const checkboxIcon = (
+    <Icon icon={isTaken ? SquareCheck : Square} color={isTaken ? 'accent' : 'muted'} size={28} />
+  );
   return (
     <Pressable
       role="checkbox"
@@ -38,12 +44,17 @@ function DoseCheckbox({ dose }: { dose: Dose }): ReactElement {
       className="flex-row items-center gap-3"
       onPress={toggleDose}
     >
-      <Icon icon={isTaken ? SquareCheck : Square} color={isTaken ? 'accent' : 'muted'} size={28} />
+      {!isLargeText && checkboxIcon}
       <View className="flex-1">
         <ListRow
           title={name}
           description={timeText}
-          trailing={!isTaken && <DoseStatusChip dose={dose} />}
+          trailing={
+            <View className="flex-row items-center gap-3">
+              {isLargeText && checkboxIcon}
+              {!isTaken && <DoseStatusChip dose={dose} />}
+            </View>
+          }
         />
       </View>
     </Pressable>
