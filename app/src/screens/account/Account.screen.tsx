@@ -1,12 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Lock from 'lucide-react-native/icons/lock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 
 import { SessionExpiredNotice } from '@/components/account/SessionExpiredNotice';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { Footnote } from '@/components/Footnote';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
 import { SectionHeading } from '@/components/SectionHeading';
 import { useAccount } from '@/stores/useAccount';
 
@@ -28,8 +34,22 @@ export function AccountScreen(): ReactElement {
         <EmptyState
           icon={CircleUserRound}
           title="You’re not signed in"
-          body="An account lets you message the clinical team and back up your record. Everything else works without one."
+          body="You need an account for just two things. Everything else works without one."
         />
+        <ListGroup>
+          <ListRow
+            icon={MessageCircle}
+            title="Chat"
+            description="Message the clinical team for free"
+          />
+          <ListRow
+            icon={CloudUpload}
+            tone="blue"
+            title="Backup and sync"
+            description="Keep your record safe, with Pro"
+          />
+        </ListGroup>
+        <Footnote icon={Lock}>There’s no password. You sign in with an email code.</Footnote>
       </Screen>
     );
   }

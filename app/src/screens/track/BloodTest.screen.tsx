@@ -1,9 +1,11 @@
 import { DISCLAIMER_LINE } from '@content/disclaimer';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
+import TestTube from 'lucide-react-native/icons/test-tube';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { useRunWrite } from '@/components/feedback/useRunWrite';
 import { useShowToast } from '@/components/feedback/useShowToast';
 import { Footnote } from '@/components/Footnote';
@@ -42,7 +44,17 @@ export function BloodTestScreen({ route }: StaticScreenProps<{ id: string }>): R
   if (!test) {
     return (
       <Screen header={<Header title="Blood test" />}>
-        <Footnote>This blood test has been deleted.</Footnote>
+        <EmptyState
+          icon={TestTube}
+          tone="danger"
+          title="This test was deleted"
+          body="It’s no longer part of your record."
+        >
+          <Button
+            label="See your blood tests"
+            onPress={() => navigation.navigate('BloodTests', undefined, { pop: true })}
+          />
+        </EmptyState>
       </Screen>
     );
   }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
 import { hasActiveSession } from '@/domain/account/account';
 import { useAccount } from '@/stores/useAccount';
 import { useServices } from '@/stores/useServices';
@@ -22,8 +23,9 @@ export function EmptyConversation({ onShareResults }: { onShareResults(): void }
 
   if (!hasFetched && status === 'connecting' && hasActiveSession(account)) {
     return (
-      <View className="flex-1 items-center justify-center">
-        <Spinner aria-label="Loading your messages" color={spinnerColor} />
+      <View className="flex-1 items-center justify-center gap-4 px-4">
+        <Spinner aria-label="Loading" size="lg" color={spinnerColor} />
+        <Text className="text-center text-muted">Loading your messages…</Text>
       </View>
     );
   }
