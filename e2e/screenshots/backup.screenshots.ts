@@ -110,3 +110,10 @@ test('restoring in onboarding', async ({ page, captureState }) => {
   await expect(getVisibleText(page, 'No backup found')).toBeVisible();
   await captureState('onboarding-no-backup');
 });
+
+test('a new passphrase', async ({ page, captureState }) => {
+  await setUpBackup(page);
+  await expect(getVisibleText(page, 'Backup is on')).toBeHidden();
+  await getButton(page, 'Change passphrase').click();
+  await captureState('change-passphrase');
+});

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { evaluateOnDevice, getButton, openApp } from '../support/preview';
+import { evaluateOnDevice, getButton, getVisibleText, openApp } from '../support/preview';
 import { test } from './support/test';
 
 test('an unreadable key', async ({ page, captureState, consoleErrors }) => {
@@ -26,3 +26,27 @@ test('an unreadable key', async ({ page, captureState, consoleErrors }) => {
     expect.stringContaining('StorageError: The keychain has no key'),
   ]);
 });
+
+for (const { stateName, key, value, title } of [
+  {
+    stateName: 'corrupt-data',
+    key: 'records/actionLogs/2027-01',
+    value: '[{',
+    title: 'Part of your record can’t be read',
+  },
+  { stateName: 'newer-format', key: 'formatVersion', value: '2', title: 'Please update Sorrel' },
+]) {
+  test(`an unreadable store: ${stateName}`, async ({ page, captureState, consoleErrors }) => {
+    await openApp(page);
+    await evaluateOnDevice(
+      page,
+      ({ services }, entry) => services.connection.getStore().set(entry.key, entry.value),
+      { key, value },
+    );
+    await page.reload();
+    await expect(getVisibleText(page, title)).toBeVisible();
+    await captureState(stateName);
+
+    expect(consoleErrors.splice(0)).toEqual([expect.stringContaining('StorageError')]);
+  });
+}

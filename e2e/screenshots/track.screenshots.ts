@@ -1,7 +1,8 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { submitForm } from '../support/forms';
 import {
+  evaluateOnDevice,
   getButton,
   openApp,
   openAppWithSampleData,
@@ -139,4 +140,40 @@ test('blood tests', async ({ page, captureState }) => {
 
   await submitForm(page, { ALT: '620' }, 'Save');
   await captureState('blood-test-very-high-enzyme');
+});
+
+test('a blood test that is deleted while it is open', async ({ page, captureState }) => {
+  await openAppWithSampleData(page);
+  await openTab(page, 'Track');
+  await getButton(page, 'Blood tests').click();
+  await getButton(page, /FIB-4/).first().click();
+  await evaluateOnDevice(page, ({ services: { database } }) =>
+    database.bloodTests.listAll().slice(-1).forEach(database.bloodTests.remove),
+  );
+  await captureState('blood-test-deleted');
+
+  await getButton(page, 'See your blood tests').click();
+  await expect(getButton(page, 'Add blood test')).toBeVisible();
+});
+
+test('a long range that is loading', async ({ page, captureState }) => {
+  await openAppWithSampleData(page);
+  await unlockPro(page);
+  await openTab(page, 'Track');
+  await openMeasurement(page, 'Weight');
+  await evaluateOnDevice(page, ({ services }) => {
+    // One read outlasts the progress delay, and the timer that would resume the load is dropped.
+    services.database.measurements.weight.listMonth = (month) => {
+      if (month !== '2026-07') return [];
+      const endTime = performance.now() + 200;
+      while (performance.now() < endTime);
+      const { setTimeout } = window;
+      Object.assign(window, { setTimeout: () => 0 });
+      queueMicrotask(() => Object.assign(window, { setTimeout }));
+      return [];
+    };
+  });
+  await page.getByRole('radio', { name: 'Year' }).click();
+  await expect(page.getByRole('progressbar', { name: 'Loading your entries' })).toBeVisible();
+  await captureState('chart-loading');
 });
