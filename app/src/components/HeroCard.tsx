@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { cn } from 'heroui-native/utils';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useColor } from '@/theme/colors';
@@ -26,13 +26,36 @@ export function HeroCard({ className, children, ...props }: ViewProps): ReactEle
   );
 }
 
+export function HeroTitle({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Text variant="heading" role="heading" className="text-2xl text-hero-foreground">
+      {children}
+    </Text>
+  );
+}
+
+export function HeroIntroduction({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View className="gap-1">
+      <HeroTitle>{title}</HeroTitle>
+      <Text className="text-hero-muted">{children}</Text>
+    </View>
+  );
+}
+
 export function HeroButton({ label, onPress }: { label: string; onPress(): void }): ReactElement {
   return (
     <Pressable
       className="min-h-11 justify-center self-start rounded-3xl bg-hero-accent px-5 py-2"
       onPress={() => onPress()}
     >
-      <Text variant="label" className="text-hero-end">
+      <Text variant="label" className="text-center text-hero-end">
         {label}
       </Text>
     </Pressable>

@@ -7,6 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
+/** Limits the title to the size of a tab's title, so that two lines hold it at 320 points. */
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 export function HeaderSurface({ children }: { children: ReactNode }): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
@@ -41,7 +44,13 @@ export function Header({ title, actions, onBack }: HeaderProps): ReactElement {
   return (
     <HeaderSurface>
       {onBack ? <BackButton onPress={onBack} /> : <NavigationBackButton />}
-      <Text variant="heading" role="heading" numberOfLines={2} className="flex-1">
+      <Text
+        variant="heading"
+        role="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        className="flex-1"
+      >
         {title}
       </Text>
       {actions}

@@ -1,9 +1,11 @@
+import Heart from 'lucide-react-native/icons/heart';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { useRunWrite } from '@/components/feedback/useRunWrite';
 import { Footnote } from '@/components/Footnote';
+import { ImportHeroCard } from '@/components/ImportHeroCard';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/Notice';
@@ -13,7 +15,6 @@ import { useServices } from '@/stores/useServices';
 import { useSnapshot } from '@/stores/useSnapshot';
 
 import { ImportStatusCard } from './components/ImportStatusCard';
-import { IntroductionCard } from './components/IntroductionCard';
 import { KindList } from './components/KindList';
 import { MissingHealthApp } from './components/MissingHealthApp';
 import { OutcomeNotice } from './components/OutcomeNotice';
@@ -56,7 +57,11 @@ export function HealthImportScreen(): ReactElement {
         />
       )}
       <OutcomeNotice outcome={outcome} hasDeniedKind={hasDeniedKind} />
-      {!settings.isEnabled && outcome !== 'denied' && <IntroductionCard />}
+      {!settings.isEnabled && outcome !== 'denied' && (
+        <ImportHeroCard sourceIcon={Heart}>
+          Sorrel copies your past readings from {name}, then adds new ones each time you open it.
+        </ImportHeroCard>
+      )}
       {settings.isEnabled && rejectedCount > 0 && (
         <Notice
           tone="blue"

@@ -12,7 +12,7 @@ import { View } from 'react-native';
 
 import { DetailCard } from '@/components/DetailCard';
 import { Footnote } from '@/components/Footnote';
-import { HeroCard } from '@/components/HeroCard';
+import { HeroCard, HeroIntroduction } from '@/components/HeroCard';
 import { Icon } from '@/components/Icon';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
@@ -79,14 +79,9 @@ export function PrivacyScreen(): ReactElement {
         <View className="size-14 items-center justify-center rounded-[20px] bg-hero-accent">
           <Icon icon={ShieldCheck} color="hero-end" size={30} />
         </View>
-        <View className="gap-1">
-          <Text variant="title" role="heading" className="text-hero-foreground">
-            Your record is yours
-          </Text>
-          <Text className="text-hero-muted">
-            It lives on your phone. Our server holds only what chat and backup need.
-          </Text>
-        </View>
+        <HeroIntroduction title="Your record is yours">
+          It lives on your phone. Our server holds only what chat and backup need.
+        </HeroIntroduction>
       </HeroCard>
       <SectionHeading>On this phone</SectionHeading>
       <DataCard {...PHONE_DATA} />

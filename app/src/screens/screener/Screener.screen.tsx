@@ -5,16 +5,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Footnote } from '@/components/Footnote';
-import { HeroCard } from '@/components/HeroCard';
+import { HeroCard, HeroIntroduction } from '@/components/HeroCard';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
 
 import { ChecklistIllustration } from './components/ChecklistIllustration';
 
@@ -27,12 +25,7 @@ export function ScreenerScreen(): ReactElement {
       footer={<Button label="Start" onPress={() => navigation.navigate('ScreenerQuestions')} />}
     >
       <HeroCard className="gap-2 p-5 pb-0">
-        <View className="gap-1">
-          <Text variant="title" role="heading" className="text-hero-foreground">
-            {title}
-          </Text>
-          <Text className="text-hero-muted">{introduction}</Text>
-        </View>
+        <HeroIntroduction title={title}>{introduction}</HeroIntroduction>
         <ChecklistIllustration />
       </HeroCard>
       <ListGroup>

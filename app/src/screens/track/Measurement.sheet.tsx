@@ -80,8 +80,8 @@ export function MeasurementSheet({ kind, saved, onClose }: MeasurementSheetProps
     >
       {kind === 'bp' && (
         <FieldRow>
-          <QuantityField control={control} name="value1" quantity={SYSTOLIC} hint="top" />
-          <QuantityField control={control} name="value2" quantity={DIASTOLIC} hint="bottom" />
+          <QuantityField control={control} name="value1" quantity={SYSTOLIC} hint="Top" />
+          <QuantityField control={control} name="value2" quantity={DIASTOLIC} hint="Bottom" />
         </FieldRow>
       )}
       {kind === 'alcohol' && <AlcoholFields control={control} />}
@@ -102,7 +102,7 @@ export function MeasurementSheet({ kind, saved, onClose }: MeasurementSheetProps
           onChange={timeField.onChange}
         />
       </FieldRow>
-      <TextField control={control} name="note" label="Note" hint="optional" />
+      <TextField control={control} name="note" label="Note" hint="Optional" />
       <View className="gap-1">
         <Button label="Save" onPress={submitForm} />
         {saved && (

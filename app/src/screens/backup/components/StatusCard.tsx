@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { HeroCard } from '@/components/HeroCard';
+import { HeroCard, HeroTitle } from '@/components/HeroCard';
 import { Icon } from '@/components/Icon';
 import { ProgressRing } from '@/components/ProgressRing';
 import { Text } from '@/components/Text';
@@ -50,9 +50,7 @@ export function StatusCard({
         </ProgressRing>
       </View>
       <View className={isLargeText ? 'self-stretch' : 'flex-1'}>
-        <Text variant="heading" role="heading" className="text-2xl text-hero-foreground">
-          {title}
-        </Text>
+        <HeroTitle>{title}</HeroTitle>
         <Text variant="caption" className="text-hero-muted">
           {progress ? `${progress.label}…` : caption}
         </Text>

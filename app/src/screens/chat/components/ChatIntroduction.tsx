@@ -27,13 +27,13 @@ export function ChatIntroduction(): ReactElement {
           icon={CalendarDays}
           tone="blue"
           title="Write at any time"
-          description="Licensed clinicians reply by the next weekday."
+          description="Licensed clinicians reply by the next weekday"
         />
         <ListRow
           icon={EyeOff}
           tone="violet"
           title="No name needed"
-          description="Sign in with an email code. The team sees only a patient number."
+          description="You sign in with an email code, and the team sees only a patient number"
         />
       </ListGroup>
     </Screen>

@@ -4,8 +4,8 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
 import { Footnote } from '@/components/Footnote';
+import { ImportHeroCard } from '@/components/ImportHeroCard';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeading } from '@/components/SectionHeading';
@@ -13,11 +13,10 @@ import { SectionHeading } from '@/components/SectionHeading';
 export function Introduction(): ReactElement {
   return (
     <>
-      <EmptyState
-        icon={FileSpreadsheet}
-        title="Bring your readings with you"
-        body="Import weight, blood pressure, heart rate, glucose and alcohol. You’ll check them before anything is saved."
-      />
+      <ImportHeroCard sourceIcon={FileSpreadsheet}>
+        Import weight, blood pressure, heart rate, glucose and alcohol. You’ll check them before
+        anything is saved.
+      </ImportHeroCard>
       <SectionHeading>Files that work</SectionHeading>
       <ListGroup>
         <ListRow

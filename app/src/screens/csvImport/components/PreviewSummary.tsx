@@ -3,7 +3,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
-import { HeroCard } from '@/components/HeroCard';
+import { HeroCard, HeroTitle } from '@/components/HeroCard';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { findNonAsciiNote } from '@/domain/csvImport/importSummary';
@@ -44,9 +44,7 @@ export function PreviewSummary({ file, preview }: Review): ReactElement {
         <Text variant="label" className="text-hero-accent">
           Ready to import
         </Text>
-        <Text variant="title" role="heading" className="text-hero-foreground">
-          {formatCount(newMeasurements.length, 'new reading')}
-        </Text>
+        <HeroTitle>{formatCount(newMeasurements.length, 'new reading')}</HeroTitle>
         <Text variant="caption" className="text-hero-foreground">
           {details.join('\n') || 'Check them below first'}
         </Text>

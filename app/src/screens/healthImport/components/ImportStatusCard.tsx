@@ -6,7 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { HeroCard } from '@/components/HeroCard';
+import { HeroCard, HeroTitle } from '@/components/HeroCard';
 import { Icon } from '@/components/Icon';
 import { ProgressRing } from '@/components/ProgressRing';
 import { Text } from '@/components/Text';
@@ -52,9 +52,7 @@ export function ImportStatusCard({
         <Icon icon={icon} color="hero-foreground" size={32} />
       </ProgressRing>
       <View aria-live="polite" className={isLargeText ? 'self-stretch' : 'flex-1'}>
-        <Text variant="heading" role="heading" className="text-2xl text-hero-foreground">
-          {title}
-        </Text>
+        <HeroTitle>{title}</HeroTitle>
         {addedCount > 0 && (
           <Text variant="label" className="text-hero-foreground">
             {formatReadingCount(addedCount)} added

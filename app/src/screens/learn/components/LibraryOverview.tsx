@@ -3,12 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { HeroButton, HeroCard } from '@/components/HeroCard';
+import { HeroButton, HeroCard, HeroIntroduction } from '@/components/HeroCard';
 import { ListGroup } from '@/components/ListGroup';
 import { Logo } from '@/components/Logo';
 import { HouseAdCard } from '@/components/pro/HouseAdCard';
 import { SectionHeading } from '@/components/SectionHeading';
-import { Text } from '@/components/Text';
 
 import { CategoryGrid } from './CategoryGrid';
 import { IllustratedCard } from './IllustratedCard';
@@ -23,14 +22,9 @@ export function LibraryOverview(): ReactElement {
         <View className="absolute -top-5 -right-7 rotate-12 opacity-10">
           <Logo size={170} color="hero-accent" />
         </View>
-        <View className="gap-1">
-          <Text variant="heading" className="text-2xl text-hero-foreground">
-            Worried about a result?
-          </Text>
-          <Text className="text-hero-muted">
-            One number is not a diagnosis. See what yours can mean, and what to ask.
-          </Text>
-        </View>
+        <HeroIntroduction title="Worried about a result?">
+          One number is not a diagnosis. See what yours can mean, and what to ask.
+        </HeroIntroduction>
         <HeroButton
           label="Start here"
           onPress={() => navigation.navigate('Article', { articleId: 'liver-blood-tests' })}

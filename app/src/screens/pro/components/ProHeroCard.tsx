@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { HeroCard } from '@/components/HeroCard';
-import { Text } from '@/components/Text';
+import { HeroCard, HeroIntroduction } from '@/components/HeroCard';
 import { useColor } from '@/theme/colors';
 import { LOBE_ANGLES, LOBE_PATH } from '@/theme/logoShape';
 
@@ -52,13 +51,10 @@ function GrowthIllustration(): ReactElement {
 export function ProHeroCard({ isOwned }: { isOwned: boolean }): ReactElement {
   return (
     <HeroCard className="gap-2 p-0">
-      <View className="gap-1 px-5 pt-5">
-        <Text variant="title" role="heading" className="text-hero-foreground">
-          {isOwned ? 'Pro is yours' : 'See how far you’ve come'}
-        </Text>
-        <Text className="text-hero-muted">
+      <View className="px-5 pt-5">
+        <HeroIntroduction title={isOwned ? 'Pro is yours' : 'See how far you’ve come'}>
           {isOwned ? 'Thank you. There’s nothing more to pay.' : 'Pay once. No subscription.'}
-        </Text>
+        </HeroIntroduction>
       </View>
       <GrowthIllustration />
     </HeroCard>

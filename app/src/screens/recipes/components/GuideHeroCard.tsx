@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useSharePdf } from '@/components/feedback/useSharePdf';
-import { HeroButton, HeroCard } from '@/components/HeroCard';
-import { Text } from '@/components/Text';
+import { HeroButton, HeroCard, HeroIntroduction } from '@/components/HeroCard';
 import { getRecipe, listRecipes } from '@/domain/recipes/recipeQueries';
 import { useIsPro } from '@/stores/useIsPro';
 import { useServices } from '@/stores/useServices';
@@ -35,15 +34,12 @@ export function GuideHeroCard(): ReactElement {
   return (
     <HeroCard className="gap-4 p-5">
       <View className="flex-row gap-2">
-        <View className="flex-1 gap-1">
-          <Text variant="heading" className="text-2xl text-hero-foreground">
-            {listRecipes().length} recipes
-          </Text>
-          <Text className="text-hero-muted">
+        <View className="flex-1">
+          <HeroIntroduction title={`${listRecipes().length} recipes`}>
             {isPro
               ? 'Everyday liver-friendly meals, to browse here or keep as a PDF.'
               : 'Everyday liver-friendly meals. Pro opens them all, and the PDF.'}
-          </Text>
+          </HeroIntroduction>
         </View>
         {!isLargeText && (
           <View className="-mt-2 -mr-14">

@@ -44,7 +44,7 @@ export function AdherenceHero(): ReactElement {
               {formatPercentage(week)}
             </Text>
           )}
-          <Text variant="heading" className="text-hero-foreground">
+          <Text variant="heading" className="text-2xl text-hero-foreground">
             Last 7 days
           </Text>
           <Text variant="caption" className="text-hero-muted">

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { HeroCard } from '@/components/HeroCard';
+import { HeroCard, HeroTitle } from '@/components/HeroCard';
 import { Text } from '@/components/Text';
 import type { DateRange } from '@/domain/dates/localDate';
 import { useServices } from '@/stores/useServices';
@@ -50,9 +50,7 @@ export function ReportHeroCard({ range }: { range: DateRange }): ReactElement {
     <HeroCard className="gap-1">
       <View className="flex-row gap-3">
         <View className="flex-1 gap-1">
-          <Text variant="heading" role="heading" className="text-hero-foreground">
-            For your doctor
-          </Text>
+          <HeroTitle>For your doctor</HeroTitle>
           <Text variant="caption" className="text-hero-muted">
             A one-page summary, then your charts and readings.
           </Text>

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { HeroCard } from '@/components/HeroCard';
+import { HeroCard, HeroTitle } from '@/components/HeroCard';
 import { ProgressRing } from '@/components/ProgressRing';
 import { Text } from '@/components/Text';
 import { getWeekStart } from '@/domain/dates/localDate';
@@ -45,12 +45,12 @@ export function StreakCard(): ReactElement {
       )}
       <View className="flex-1 gap-2">
         <View>
-          <Text variant="heading" className="text-2xl text-hero-foreground">
+          <HeroTitle>
             {streakDayCount > 0 ? `${streakDayCount}-day streak` : 'A fresh start'}
-          </Text>
+          </HeroTitle>
           <Text variant="caption" className="text-hero-muted">
             {todayLogs.length === 0
-              ? 'Tap an action to start'
+              ? 'Tap a habit to start'
               : `${loggedCount} of ${formatCount(actionTypeIds.length, 'habit')} today`}
           </Text>
         </View>

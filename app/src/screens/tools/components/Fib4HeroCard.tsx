@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { HeroButton, HeroCard } from '@/components/HeroCard';
+import { HeroButton, HeroCard, HeroIntroduction } from '@/components/HeroCard';
 import { useLabUnitIds } from '@/components/labs/useLabUnitIds';
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
@@ -44,14 +44,9 @@ function CalculatorPrompt(): ReactElement {
   const navigation = useNavigation();
   return (
     <>
-      <View className="gap-1">
-        <Text variant="heading" className="text-2xl text-hero-foreground">
-          Had a blood test?
-        </Text>
-        <Text className="text-hero-muted">
-          Three numbers and your age give your chance of liver scarring.
-        </Text>
-      </View>
+      <HeroIntroduction title="Had a blood test?">
+        Three numbers and your age give your chance of liver scarring.
+      </HeroIntroduction>
       <HeroButton
         label="Work out your FIB-4"
         onPress={() => navigation.navigate('Calculator', { kind: 'fib4' })}

@@ -5,11 +5,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import { HeroCard } from '@/components/HeroCard';
+import { HeroCard, HeroTitle } from '@/components/HeroCard';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { ProLockCard } from '@/components/pro/ProLockCard';
-import { Text } from '@/components/Text';
 import { useColor } from '@/theme/colors';
 
 const ILLUSTRATION_BAR_HEIGHTS = [44, 52, 36, 42, 30, 34, 22, 28, 16, 20, 12, 14];
@@ -20,9 +19,7 @@ export function InsightsOffer(): ReactElement {
   return (
     <>
       <HeroCard className="p-5">
-        <Text variant="heading" className="text-2xl text-hero-foreground">
-          See how far you’ve come
-        </Text>
+        <HeroTitle>See how far you’ve come</HeroTitle>
         <View aria-hidden>
           <Svg width="100%" height={120} viewBox="0 0 300 120">
             {ILLUSTRATION_BAR_HEIGHTS.map((height, index) => (
