@@ -16,6 +16,7 @@ import { CATEGORY_TONES } from '@/components/learn/categoryTones';
 import { ListGroup } from '@/components/ListGroup';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
+import { WarningSignsRow } from '@/components/WarningSignsRow';
 import { getReadingMinutes, listRelatedArticles } from '@/domain/learn/article';
 
 import { ArticleLinks } from './components/ArticleLinks';
@@ -24,7 +25,6 @@ import { CategoryIllustration } from './components/illustrations/Illustration';
 import { MarkdownBody } from './components/MarkdownBody';
 import { SourcesSection } from './components/SourcesSection';
 import { TopicLinks } from './components/TopicLinks';
-import { WarningSignsRow } from './components/WarningSignsRow';
 
 export function ArticleScreen({
   route,

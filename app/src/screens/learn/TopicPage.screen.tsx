@@ -8,10 +8,10 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ListGroup, Separator } from '@/components/ListGroup';
 import { Text } from '@/components/Text';
+import { WarningSignsRow } from '@/components/WarningSignsRow';
 
 import { MarkdownBody } from './components/MarkdownBody';
 import { SourcesSection } from './components/SourcesSection';
-import { WarningSignsRow } from './components/WarningSignsRow';
 
 export function TopicPageScreen({ route }: StaticScreenProps<{ page: TopicPage }>): ReactElement {
   const { title, summary, bodyMarkdown, sources, reviewedOn } = route.params.page;

@@ -2,7 +2,6 @@ import { CALCULATOR_TEXTS } from '@content/calculatorTexts';
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import History from 'lucide-react-native/icons/history';
-import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/layout/Screen';
@@ -10,6 +9,7 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeading } from '@/components/SectionHeading';
+import { WarningSignsRow } from '@/components/WarningSignsRow';
 import { CALCULATOR_KINDS } from '@/domain/calculators/calculation';
 import { CALCULATOR_APPEARANCES } from '@/theme/scoreAppearance';
 
@@ -51,13 +51,7 @@ export function ToolsScreen(): ReactElement {
           description="The results you’ve saved"
           onPress={() => navigation.navigate('History')}
         />
-        <ListRow
-          icon={Siren}
-          tone="danger"
-          title="Warning signs"
-          description="When to get help now"
-          onPress={() => navigation.navigate('WarningSigns')}
-        />
+        <WarningSignsRow />
       </ListGroup>
     </Screen>
   );

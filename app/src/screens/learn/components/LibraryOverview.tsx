@@ -8,11 +8,11 @@ import { ListGroup } from '@/components/ListGroup';
 import { Logo } from '@/components/Logo';
 import { HouseAdCard } from '@/components/pro/HouseAdCard';
 import { SectionHeading } from '@/components/SectionHeading';
+import { WarningSignsRow } from '@/components/WarningSignsRow';
 
 import { CategoryGrid } from './CategoryGrid';
 import { IllustratedCard } from './IllustratedCard';
 import { CookingPotDrawing, VoiceDrawing } from './illustrations/lifestyleDrawings';
-import { WarningSignsRow } from './WarningSignsRow';
 
 export function LibraryOverview(): ReactElement {
   const navigation = useNavigation();

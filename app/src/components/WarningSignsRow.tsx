@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from './ListRow';
 
 export function WarningSignsRow(): ReactElement {
   const navigation = useNavigation();
