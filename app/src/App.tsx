@@ -12,6 +12,7 @@ import { useUniwind } from 'uniwind';
 import { DialogProvider } from './components/feedback/DialogProvider';
 import { UnlockedOnly } from './components/layout/UnlockedOnly';
 import { Launch } from './navigation/Launch';
+import { WithWarningSigns } from './navigation/WithWarningSigns';
 import { RecoveryScreen } from './screens/recovery/Recovery.screen';
 import type { Services } from './services/createServices';
 import { ClockProvider } from './stores/clock';
@@ -33,7 +34,11 @@ const HERO_UI_CONFIG: HeroUINativeConfig = {
 function ErrorFallback(props: FallbackProps): ReactElement {
   return (
     <DialogProvider>
-      <RecoveryScreen {...props} />
+      <WithWarningSigns
+        renderScreen={(openWarningSigns) => (
+          <RecoveryScreen {...props} onOpenWarningSigns={openWarningSigns} />
+        )}
+      />
     </DialogProvider>
   );
 }

@@ -1,34 +1,24 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { Logo } from '@/components/Logo';
 import { LockedScreen } from '@/screens/appLock/Locked.screen';
-import { WarningSignsPage } from '@/screens/safety/WarningSigns.screen';
 import { useServices } from '@/stores/useServices';
+
+import { WithWarningSigns } from './WithWarningSigns';
 
 function LockedRoutes(): ReactElement {
   const { appLifecycle } = useServices();
-  const [isWarningSignsOpen, setIsWarningSignsOpen] = useState(false);
 
   useEffect(() => {
     appLifecycle.hideSplashScreen();
     Keyboard.dismiss();
   }, [appLifecycle]);
 
-  useEffect(() => {
-    // The newest listener runs first, so the hidden screens and sheets never receive the press.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (isWarningSignsOpen) setIsWarningSignsOpen(false);
-      else BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isWarningSignsOpen]);
-
-  return isWarningSignsOpen ? (
-    <WarningSignsPage onBack={() => setIsWarningSignsOpen(false)} />
-  ) : (
-    <LockedScreen onOpenWarningSigns={() => setIsWarningSignsOpen(true)} />
+  return (
+    <WithWarningSigns
+      renderScreen={(openWarningSigns) => <LockedScreen onOpenWarningSigns={openWarningSigns} />}
+    />
   );
 }
 

@@ -60,3 +60,13 @@ test('a confirmed erase after a lost key returns to onboarding', async () => {
 
   expect(screen.getByText('Welcome to Sorrel')).toBeOnTheScreen();
 });
+
+test('Warning signs opens while the record cannot be read', async () => {
+  const { adapters } = await createOnboardedDevice();
+  adapters.secureStore.clearItems();
+  await launchApp(adapters);
+
+  await pressControl('Warning signs');
+
+  expect(screen.getByText('Get emergency care now')).toBeOnTheScreen();
+});

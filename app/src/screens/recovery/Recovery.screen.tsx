@@ -3,6 +3,7 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Siren from 'lucide-react-native/icons/siren';
 import { useEffect, type ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
@@ -52,8 +53,16 @@ const EXPLANATIONS: Record<StorageErrorCode | 'unexpected', Explanation> = {
   },
 };
 
+interface RecoveryScreenProps extends FallbackProps {
+  onOpenWarningSigns(): void;
+}
+
 /** The fallback of the error boundary, for a store that cannot be read and for render errors. */
-export function RecoveryScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {
+export function RecoveryScreen({
+  error,
+  resetErrorBoundary,
+  onOpenWarningSigns,
+}: RecoveryScreenProps): ReactElement {
   const { appLifecycle, deletion } = useServices();
   const confirm = useConfirm();
   const { canErase, ...explanation } =
@@ -77,7 +86,16 @@ export function RecoveryScreen({ error, resetErrorBoundary }: FallbackProps): Re
   }
 
   return (
-    <Screen>
+    <Screen
+      footer={
+        <Button
+          label="Warning signs"
+          icon={Siren}
+          variant="dangerText"
+          onPress={onOpenWarningSigns}
+        />
+      }
+    >
       <View className="grow justify-center">
         <EmptyState {...explanation} tone="warning">
           <Button label="Try again" onPress={resetErrorBoundary} />
