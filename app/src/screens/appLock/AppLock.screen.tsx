@@ -21,7 +21,7 @@ import type { AppLockChangeResult } from '@/services/appLock.service';
 import { useServices } from '@/stores/useServices';
 import { useSnapshot } from '@/stores/useSnapshot';
 
-const TIMEOUT_LABEL = 'How soon to lock after I leave';
+const TIMEOUT_LABEL = 'How soon to lock after you leave';
 const TIMEOUT_OPTIONS = [
   { value: 0, label: 'At once' },
   { value: 1, label: '1 minute' },
@@ -98,8 +98,8 @@ export function AppLockScreen(): ReactElement {
         <ListRow
           icon={Siren}
           tone="danger"
-          title="Warning signs stays open"
-          description="Anyone can read it without unlocking"
+          title="Warning signs aren’t locked"
+          description="Anyone can read them in an emergency"
         />
       </ListGroup>
       <Footnote>
