@@ -103,6 +103,23 @@ describe('reminders', () => {
     expect(screen.getByRole('button', { name: 'Preview report' })).toBeOnTheScreen();
   });
 
+  test('after a deferred change to a single date, the details name the retained amount', async () => {
+    const { services } = await openRemindersTab({
+      reminders: [createDailyDetails('08:00', '20:00')],
+    });
+    await pressControl(/^Taken: /);
+    const { reminderId } = services.database.reminderVersions.listAll()[0]!;
+    const details = createDetails({
+      dose: '490 mg',
+      schedule: { kind: 'once', times: ['20:00'], date: '2027-01-15' },
+    });
+    await act(async () => services.reminders.schedules.editReminder(reminderId, details));
+
+    await pressControl(/^Tenofovir 490/);
+
+    expect(screen.getByText('Today, 20:00 (still 245 mg)')).toBeOnTheScreen();
+  });
+
   test('Pause cancels the notification', async () => {
     const { adapters } = await openRemindersTab();
     await pressControl(/Today, 08:00 · Every day/);

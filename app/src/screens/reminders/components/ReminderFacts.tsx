@@ -31,6 +31,9 @@ export function ReminderFacts({ reminder }: { reminder: ReminderSummary }): Reac
   const { details, nextDose } = reminder;
   const { type, dose, schedule, endDate } = details;
   const timesText = schedule.times.map(dateFormatter.formatTime).join(', ');
+  // After a deferred change to a single date, the next dose belongs to the earlier schedule.
+  const isRepeating =
+    schedule.kind !== 'once' || nextDose?.version.details.schedule.kind !== 'once';
 
   return (
     <View className="gap-2.5 rounded-3xl bg-surface-secondary p-4">
@@ -47,7 +50,7 @@ export function ReminderFacts({ reminder }: { reminder: ReminderSummary }): Reac
       <Fact name={schedule.times.length === 1 ? 'Time' : 'Times'} value={timesText} />
       {endDate !== null && <Fact name="Last day" value={dateFormatter.formatDate(endDate)} />}
       {hasDayBeforeAlert(details) && <Fact name="Extra alert" value="The day before" />}
-      {nextDose && schedule.kind !== 'once' && (
+      {nextDose && isRepeating && (
         <Fact
           name="Next"
           value={formatDayAndTime(nextDose) + formatRetainedAmount(nextDose, details)}
