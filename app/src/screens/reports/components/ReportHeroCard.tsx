@@ -5,6 +5,7 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { HeroCard, HeroTitle } from '@/components/HeroCard';
 import { Text } from '@/components/Text';
 import type { DateRange } from '@/domain/dates/localDate';
+import { formatNonBreakingDates } from '@/domain/dates/nonBreakingDates';
 import { useServices } from '@/stores/useServices';
 import { useColor } from '@/theme/colors';
 import { useIsLargeText } from '@/theme/useIsLargeText';
@@ -58,7 +59,7 @@ export function ReportHeroCard({ range }: { range: DateRange }): ReactElement {
         {!isLargeText && <PagesIllustration />}
       </View>
       <Text variant="label" className="text-hero-accent">
-        {dateFormatter.formatRange(range)}
+        {formatNonBreakingDates(dateFormatter.formatRange(range))}
       </Text>
     </HeroCard>
   );

@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import { DetailCard } from '@/components/DetailCard';
 import { Separator } from '@/components/ListGroup';
 import { Text } from '@/components/Text';
+import { formatNonBreakingDates } from '@/domain/dates/nonBreakingDates';
 import type { Report } from '@/domain/reports/report';
 import { REPORT_TEXTS } from '@/domain/reports/reportTexts';
 
@@ -30,7 +31,7 @@ export function SummaryCards({
             {REPORT_TEXTS.title}
           </Text>
           <Text variant="label" className="text-accent">
-            {period}
+            {formatNonBreakingDates(period)}
           </Text>
         </View>
         <Separator />
