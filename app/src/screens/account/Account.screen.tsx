@@ -37,11 +37,7 @@ export function AccountScreen(): ReactElement {
           body="You need an account for just two things. Everything else works without one."
         />
         <ListGroup>
-          <ListRow
-            icon={MessageCircle}
-            title="Chat"
-            description="Message the clinical team for free"
-          />
+          <ListRow icon={MessageCircle} title="Chat" description="Message the clinical team" />
           <ListRow
             icon={CloudUpload}
             tone="blue"
@@ -49,7 +45,7 @@ export function AccountScreen(): ReactElement {
             description="Keep your record safe, with Pro"
           />
         </ListGroup>
-        <Footnote icon={Lock}>There’s no password. You sign in with an email code.</Footnote>
+        <Footnote icon={Lock}>You sign in with an email code, not a password.</Footnote>
       </Screen>
     );
   }
