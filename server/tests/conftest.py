@@ -111,7 +111,7 @@ def start_server(
 ) -> StartServer:
     """Start a further server on the same database, with settings given as keyword arguments."""
 
-    async def start(
+    async def start_test_server(
         database_url: str = context.settings.database_url, **overrides: object
     ) -> Driver:
         settings = create_test_settings(database_url, **overrides)
@@ -119,7 +119,7 @@ def start_server(
         url = await exit_stack.enter_async_context(run_server_thread(app))
         return Driver(url, context, mail_sender, exit_stack)
 
-    return start
+    return start_test_server
 
 
 @pytest.fixture

@@ -19,12 +19,12 @@ RunCli = Callable[[str], list[Json]]
 
 @pytest.fixture
 def run_cli(context: Context, capsys: pytest.CaptureFixture[str]) -> RunCli:
-    def run(command_line: str) -> list[Json]:
+    def run_command_line(command_line: str) -> list[Json]:
         arguments = create_parser("sorrel").parse_args(shlex.split(command_line))
         run_command(arguments, lambda: context.settings)
         return [json.loads(line) for line in capsys.readouterr().out.splitlines()]
 
-    return run
+    return run_command_line
 
 
 def test_added_clinician_is_listed(run_cli: RunCli) -> None:

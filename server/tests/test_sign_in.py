@@ -27,10 +27,11 @@ async def test_case_and_spaces_in_email_select_the_same_account(driver: Driver) 
 
 
 async def test_code_request_does_not_reveal_an_account(driver: Driver, patient: Patient) -> None:
-    known = await driver.request_code(PATIENT_EMAIL)
-    unknown = await driver.request_code("unknown@example.com")
+    account_response = await driver.request_code(PATIENT_EMAIL)
+    response = await driver.request_code("unknown@example.com")
 
-    assert (known.status_code, known.json()) == (unknown.status_code, unknown.json())
+    assert response.status_code == account_response.status_code
+    assert response.json() == account_response.json()
 
 
 async def test_wrong_code_is_refused(driver: Driver, mail_sender: FakeMailSender) -> None:

@@ -79,7 +79,7 @@ async def test_code_requests_are_limited_per_email_across_servers(
 ) -> None:
     drivers = [driver, await start_server()] * 6
 
-    responses = await asyncio.gather(*(each.request_code() for each in drivers))
+    responses = await asyncio.gather(*(server_driver.request_code() for server_driver in drivers))
 
     assert Counter(response.status_code for response in responses) == {200: 5, 429: 7}
 

@@ -5,7 +5,7 @@ export const FUZZ_PARAMETERS = { seed: 20_270_115, numRuns: 300 };
 type JsonContainer = Record<string, unknown>;
 
 /** Generates random bytes, a proper prefix of `bytes`, or `bytes` with one bit flipped. */
-export function damageBytes(bytes: Uint8Array): fc.Arbitrary<Uint8Array> {
+export function corruptBytes(bytes: Uint8Array): fc.Arbitrary<Uint8Array> {
   const byteIndex = fc.nat(bytes.length - 1);
   return fc.oneof(
     fc.uint8Array({ maxLength: 200 }),

@@ -8,7 +8,7 @@ import type { StorageContext } from './storageContext';
 
 const ONLY_PARTITION = 'all';
 
-export interface CollectionReader<T extends SyncedRecord> {
+interface CollectionReader<T extends SyncedRecord> {
   /** Returns the records in insertion order. */
   listAll(): T[];
   findById(id: string): T | undefined;

@@ -20,7 +20,7 @@ const MONTH_PATTERN = /^\d{4}-(0[1-9]|1[0-2])$/;
 export type RecordKey = Pick<DatedRecord, 'id' | 'localDate'>;
 
 /** Lists are ordered oldest first. Only the months that a call needs are read. */
-export interface DatedCollectionReader<T extends DatedRecord> {
+interface DatedCollectionReader<T extends DatedRecord> {
   listRange(range: DateRange): T[];
   listMonth(month: LocalMonth): readonly T[];
   /** Returns the dates in `month` that have a record: the same set until that month changes. */

@@ -12,7 +12,7 @@ const KEY_PREFIX = 'chatMessages/';
 const MESSAGES_PER_PAGE = 50;
 const pageSchema = z.array(messageSchema);
 
-export interface MessageHistoryReader {
+interface MessageHistoryReader {
   /** Returns the messages with a sequence above `sequence`, in ascending order. */
   listAfter(sequence: number): Message[];
   hasSequence(sequence: number): boolean;

@@ -71,13 +71,13 @@ test('edits with equal updatedAt resolve to the same record in either merge orde
   const { first, second, weight } = await createDevicePair();
   first.database.measurements.weight.replace(weight, createWeightDraft(81));
   second.database.measurements.weight.replace(weight, createWeightDraft(82));
-  const [forFirst, forSecond] = [
+  const [secondRecordSet, firstRecordSet] = [
     await transferRecords(second, first),
     await transferRecords(first, second),
   ];
 
-  await first.database.records.merge(forFirst);
-  await second.database.records.merge(forSecond);
+  await first.database.records.merge(secondRecordSet);
+  await second.database.records.merge(firstRecordSet);
 
   expect([...listWeights(first), ...listWeights(second)]).toMatchObject([
     { value1: 82 },

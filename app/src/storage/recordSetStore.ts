@@ -26,7 +26,7 @@ export interface MergeOptions extends ProgressOptions {
   prefersIncomingProfile?: boolean;
 }
 
-export interface RecordSnapshot {
+interface RecordSnapshot {
   recordSet: RecordSet;
   /** The ChangeTracker's revision at the instant of the snapshot. */
   revision: number;

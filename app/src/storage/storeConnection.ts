@@ -25,7 +25,7 @@ export function createStoreConnection(adapters: StorageAdapters): StoreConnectio
   let openPromise: Promise<void> | undefined;
   let hasAttemptedOpen = false;
 
-  async function connect(): Promise<void> {
+  async function openStore(): Promise<void> {
     if (!hasAttemptedOpen) deleteErasedStores(adapters);
     hasAttemptedOpen = true;
     const isReplacement = store !== undefined;
@@ -34,7 +34,7 @@ export function createStoreConnection(adapters: StorageAdapters): StoreConnectio
   }
 
   function open(): Promise<void> {
-    openPromise ??= connect().catch((error: unknown) => {
+    openPromise ??= openStore().catch((error: unknown) => {
       openPromise = undefined;
       throw error;
     });

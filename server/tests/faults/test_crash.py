@@ -48,7 +48,7 @@ def start_process(
         "MESSAGES_PER_MINUTE": str(MESSAGE_COUNT),
     }
 
-    async def start() -> KillableServer:
+    async def start_killable_server() -> KillableServer:
         process = await exit_stack.enter_async_context(
             run_server_process(environment, "--no-sample-threads")
         )
@@ -56,7 +56,7 @@ def start_process(
         device = await driver.connect_client(Patient, patient.token, patient.account)
         return KillableServer(device, process.pid)
 
-    return start
+    return start_killable_server
 
 
 async def send_until_killed(server: KillableServer) -> list[Json]:

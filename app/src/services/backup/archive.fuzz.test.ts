@@ -8,7 +8,7 @@ import { BackupError } from '@/domain/backup/backupError';
 import { concatenateBytes, decodeHex } from '@/domain/backup/bytes';
 import { RecordSetError } from '@/domain/records/recordSet';
 
-import { alterJson, damageBytes, FUZZ_PARAMETERS, nestArrays } from '../fuzzing.fixture';
+import { alterJson, corruptBytes, FUZZ_PARAMETERS, nestArrays } from '../fuzzing.fixture';
 import EXPORT_VERSION_1 from '../reports/exportVersion1.fixture.json';
 import { openArchive } from './archive';
 import type { ArchiveKey } from './archiveKey';
@@ -19,7 +19,7 @@ const KEY: ArchiveKey = {
   keyCheck: '02'.repeat(16),
   secret: '03'.repeat(32),
 };
-const LINES = [
+const PAYLOAD_LINES = [
   { formatVersion: 1 },
   ...Object.entries(EXPORT_VERSION_1.records.collections).flatMap(([collection, partitions]) =>
     Object.entries(partitions).map(([partition, entries]) => ({ collection, partition, entries })),
@@ -53,7 +53,7 @@ async function readArchive(archive: Uint8Array): Promise<string> {
 
 const readPlaintext = (text: string | Uint8Array) => readArchive(sealPayload(gzipSync(text)));
 
-const PAYLOAD = gzipSync(formatLines(LINES));
+const PAYLOAD = gzipSync(formatLines(PAYLOAD_LINES));
 const ARCHIVE = sealPayload(PAYLOAD);
 const ANY_OUTCOME = /^(accepted|damagedArchive|invalid|newerFormat)$/;
 
@@ -63,7 +63,7 @@ test('the unaltered archive is accepted', async () => {
 
 test('random bytes, a truncation or a flipped bit is refused', async () => {
   await fc.assert(
-    fc.asyncProperty(damageBytes(ARCHIVE), async (archive) => {
+    fc.asyncProperty(corruptBytes(ARCHIVE), async (archive) => {
       expect(await readArchive(archive)).not.toBe('accepted');
     }),
     FUZZ_PARAMETERS,
@@ -86,7 +86,7 @@ test('no header can ask scrypt for more than 128 MiB or four passes', () => {
 describe('under a valid tag', () => {
   test('a damaged gzip stream causes no untyped error', async () => {
     await fc.assert(
-      fc.asyncProperty(damageBytes(PAYLOAD), async (payload) => {
+      fc.asyncProperty(corruptBytes(PAYLOAD), async (payload) => {
         expect(await readArchive(sealPayload(payload))).toMatch(ANY_OUTCOME);
       }),
       FUZZ_PARAMETERS,
@@ -95,7 +95,7 @@ describe('under a valid tag', () => {
 
   test('an altered structure causes no untyped error', async () => {
     await fc.assert(
-      fc.asyncProperty(alterJson(LINES), async (lines) => {
+      fc.asyncProperty(alterJson(PAYLOAD_LINES), async (lines) => {
         expect(await readPlaintext(formatLines(lines))).toMatch(ANY_OUTCOME);
       }),
       FUZZ_PARAMETERS,
@@ -109,7 +109,9 @@ describe('under a valid tag', () => {
   });
 
   test('a repeated partition is refused', async () => {
-    expect(await readPlaintext(formatLines([...LINES, LINES[1]]))).toBe('damagedArchive');
+    expect(await readPlaintext(formatLines([...PAYLOAD_LINES, PAYLOAD_LINES[1]]))).toBe(
+      'damagedArchive',
+    );
   });
 
   test('a payload that inflates to over 256 MiB is refused', async () => {

@@ -15,7 +15,7 @@ import type { BackupDependencies } from './backupDependencies';
 import * as operations from './syncOperations';
 import { createSyncSteps, type SyncSteps } from './syncSteps';
 
-export interface BackupActivity {
+interface BackupActivity {
   /** Null while no operation runs. */
   progress: BackupProgress | null;
   /** The failure of the last `sync`, until the next operation starts. Never `unauthorized`. */

@@ -2,11 +2,11 @@ import fc from 'fast-check';
 
 import { ImportError } from '@/domain/export/exportFile';
 
-import { alterJson, damageBytes, FUZZ_PARAMETERS, nestArrays } from '../fuzzing.fixture';
+import { alterJson, corruptBytes, FUZZ_PARAMETERS, nestArrays } from '../fuzzing.fixture';
 import EXPORT_VERSION_1 from './exportVersion1.fixture.json';
 import { openTestApp } from './reports.fixture';
 
-const TEXT = JSON.stringify(EXPORT_VERSION_1);
+const EXPORT_TEXT = JSON.stringify(EXPORT_VERSION_1);
 const ANY_OUTCOME = /^(accepted|damaged|foreign|newerFormat)$/;
 
 /** Resolves to "accepted" or the error's code. Fails on an untyped error, or a refusal that wrote. */
@@ -26,7 +26,7 @@ async function importFile(content: string | Uint8Array): Promise<string> {
 
 test('random bytes, a truncation or a flipped bit causes no untyped error', async () => {
   await fc.assert(
-    fc.asyncProperty(damageBytes(new TextEncoder().encode(TEXT)), async (bytes) => {
+    fc.asyncProperty(corruptBytes(new TextEncoder().encode(EXPORT_TEXT)), async (bytes) => {
       expect(await importFile(bytes)).toMatch(ANY_OUTCOME);
     }),
     FUZZ_PARAMETERS,
@@ -34,9 +34,11 @@ test('random bytes, a truncation or a flipped bit causes no untyped error', asyn
 });
 
 test('a file that ends after any bracket but the last is refused', async () => {
-  const lengths = [...TEXT.slice(0, -1).matchAll(/[[\]{}]/g)].map(({ index }) => index + 1);
+  const lengths = [...EXPORT_TEXT.slice(0, -1).matchAll(/[[\]{}]/g)].map(({ index }) => index + 1);
 
-  const outcomes = await Promise.all(lengths.map((length) => importFile(TEXT.slice(0, length))));
+  const outcomes = await Promise.all(
+    lengths.map((length) => importFile(EXPORT_TEXT.slice(0, length))),
+  );
 
   expect(outcomes).not.toContain('accepted');
 });
@@ -52,7 +54,7 @@ test('an altered structure causes no untyped error', async () => {
 
 test.each([
   ['the file', nestArrays(100_000), 'foreign'],
-  ['a record', TEXT.replace('"unit":"bpm"', `"unit":${nestArrays(100_000)}`), 'damaged'],
+  ['a record', EXPORT_TEXT.replace('"unit":"bpm"', `"unit":${nestArrays(100_000)}`), 'damaged'],
 ])('deep nesting of %s is refused', async (_, text, expectedCode) => {
   expect(await importFile(text)).toBe(expectedCode);
 });

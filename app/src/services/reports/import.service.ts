@@ -16,7 +16,7 @@ import { createTimeSlicer } from '@/storage/timeSlicer';
 
 import type { ReportDependencies } from './reportDependencies';
 
-export interface ValidatedExport extends ExportFile {
+interface ValidatedExport extends ExportFile {
   records: RecordSet;
 }
 
