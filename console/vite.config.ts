@@ -19,6 +19,7 @@ export default defineConfig({
   build: { chunkSizeWarningLimit: 1_000 },
   test: {
     environment: 'jsdom',
+    maxWorkers: '100%',
     env: { TZ: 'Europe/London' },
     setupFiles: 'tests/setup.ts',
     testTimeout: 30_000,

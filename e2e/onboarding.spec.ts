@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import {
+  completeOnboarding,
   evaluateOnDevice,
   getButton,
   getVisibleText,
@@ -20,7 +21,8 @@ test('a restart before the disclaimer is accepted returns to the welcome screen'
 });
 
 test('a restart after onboarding opens Today', async ({ page }) => {
-  await openApp(page);
+  await openFreshInstall(page);
+  await completeOnboarding(page);
 
   await page.reload();
 

@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import which from 'which';
 
@@ -44,7 +45,7 @@ export default defineConfig({
   outputDir: `test-results/${DATABASE_NAME}`,
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: '100%',
+  workers: availableParallelism(),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },

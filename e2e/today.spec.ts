@@ -1,14 +1,18 @@
 import { expect, test } from '@playwright/test';
 
 import {
+  completeOnboarding,
   evaluateOnDevice,
   getButton,
   getVisibleText,
-  openApp,
+  openFreshInstall,
   pickDateTime,
 } from './support/preview';
 
-test.beforeEach(({ page }) => openApp(page));
+test.beforeEach(async ({ page }) => {
+  await openFreshInstall(page);
+  await completeOnboarding(page);
+});
 
 test('one tap on a fresh install stores one log and offers undo', async ({ page }) => {
   await expect(getVisibleText(page, 'Tap a habit to start')).toBeVisible();

@@ -63,11 +63,21 @@ export async function openAppWithSampleData(
   await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
 }
 
-/** Opens a fresh install and completes onboarding with metric units and an empty profile. */
-export async function openApp(page: Page, time = DEFAULT_TIME): Promise<void> {
-  await openFreshInstall(page, time);
+/** Goes through onboarding from the welcome screen, with the default units and an empty profile. */
+export async function completeOnboarding(page: Page): Promise<void> {
   for (const name of ['Get started', 'I understand and accept', 'Continue', 'Start using Sorrel']) {
     await getButton(page, name).click();
   }
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
+}
+
+/** Opens the app on Today, with metric units and an empty profile. It skips onboarding's screens. */
+export async function openApp(page: Page, time = DEFAULT_TIME): Promise<void> {
+  await openFreshInstall(page, time);
+  await evaluateOnDevice(page, async ({ services }) => {
+    await services.connection.open();
+    services.profile.acceptDisclaimer();
+    services.profile.updateProfile({});
+  });
   await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
 }
