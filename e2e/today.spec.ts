@@ -15,7 +15,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('one tap on a fresh install stores one log and offers undo', async ({ page }) => {
-  await expect(getVisibleText(page, 'Tap a habit to start')).toBeVisible();
+  await expect(getVisibleText(page, 'Tap an action to start')).toBeVisible();
 
   await getButton(page, 'Water, Tap to log').click();
 
@@ -30,7 +30,7 @@ test('Undo removes the log', async ({ page }) => {
 
   await getButton(page, 'Undo').click();
 
-  await expect(getVisibleText(page, 'Tap a habit to start')).toBeVisible();
+  await expect(getVisibleText(page, 'Tap an action to start')).toBeVisible();
 });
 
 test('a log is present after a restart', async ({ page }) => {

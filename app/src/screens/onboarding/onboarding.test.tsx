@@ -16,7 +16,7 @@ test('an empty profile leads to Today', async () => {
 
   await pressControl('Start using Sorrel');
 
-  expect(screen.getByText('Tap a habit to start')).toBeOnTheScreen();
+  expect(screen.getByText('Tap an action to start')).toBeOnTheScreen();
 });
 
 test('imperial units take a height in feet and inches', async () => {

@@ -8,7 +8,7 @@ function listLogs({ services }: TestApp) {
 test('an empty day shows the prompt', async () => {
   await renderApp();
 
-  expect(screen.getByText('Tap a habit to start')).toBeOnTheScreen();
+  expect(screen.getByText('Tap an action to start')).toBeOnTheScreen();
 });
 
 test('one tap writes one log', async () => {

@@ -50,7 +50,7 @@ export function StreakCard(): ReactElement {
           </HeroTitle>
           <Text variant="caption" className="text-hero-muted">
             {todayLogs.length === 0
-              ? 'Tap a habit to start'
+              ? 'Tap an action to start'
               : `${loggedCount} of ${formatCount(actionTypeIds.length, 'habit')} today`}
           </Text>
         </View>
