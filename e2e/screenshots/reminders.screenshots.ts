@@ -11,7 +11,7 @@ import {
   setDeviceTime,
 } from '../support/preview';
 import { unlockPro } from '../support/pro';
-import { createCirrhosisMedicines, createReminder, travelTo } from '../support/reminders';
+import { createCirrhosisMedicines, createReminder, changeTimeZone } from '../support/reminders';
 import { test } from './support/test';
 
 function getRadio(page: Page, name: string): Locator {
@@ -191,7 +191,7 @@ test.describe('in a time zone that the test can change', () => {
 
   test('travel', async ({ page, captureState }) => {
     await openWithTenofovir(page);
-    await travelTo(page, 'Asia/Singapore');
+    await changeTimeZone(page, 'Asia/Singapore');
     await openTab(page, 'Reminders');
     await expect(getButton(page, 'Got it').last()).toBeVisible();
     await captureState('time-zone-changed');

@@ -62,7 +62,7 @@ export async function createCirrhosisMedicines(page: Page): Promise<void> {
 }
 
 /** Changes the browser's time zone and restarts the app, as the native lifecycle adapter does. */
-export async function travelTo(page: Page, timezoneId: string): Promise<void> {
+export async function changeTimeZone(page: Page, timezoneId: string): Promise<void> {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setTimezoneOverride', { timezoneId });
   await page.reload();

@@ -1,3 +1,5 @@
+const STEP_COUNT = 10;
+
 export interface ProgressOptions {
   /** Receives the completed fraction, from 0 to 1. */
   onProgress?(fraction: number): void;
@@ -12,4 +14,9 @@ export function splitProgress({ onProgress }: ProgressOptions = {}): [
     { onProgress: (fraction) => onProgress?.(fraction / 2) },
     { onProgress: (fraction) => onProgress?.((1 + fraction) / 2) },
   ];
+}
+
+/** Rounds down to a multiple of 10%, because a render costs more than a time slice of the task. */
+export function toProgressPercentage(fraction: number): number {
+  return Math.floor(fraction * STEP_COUNT) * (100 / STEP_COUNT);
 }

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { getPreviousRange } from '@/domain/charts/chartPeriod';
 import type { DateRange } from '@/domain/dates/localDate';
 import { loadRange, type MonthReader } from '@/storage/loadRange';
+import { toProgressPercentage } from '@/storage/progress';
 
 /** A shorter load keeps the last range on the screen, so that progress never flickers. */
 const PROGRESS_DELAY_MS = 100;
@@ -23,10 +24,8 @@ export function useLoadedRange(
   { startDate, endDate }: DateRange,
   { includesPreviousRange = false } = {},
 ): LoadedRange {
-  const [state, setState] = useState<LoadedRange>({
-    loadedRange: { startDate, endDate },
-    percentage: null,
-  });
+  const [loadedRange, setLoadedRange] = useState<DateRange>({ startDate, endDate });
+  const [percentage, setPercentage] = useState<number | null>(null);
 
   useEffect(() => {
     const range = { startDate, endDate };
@@ -36,11 +35,13 @@ export function useLoadedRange(
 
     function showProgress(fraction: number): void {
       if (performance.now() - startTime < PROGRESS_DELAY_MS) return;
-      setState(({ loadedRange }) => ({ loadedRange, percentage: Math.floor(fraction * 100) }));
+      setPercentage(toProgressPercentage(fraction));
     }
 
     function showRange(): void {
-      if (!controller.signal.aborted) setState({ loadedRange: range, percentage: null });
+      if (controller.signal.aborted) return;
+      setLoadedRange(range);
+      setPercentage(null);
     }
 
     // After a failure, the render repeats the read and throws to the error boundary.
@@ -52,5 +53,5 @@ export function useLoadedRange(
     return () => controller.abort();
   }, [collections, endDate, includesPreviousRange, startDate]);
 
-  return state;
+  return { loadedRange, percentage };
 }

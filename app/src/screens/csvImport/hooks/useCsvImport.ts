@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import type { DecodedText } from '@/domain/csvImport/decodeText';
 import { mergeCorrections, type CsvCorrections } from '@/domain/csvImport/layout';
 import type { CsvImportResult, CsvPreview } from '@/services/csvImport.service';
+import { toProgressPercentage } from '@/storage/progress';
 import { useServices } from '@/stores/useServices';
 
 import { describeReadFailure, SAVE_FAILURE, type FailureText } from '../importTexts';
@@ -53,8 +54,8 @@ export function useCsvImport(): CsvImport {
   function createProgressListener(task: ImportTask): (fraction: number) => void {
     let percentage: number | undefined;
     return (fraction) => {
-      if (Math.floor(fraction * 100) === percentage) return;
-      percentage = Math.floor(fraction * 100);
+      if (toProgressPercentage(fraction) === percentage) return;
+      percentage = toProgressPercentage(fraction);
       setProgress({ task, percentage });
     };
   }
