@@ -65,7 +65,7 @@ export async function createReport(
   return {
     facts: listFacts(context, name),
     period: dateFormatter.formatRange(range),
-    summary: createSummary(context, adherence, questions),
+    summary: await createSummary(context, adherence, questions, yieldToUi),
     sections,
     emptySectionIds: sectionIds.filter((id) => !sections.some((section) => section.id === id)),
   };

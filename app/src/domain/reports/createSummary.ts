@@ -108,8 +108,8 @@ function listAlcoholFacts(context: ReportContext): ReportFact[] {
 
   const startDate = getAlcoholStartDate(context, entries[0].localDate);
   const dayCount = Math.max(countRangeDays({ ...range, startDate }), daysInWeek);
-  const highestWeek = entries
-    .map(({ localDate }) => createWeek(localDate))
+  const highestWeek = [...new Set(entries.map(({ localDate }) => localDate))]
+    .map(createWeek)
     .reduce((highest, week) => (week.unitCount >= highest.unitCount ? week : highest));
   return [
     {
@@ -123,18 +123,21 @@ function listAlcoholFacts(context: ReportContext): ReportFact[] {
 }
 
 /** `adherence` is null if its section is left out. `questions` holds one question per line. */
-export function createSummary(
+export async function createSummary(
   context: ReportContext,
   adherence: Adherence | null,
   questions: string,
-): ReportSummary {
+  yieldToUi: () => Promise<void>,
+): Promise<ReportSummary> {
   const { sectionIds } = context;
+  const alcohol = sectionIds.includes('alcohol') ? listAlcoholFacts(context) : null;
+  await yieldToUi();
   return {
     scores: sectionIds.includes('scores') ? listScoreSummaries(context) : null,
     flags: listFlagSummaries(context),
     latestReadings: listLatestReadings(context),
     medicines: adherence && listCurrentMedicines(context, adherence),
-    alcohol: sectionIds.includes('alcohol') ? listAlcoholFacts(context) : null,
+    alcohol,
     questions: [...new Set(questions.split('\n').map((line) => line.trim()))].filter(
       (line) => line !== '',
     ),
