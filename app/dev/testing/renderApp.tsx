@@ -67,3 +67,8 @@ export async function pickDateTime(label: string, value: string): Promise<void> 
   fireEvent(screen.getByTestId('date-time-picker'), 'confirm', date);
   await advanceTimers();
 }
+
+export async function returnToApp({ adapters }: TestApp): Promise<void> {
+  act(() => adapters.appLifecycle.emitForeground());
+  await advanceTimers();
+}

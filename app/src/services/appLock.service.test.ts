@@ -1,13 +1,10 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { createTestAdapters } from '@dev/testing/createTestAdapters';
 import { addSeconds } from 'date-fns/addSeconds';
 
 import type { AuthenticationResult } from '@/platform/deviceLock';
 
 import { createServices } from './createServices';
-
-function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setImmediate(resolve));
-}
 
 async function createDevice(timeoutMinutes = 1) {
   const adapters = createTestAdapters();

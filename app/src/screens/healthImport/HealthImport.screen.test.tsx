@@ -1,6 +1,6 @@
 import type { FakeHealthAppState, FakeHealthSample } from '@dev/fakes/fakeHealthApp';
-import { advanceTimers, pressControl, renderApp, type TestApp } from '@dev/testing/renderApp';
-import { act, screen } from '@testing-library/react-native';
+import { pressControl, renderApp, returnToApp, type TestApp } from '@dev/testing/renderApp';
+import { screen } from '@testing-library/react-native';
 
 import { HEALTH_KINDS } from '@/domain/healthImport/healthSample';
 
@@ -15,11 +15,6 @@ async function openHealthImport(state: Partial<FakeHealthAppState> = {}): Promis
   await pressControl('Settings');
   await pressControl(/Apple Health|Health Connect/);
   return app;
-}
-
-async function returnToApp({ adapters }: TestApp): Promise<void> {
-  act(() => adapters.appLifecycle.emitForeground());
-  await advanceTimers();
 }
 
 test('starting the import shows how many readings were added', async () => {

@@ -1,13 +1,8 @@
-import { advanceTimers, pressControl, renderApp, type TestApp } from '@dev/testing/renderApp';
-import { act, screen } from '@testing-library/react-native';
+import { pressControl, renderApp, returnToApp, type TestApp } from '@dev/testing/renderApp';
+import { screen } from '@testing-library/react-native';
 
 function requestPrivacy({ adapters }: TestApp): void {
   adapters.healthApp.setState({ hasPrivacyRequest: true });
-}
-
-async function returnToApp({ adapters }: TestApp): Promise<void> {
-  act(() => adapters.appLifecycle.emitForeground());
-  await advanceTimers();
 }
 
 test('a launch by the privacy policy link opens Privacy', async () => {

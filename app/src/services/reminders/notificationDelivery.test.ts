@@ -1,6 +1,8 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { createDailyDetails, createDetails } from '@/domain/reminders/reminders.fixture';
 
-import { flushPromises, launchReminderApp } from './reminderServices.fixture';
+import { launchReminderApp } from './reminderServices.fixture';
 
 test('nine daily doses and a distant appointment keep firing while the app stays closed', async () => {
   const app = await launchReminderApp();

@@ -1,6 +1,8 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { createDailyDetails, createDetails } from '@/domain/reminders/reminders.fixture';
 
-import { flushPromises, launchReminderApp } from './reminderServices.fixture';
+import { launchReminderApp } from './reminderServices.fixture';
 
 test('an edit does not reschedule unchanged requests', async () => {
   const app = await launchReminderApp();

@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import type { FakeAdapters } from '@dev/fakes/createFakeAdapters';
 import type { FakeNotifications } from '@dev/fakes/fakeNotifications';
 import { createTestAdapters, type TestAdapterOptions } from '@dev/testing/createTestAdapters';
@@ -32,10 +33,6 @@ interface ReminderApp extends ReminderServices {
   /** Moves the clock, and returns the local delivery times in the tray, newest first. */
   advanceClockTo(now: string): Promise<string[]>;
   emitForeground(): Promise<void>;
-}
-
-export function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setImmediate(resolve));
 }
 
 /**
